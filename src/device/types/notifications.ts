@@ -1,0 +1,29 @@
+export type NotificationChannelId =
+  'start' | 'time_change' | 'final_table' | 'general';
+
+export interface LocalNotification {
+  /** Reusing an id replaces the earlier notification. */
+  id: string;
+  channel: {id: NotificationChannelId; name: string};
+  title: string;
+  body: string;
+  tournamentId: string;
+}
+
+export interface Notifications {
+  requestPermission(): Promise<boolean>;
+  /** Resolves to false when the system does not allow notifications. */
+  show(notification: LocalNotification): Promise<boolean>;
+  /** Resolves to true only when it will fire on time with the app closed. */
+  schedule(notification: LocalNotification, fireAt: Date): Promise<boolean>;
+  getScheduledIds(): Promise<string[]>;
+  cancel(notificationId: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** Also reports the press that cold-started the app. Returns the unsubscribe function. */
+  onPress(listener: (tournamentId: string) => void): () => void;
+  /** Android only: keeps the socket open in the background. */
+  foregroundService?: {
+    start(notification: LocalNotification): Promise<void>;
+    stop(): Promise<void>;
+  };
+}
