@@ -1,6 +1,8 @@
 import type {GeoNamesRecord} from './geonames';
 
 const RUSSIAN_NAME_PATTERN = /^[А-ЯЁ][А-ЯЁа-яё -]+$/;
+/** Ukrainian, Church Slavonic and machine-made spellings: Омськ, Москъва, Пушчино. */
+const FOREIGN_SPELLING_PATTERN = /ськ(?!о)|ць|ъ(?![еёюя])|шч/;
 
 // prettier-ignore
 const LATIN_BY_CYRILLIC: Record<string, string> = {
@@ -51,8 +53,9 @@ function measureSimilarity(left: string, right: string): number {
  * closest to `asciiName`, in its spelling with ё if the record has one.
  */
 export function pickRussianName(record: GeoNamesRecord): string {
-  const candidates = record.alternateNames.filter(name =>
-    RUSSIAN_NAME_PATTERN.test(name),
+  const candidates = record.alternateNames.filter(
+    name =>
+      RUSSIAN_NAME_PATTERN.test(name) && !FOREIGN_SPELLING_PATTERN.test(name),
   );
   const asciiName = record.asciiName.replace(/[iy]y\b/g, 'y');
   const scoreName = (name: string): number =>
