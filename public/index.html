@@ -1,0 +1,26 @@
+<!doctype html>
+<html lang="ru">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="description"
+      content="Расписание турниров, запись и рейтинг спортивного покера в клубах России" />
+    <meta
+      name="theme-color"
+      content="#f4f4f5"
+      media="(prefers-color-scheme: light)" />
+    <meta
+      name="theme-color"
+      content="#16181b"
+      media="(prefers-color-scheme: dark)" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <title>Финалка</title>
+  </head>
+  <body>
+    <noscript>Включите JavaScript, чтобы открыть «Финалку».</noscript>
+    <div id="root"></div>
+  </body>
+</html>

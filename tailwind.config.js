@@ -1,0 +1,55 @@
+const {LAYOUT, THEME_COLORS} = require('./src/constants/theme');
+
+const toRgbChannels = hex =>
+  hex
+    .match(/\w\w/g)
+    .map(channel => parseInt(channel, 16))
+    .join(' ');
+
+const toCssVariables = colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([token, hex]) => [
+      `--color-${token}`,
+      toRgbChannels(hex),
+    ]),
+  );
+
+const tokenColors = Object.fromEntries(
+  Object.keys(THEME_COLORS.light).map(token => [
+    token,
+    `rgb(var(--color-${token}) / <alpha-value>)`,
+  ]),
+);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // react-native-web has its own reset.
+  corePlugins: {preflight: false},
+  theme: {
+    colors: {transparent: 'transparent', ...tokenColors},
+    // Each weight is a separate font file, so `font-bold` selects a family.
+    fontFamily: {
+      normal: ['Onest-Regular', 'sans-serif'],
+      semibold: ['Onest-SemiBold', 'sans-serif'],
+      bold: ['Onest-Bold', 'sans-serif'],
+    },
+    fontWeight: {},
+    extend: {
+      borderRadius: {card: `${LAYOUT.cardRadius}px`},
+      maxWidth: {
+        column: `${LAYOUT.columnWidth}px`,
+        wide: `${LAYOUT.wideColumnWidth}px`,
+      },
+    },
+  },
+  plugins: [
+    ({addBase}) =>
+      addBase({
+        ':root': toCssVariables(THEME_COLORS.light),
+        '.dark:root': toCssVariables(THEME_COLORS.dark),
+      }),
+  ],
+};
