@@ -1,0 +1,3 @@
+export const alertClientFrameSchemas = [] as const;
+
+export type AlertServerFrame = never;

@@ -1,0 +1,3 @@
+import type {ErrorTable} from '../api/definitions';
+
+export const authErrors = {} satisfies ErrorTable;

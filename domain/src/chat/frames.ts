@@ -1,0 +1,3 @@
+export const chatClientFrameSchemas = [] as const;
+
+export type ChatServerFrame = never;

@@ -1,0 +1,3 @@
+import type {RouteTable} from '../api/definitions';
+
+export const resultRoutes = {} satisfies RouteTable;

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import {alertClientFrameSchemas, type AlertServerFrame} from '../alerts/frames';
+import type {ErrorBody} from '../api/errors';
+import {chatClientFrameSchemas, type ChatServerFrame} from '../chat/frames';
+import {LANGUAGES} from '../common/language';
+import {liveClientFrameSchemas, type LiveServerFrame} from '../live/frames';
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('auth'),
+    accessToken: z.string().max(1024),
+    language: z.enum(LANGUAGES).optional(),
+  }),
+  z.object({type: z.literal('ping')}),
+  ...alertClientFrameSchemas,
+  ...chatClientFrameSchemas,
+  ...liveClientFrameSchemas,
+]);
+export type ClientFrame = z.output<typeof clientFrameSchema>;
+
+export type ServerFrame =
+  | {type: 'authenticated'}
+  | {type: 'pong'; serverTime: string}
+  | ({type: 'error'} & ErrorBody)
+  | AlertServerFrame
+  | ChatServerFrame
+  | LiveServerFrame;
+
+export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<
+  ServerFrame,
+  {type: Type}
+>;
+
+export const CLOSE_CODES = {
+  /** Frames may have been missed: reconnect and catch up. */
+  restart: 1012,
+  sessionRevoked: 4401,
+} as const;

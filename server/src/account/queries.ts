@@ -1,0 +1,31 @@
+import type {User} from '@finalka/domain/account/schemas';
+import type {Config} from '../config';
+import type {Queryable, SqlFragment} from '../database/connect';
+import {requireRow} from '../database/rows';
+import {selectPhotoUrl} from './personColumns';
+
+/** True when the joined `users` row has proved a contact in MODERATOR_CONTACTS. */
+export function selectIsModerator(sql: Queryable, config: Config): SqlFragment {
+  return sql`exists (
+    select from contacts
+    where contacts.user_id = users.id and contacts.contact = any(${config.MODERATOR_CONTACTS})
+  )`;
+}
+
+export async function getUser(
+  {sql, config}: {sql: Queryable; config: Config},
+  userId: string,
+): Promise<User> {
+  const rows = await sql<User[]>`
+    select users.*, cities.name as city, ${selectPhotoUrl(sql)},
+      array(select contact from contacts where user_id = users.id order by verified_at) as contacts,
+      case
+        when ${selectIsModerator(sql, config)} then 'moderator'
+        when users.club_id is not null then 'clubAdmin'
+        else 'player'
+      end as role
+    from users
+    left join cities on cities.id = users.city_id
+    where users.id = ${userId}`;
+  return requireRow(rows, 'user_not_found');
+}

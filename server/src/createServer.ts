@@ -1,0 +1,64 @@
+import type {FastifyInstance} from 'fastify';
+import {createAccessTokens} from './auth/accessTokens';
+import type {ServerContext, ServerDependencies} from './context';
+import {connectDatabase} from './database/connect';
+import {migrateDatabase} from './database/migrate';
+import {createApp} from './http/createApp';
+import {startWorker} from './jobs/worker';
+import {createLogger} from './logger';
+import {jobs} from './modules';
+import {loadCityDirectory} from './system/cities';
+
+const DATABASE_CLOSE_TIMEOUT_SECONDS = 5;
+
+interface ServerOptions {
+  /** The built web app. Without it only the API is served. */
+  webDirectory?: string;
+  runsJobs: boolean;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+  /** Resolves to the server's base URL. */
+  listen(): Promise<string>;
+  /** Finishes the requests and jobs in progress, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** Connects to the database and migrates it. */
+export async function createContext(
+  dependencies: ServerDependencies,
+): Promise<ServerContext> {
+  const {config, clock} = dependencies;
+  const log = createLogger(config.LOG_LEVEL);
+  const sql = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  await migrateDatabase({sql, config, log});
+  return {
+    ...dependencies,
+    sql,
+    log,
+    accessTokens: createAccessTokens(config.TOKEN_SECRET, clock),
+    cities: await loadCityDirectory(sql),
+  };
+}
+
+export async function createServer(
+  dependencies: ServerDependencies,
+  {webDirectory, runsJobs}: ServerOptions,
+): Promise<Server> {
+  const context = await createContext(dependencies);
+  const app = await createApp(context, webDirectory);
+  const worker = runsJobs ? await startWorker(context, jobs) : null;
+
+  return {
+    app,
+    context,
+    listen: () =>
+      app.listen({host: context.config.HOST, port: context.config.PORT}),
+    async close() {
+      await Promise.all([app.close(), worker?.stop()]);
+      await context.sql.end({timeout: DATABASE_CLOSE_TIMEOUT_SECONDS});
+    },
+  };
+}

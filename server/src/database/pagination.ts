@@ -1,0 +1,38 @@
+import {ApiError} from '@finalka/domain/api/errors';
+import type {Page} from '@finalka/domain/common/schemas';
+import type * as z from 'zod';
+
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+export function decodeCursor<SortKey>(
+  sortKeySchema: z.ZodType<SortKey>,
+  cursor: string | undefined,
+): SortKey | null {
+  if (!cursor) {
+    return null;
+  }
+  try {
+    return sortKeySchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw new ApiError('invalid_cursor');
+  }
+}
+
+/** Builds a page from a query that asked for `limit + 1` rows. */
+export function buildPage<Row>(
+  rows: readonly Row[],
+  limit: number,
+  getSortKey: (row: Row) => unknown,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  const hasNextPage = rows.length > limit && lastItem !== undefined;
+  return {
+    items,
+    nextCursor: hasNextPage ? encodeCursor(getSortKey(lastItem)) : null,
+  };
+}

@@ -1,0 +1,23 @@
+import type {ServerFrame} from '@finalka/domain/socket/frames';
+import type {Queryable} from '../database/connect';
+
+export const BUS_CHANNEL = 'socket_bus';
+
+export type Topic =
+  `${'user' | 'session' | 'channel' | 'tournament'}:${string}`;
+
+/** What every server does, in this order, to its connections that subscribe to `topic`. */
+export interface BusMessage {
+  topic: Topic;
+  frame?: ServerFrame;
+  closeCode?: number;
+}
+
+/** Delivered to all servers when the transaction commits. PostgreSQL limits a message to 8000 bytes. */
+export async function publishMessages(
+  sql: Queryable,
+  messages: BusMessage[],
+): Promise<void> {
+  const payloads = messages.map(message => JSON.stringify(message));
+  await sql`select pg_notify(${BUS_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`;
+}

@@ -1,0 +1,59 @@
+import {randomUUID} from 'node:crypto';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+} from '../../dev/database/admin';
+import {LOCAL_ENVIRONMENT} from '../../dev/environment';
+import {FakeSender} from '../../dev/fakes/FakeSender';
+import {parseConfig} from '../../server/src/config';
+import {createServer} from '../../server/src/createServer';
+import {createTestClient} from './testClient';
+import {FakeClock} from './FakeClock';
+
+export async function createTestDatabase() {
+  const name = `finalka_test_${randomUUID().replaceAll('-', '')}`;
+  await createDatabase(name);
+  return {url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
+}
+
+/** Starts the real server on a free port. Without `databaseUrl` it creates a database and drops it on close. */
+export async function startTestServer({
+  databaseUrl = undefined,
+  environment = {},
+  clock = new FakeClock(),
+  mailer = new FakeSender(),
+  smsSender = new FakeSender(),
+  webDirectory = undefined,
+  runsJobs = false,
+} = {}) {
+  const ownDatabase = databaseUrl ? null : await createTestDatabase();
+  const config = parseConfig({
+    ...LOCAL_ENVIRONMENT,
+    DATABASE_URL: databaseUrl ?? ownDatabase.url,
+    DATABASE_POOL_SIZE: '6',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const server = await createServer(
+    {config, clock, mailer, smsSender},
+    {webDirectory, runsJobs},
+  );
+  const url = await server.listen();
+
+  return {
+    url,
+    databaseUrl: config.DATABASE_URL,
+    context: server.context,
+    sql: server.context.sql,
+    clock,
+    mailer,
+    smsSender,
+    anonymous: createTestClient(url, () => null),
+    async close() {
+      await server.close();
+      await ownDatabase?.drop();
+    },
+  };
+}
