@@ -1,4 +1,4 @@
-import corrections from './corrections.json';
+import {applyCorrections, type CorrectedRecord} from './corrections';
 import type {GeoNamesRecord} from './geonames';
 import {pickRussianName, romanizeName} from './names';
 import regions from './regions.json';
@@ -15,30 +15,9 @@ export interface City {
   population: number;
 }
 
-type CorrectedRecord = GeoNamesRecord & {name?: string; latinName?: string};
-
 const MIN_POPULATION = 10_000;
 /** GeoNames codes of a city district, a historical settlement and an abandoned one. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ'];
-
-function applyCorrections(records: GeoNamesRecord[]): CorrectedRecord[] {
-  const excludedIds = new Set(corrections.excluded.map(({id}) => id));
-  const overrides = new Map<number, Partial<CorrectedRecord>>(
-    corrections.overrides.map(override => [override.id, override]),
-  );
-  const sourceIds = new Set(records.map(({id}) => id));
-  const unknownIds = [...excludedIds, ...overrides.keys()].filter(
-    id => !sourceIds.has(id),
-  );
-  if (unknownIds.length > 0) {
-    throw new Error(
-      `corrections.json has ids that the source lacks: ${unknownIds.join(', ')}`,
-    );
-  }
-  return records
-    .filter(({id}) => !excludedIds.has(id))
-    .map(record => ({...record, ...overrides.get(record.id)}));
-}
 
 function convertRecord(record: CorrectedRecord): Omit<City, 'hasNamesake'> {
   const {id, lat, lng, population, regionCode} = record;
@@ -80,7 +59,7 @@ export function buildCities(records: GeoNamesRecord[]): City[] {
     const knownRegions = regionsByName.get(normalizeName(name)) ?? [];
     if (knownRegions.includes(region)) {
       throw new Error(
-        `Record ${id} duplicates ${name}, ${region}: exclude one in corrections.json`,
+        `Record ${id} duplicates ${name}, ${region}: add one to exclusions.json`,
       );
     }
     regionsByName.set(normalizeName(name), [...knownRegions, region]);

@@ -24,8 +24,9 @@ function romanizeLetter(letter: string): string {
 export function romanizeName(name: string): string {
   return name
     .replace(/[иы]й(?![а-яё])/g, 'y')
+    .replace(/ьи/g, 'yi')
     .replace(/Е/g, 'Ye')
-    .replace(/(?<=[аеёиоуыэюяъь])е/gi, 'ye')
+    .replace(/(?<=[аеёиоуэюяъь])е/gi, 'ye')
     .replace(/[а-яё]/gi, romanizeLetter);
 }
 
@@ -67,7 +68,7 @@ export function pickRussianName(record: GeoNamesRecord): string {
     .at(-1);
   if (closestName === undefined) {
     throw new Error(
-      `Record ${record.id} (${record.asciiName}) has no Russian name: set one in corrections.json`,
+      `Record ${record.id} (${record.asciiName}) has no Russian name: set one in overrides.json`,
     );
   }
   return (
