@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
 import type {TextInputProps} from 'react-native';
-import type {Coordinates, MapViewProps} from './map';
+import type {Coordinates, MapViewProps, RouteDestination} from './map';
 import type {Notifications} from './notifications';
 import type {DateTimePickerProps, PickedPhoto} from './pickers';
 import type {QrScannerProps} from './scanner';
@@ -17,6 +17,15 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export type VibrationResult = 'success' | 'error';
+
+export interface Presentation {
+  /** Silent until the user has interacted with the page. */
+  playChime(): void;
+  /** Call from a press handler. */
+  toggleFullscreen(): Promise<void>;
+}
+
 /** Everything that differs between a phone and a browser. Each entry point supplies one. */
 export interface Device {
   platform: 'ios' | 'android' | 'web';
@@ -28,9 +37,12 @@ export interface Device {
   getLanguageTags(): string[];
   /** Asks for permission. Resolves to null when denied, timed out or switched off. */
   getCurrentPosition(): Promise<Coordinates | null>;
-  /** Resolves to null when the user cancels. */
+  /** Resolves to null when the user cancels. Rejects when the file is not a readable image. */
   pickPhoto(): Promise<PickedPhoto | null>;
-  openRoute(destination: Coordinates & {name: string}): Promise<void>;
+  openRoute(destination: RouteDestination): Promise<void>;
+  vibrate(result: VibrationResult): void;
+  /** Browser only: sound and full screen for the TV board. */
+  presentation?: Presentation;
   /** Absent in a browser, where a page cannot open the permission settings. */
   openSettings?: () => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

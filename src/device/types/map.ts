@@ -3,13 +3,19 @@ export interface Coordinates {
   lng: number;
 }
 
+export interface RouteDestination extends Coordinates {
+  name: string;
+}
+
 export interface MapCamera {
   center: Coordinates;
   zoom: number;
 }
 
 export interface MapViewport {
+  /** `west` exceeds `east` when the view crosses the 180th meridian. */
   bounds: [west: number, south: number, east: number, north: number];
+  /** An integer: the world is 256 × 2^zoom points wide. */
   zoom: number;
 }
 
@@ -21,11 +27,30 @@ export interface MapMarker extends Coordinates {
   accessibilityLabel: string;
 }
 
+export interface CityLabel extends Coordinates {
+  name: string;
+  population: number;
+}
+
+export interface MapTiles {
+  /** For example `https://tiles.example.ru/{z}/{x}/{y}.png`. */
+  urlTemplate: string;
+  /** Plain text. */
+  attribution: string;
+}
+
+/** The map fills its parent. */
 export interface MapViewProps {
   /** The map moves whenever this object changes identity. */
   camera: MapCamera;
   markers: MapMarker[];
   colorScheme: 'light' | 'dark';
+  /** Browser only: the names drawn on the bundled outline. */
+  cityLabels: readonly CityLabel[];
+  /** Browser only: the operator's street tiles, drawn over the outline. */
+  tiles: MapTiles | null;
+  /** Height of whatever floats over the bottom edge; the attribution stays above it. */
+  bottomInset?: number;
   onViewportChange?: (viewport: MapViewport) => void;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;

@@ -1,5 +1,6 @@
+/** `connection` is silent and meant for the foreground service. */
 export type NotificationChannelId =
-  'start' | 'time_change' | 'final_table' | 'general';
+  'start' | 'time_change' | 'final_table' | 'general' | 'connection';
 
 export interface LocalNotification {
   /** Reusing an id replaces the earlier notification. */
@@ -11,6 +12,8 @@ export interface LocalNotification {
 }
 
 export interface Notifications {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Resolves to false when the system does not allow notifications. */
   show(notification: LocalNotification): Promise<boolean>;
@@ -21,9 +24,15 @@ export interface Notifications {
   cancelAll(): Promise<void>;
   /** Also reports the press that cold-started the app. Returns the unsubscribe function. */
   onPress(listener: (tournamentId: string) => void): () => void;
+  /** Android only: without this permission a scheduled notification can be an hour late. */
+  exactAlarms?: {
+    hasPermission(): Promise<boolean>;
+    openSettings(): Promise<void>;
+  };
   /** Android only: keeps the socket open in the background. */
   foregroundService?: {
-    start(notification: LocalNotification): Promise<void>;
+    /** Resolves to false in the background, where Android forbids starting a service. */
+    start(notification: LocalNotification): Promise<boolean>;
     stop(): Promise<void>;
   };
 }

@@ -1,7 +1,7 @@
 export interface PickedPhoto {
   /** Displayable in an Image. */
   uri: string;
-  /** JPEG bytes, at most 1024 px on the longer side. */
+  /** JPEG bytes (a phone keeps a PNG or GIF in its format), at most 1024 px on the longer side. */
   base64: string;
 }
 

@@ -1,7 +1,9 @@
+/** `missing` also covers a camera that exists but failed to start. */
 export type CameraState =
   | {status: 'starting' | 'denied' | 'missing'}
   | {status: 'ready'; hasTorch: boolean};
 
+/** The preview fills its parent. */
 export interface QrScannerProps {
   isActive: boolean;
   isTorchOn: boolean;

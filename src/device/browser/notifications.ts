@@ -1,0 +1,114 @@
+import type {LocalNotification, Notifications} from '../types/notifications';
+
+const pressListeners = new Set<(tournamentId: string) => void>();
+/** Notifications shown without a service worker, by id; the browser cannot list them. */
+const pageNotifications = new Map<string, Notification>();
+
+/** Safari on iOS has the API only in an installed web app. */
+function isSupported(): boolean {
+  return 'Notification' in window;
+}
+
+async function hasPermission(): Promise<boolean> {
+  return isSupported() && Notification.permission === 'granted';
+}
+
+async function getActiveRegistration(): Promise<ServiceWorkerRegistration | null> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  return registration?.active ? registration : null;
+}
+
+async function getDisplayedNotifications(): Promise<Notification[]> {
+  if (!isSupported()) {
+    return [];
+  }
+  const registration = await getActiveRegistration();
+  const workerNotifications = (await registration?.getNotifications()) ?? [];
+  return [...pageNotifications.values(), ...workerNotifications];
+}
+
+function showPageNotification({
+  id,
+  title,
+  body,
+  tournamentId,
+}: LocalNotification): boolean {
+  try {
+    const notification = new Notification(title, {body, tag: id});
+    notification.addEventListener('click', () => {
+      window.focus();
+      notification.close();
+      pressListeners.forEach(listener => listener(tournamentId));
+    });
+    pageNotifications.set(id, notification);
+    return true;
+  } catch {
+    // The constructor always throws in mobile Chrome.
+    return false;
+  }
+}
+
+export const notifications: Notifications = {
+  hasPermission,
+
+  async requestPermission() {
+    return (
+      isSupported() && (await Notification.requestPermission()) === 'granted'
+    );
+  },
+
+  async show(notification) {
+    if (!(await hasPermission())) {
+      return false;
+    }
+    const registration = await getActiveRegistration();
+    if (!registration) {
+      return showPageNotification(notification);
+    }
+    const {id, title, body, tournamentId} = notification;
+    await registration.showNotification(title, {
+      body,
+      tag: id,
+      data: {tournamentId},
+    });
+    return true;
+  },
+
+  // A closed page cannot wake itself.
+  schedule: async () => false,
+  getScheduledIds: async () => [],
+
+  async cancel(notificationId) {
+    const displayed = await getDisplayedNotifications();
+    displayed
+      .filter(({tag}) => tag === notificationId)
+      .forEach(notification => notification.close());
+    pageNotifications.delete(notificationId);
+  },
+
+  async cancelAll() {
+    const displayed = await getDisplayedNotifications();
+    displayed.forEach(notification => notification.close());
+    pageNotifications.clear();
+  },
+
+  onPress(listener) {
+    function handleWorkerMessage({data}: MessageEvent): void {
+      if (
+        data?.type === 'notification-press' &&
+        typeof data.tournamentId === 'string'
+      ) {
+        listener(data.tournamentId);
+      }
+    }
+    pressListeners.add(listener);
+    navigator.serviceWorker?.addEventListener('message', handleWorkerMessage);
+    return () => {
+      pressListeners.delete(listener);
+      navigator.serviceWorker?.removeEventListener(
+        'message',
+        handleWorkerMessage,
+      );
+    };
+  },
+};
