@@ -26,8 +26,14 @@ module.exports = {
   content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // react-native-web has its own reset.
-  corePlugins: {preflight: false},
+  corePlugins: {
+    // react-native-web has its own reset.
+    preflight: false,
+    // These set a CSS variable in every colour class, which costs a context provider on phones.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors: {transparent: 'transparent', ...tokenColors},
     // Each weight is a separate font file, so `font-bold` selects a family.
@@ -38,7 +44,6 @@ module.exports = {
     },
     fontWeight: {},
     extend: {
-      borderRadius: {card: `${LAYOUT.cardRadius}px`},
       maxWidth: {
         column: `${LAYOUT.columnWidth}px`,
         wide: `${LAYOUT.wideColumnWidth}px`,

@@ -81,6 +81,5 @@ export const LAYOUT = {
   gutter: 20,
   columnWidth: 450,
   wideColumnWidth: 1100,
-  cardRadius: 24,
   tabBarHeight: 66,
 };

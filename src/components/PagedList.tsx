@@ -1,0 +1,80 @@
+import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Notice} from './Notice';
+import {QueryList, type ListProps} from './QueryList';
+import {Spinner} from './Spinner';
+
+type PagedQuery<Item> = UseInfiniteQueryResult<
+  InfiniteData<{items: readonly Item[]}>
+>;
+
+interface PagedListProps<Item> extends ListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Replaces the items of the loaded pages, for example to leave some out. */
+  items?: readonly Item[];
+}
+
+function NextPageStatus<Item>({
+  query,
+}: {
+  query: PagedQuery<Item>;
+}): ReactElement {
+  const {t} = useTranslation();
+  if (query.isPaused) {
+    return <Notice tone="warning" message={t('kit.noConnectionHint')} />;
+  }
+  if (query.isError && !query.isFetching) {
+    return (
+      <Notice
+        tone="error"
+        message={query.error.message}
+        action={{
+          label: t('kit.retry'),
+          onPress: () => void query.fetchNextPage(),
+        }}
+      />
+    );
+  }
+  return <Spinner />;
+}
+
+/** A `QueryList` that loads the next page of an infinite query as its end comes into view. */
+export function PagedList<Item>({
+  query,
+  items,
+  footer,
+  ...props
+}: PagedListProps<Item>): ReactElement {
+  const loadedItems = useMemo(
+    () => query.data?.pages.flatMap(page => page.items),
+    [query.data],
+  );
+
+  async function loadNextPage(): Promise<void> {
+    // With cancelRefetch off, a call during a refetch only waits for that refetch.
+    if (query.isRefetching) {
+      await query.fetchNextPage({cancelRefetch: false});
+    }
+    await query.fetchNextPage({cancelRefetch: false});
+  }
+
+  return (
+    <QueryList
+      query={query}
+      items={items ?? loadedItems}
+      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      footer={
+        query.hasNextPage ? (
+          <View className="py-3">
+            <NextPageStatus query={query} />
+          </View>
+        ) : (
+          footer
+        )
+      }
+      {...props}
+    />
+  );
+}

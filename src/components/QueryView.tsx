@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import {QueryFallback, type QueryStatus} from './internal/QueryFallback';
+
+interface QueryViewProps<Data> {
+  query: QueryStatus & {data: Data | undefined};
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Cached data stays on screen when a refetch fails or is paused. */
+export function QueryView<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  return query.data === undefined ? (
+    <QueryFallback query={query} skeleton={skeleton} />
+  ) : (
+    children(query.data)
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+} from 'react';
+import {Modal} from 'react-native';
+import {create} from 'zustand';
+import {ToastHost} from '../Toast';
+import {
+  SHEET_ANIMATION_MS,
+  type SheetPanelComponent,
+  type SheetPanelProps,
+} from './sheetTypes';
+
+// Keeps the sheet, gesture and animation libraries out of the browser's first download.
+// The cast restores the type parameter that `lazy` drops.
+const SheetPanel = lazy(async () => {
+  const panelModule = await import(
+    /* webpackChunkName: "sheet", webpackPrefetch: true */ './SheetPanel'
+  );
+  return {default: panelModule.SheetPanel};
+}) as SheetPanelComponent;
+
+const useClosingSheetCount = create<number>(() => 0);
+
+/**
+ * Stays true during the closing animation, and waits for other sheets to finish closing,
+ * because iOS cannot present a modal while a sibling is still presented.
+ */
+function useIsPresented(isOpen: boolean): boolean {
+  const [isPresented, setIsPresented] = useState(false);
+  const closingSheetCount = useClosingSheetCount();
+  const isClosing = isPresented && !isOpen;
+
+  useLayoutEffect(() => {
+    if (!isClosing) {
+      return;
+    }
+    useClosingSheetCount.setState(count => count + 1);
+    const timer = setTimeout(() => setIsPresented(false), SHEET_ANIMATION_MS);
+    return () => {
+      clearTimeout(timer);
+      useClosingSheetCount.setState(count => count - 1);
+    };
+  }, [isClosing]);
+
+  useEffect(() => {
+    // The store is read again because a sibling may have started closing in this commit.
+    if (isOpen && useClosingSheetCount.getState() === 0) {
+      setIsPresented(true);
+    }
+  }, [closingSheetCount, isOpen]);
+
+  return isPresented;
+}
+
+/** `Modal` supplies the dialog role, the focus trap, Escape and the Android back button. */
+export function SheetModal<Item>(
+  props: SheetPanelProps<Item>,
+): ReactElement | null {
+  const {isOpen, onClose} = props;
+  const isPresented = useIsPresented(isOpen);
+  // Callers often clear a sheet's data on close, so the last content stays while it slides out.
+  const [openProps, setOpenProps] = useState(props);
+  if (isOpen && openProps !== props) {
+    setOpenProps(props);
+  }
+
+  function handleClose(): void {
+    if (isOpen) {
+      onClose();
+    }
+  }
+
+  if (!isPresented) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={openProps.title}
+      onRequestClose={handleClose}>
+      <Suspense>
+        <SheetPanel {...openProps} isOpen={isOpen} onClose={handleClose} />
+      </Suspense>
+      <ToastHost />
+    </Modal>
+  );
+}
