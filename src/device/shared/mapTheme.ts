@@ -1,15 +1,30 @@
+import {THEME_COLORS} from '../../constants/theme';
+
+const {light, dark} = THEME_COLORS;
+
 export const MAP_COLORS = {
-  light: {land: '#fbfbfc', water: '#d6dcf2', road: '#e4e4e8', label: '#55575c'},
-  dark: {land: '#2a2d33', water: '#171a2b', road: '#3d4048', label: '#aaabad'},
+  light: {
+    land: light.raised,
+    water: '#d6dcf2',
+    road: light.line,
+    label: light.secondary,
+  },
+  dark: {
+    land: dark.raised,
+    water: '#171a2b',
+    road: '#3d4048',
+    label: dark.secondary,
+  },
 };
 
+/** The same in both themes. */
 export const MARKER_COLORS = {
-  pin: '#bcdc64',
-  selectedPin: '#7676ee',
-  cluster: '#5454a9',
-  clusterHalo: '#7676ee59',
-  clusterText: '#ffffff',
-  outline: '#16181b',
+  pin: light.lime,
+  selectedPin: light.violet,
+  cluster: light['violet-text'],
+  clusterHalo: `${light.violet}59`,
+  clusterText: light.white,
+  outline: light['on-accent'],
 };
 
 export const MARKER_SIZE = 44;

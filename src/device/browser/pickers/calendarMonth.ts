@@ -9,7 +9,7 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function getMonthStart(month: string): Date {
+function getMonthStart(month: string): Date {
   return parseWallClock('date', `${month}-01`);
 }
 
