@@ -1,16 +1,23 @@
-/** Frozen until a test moves it. */
+const FROZEN_TIME_MS = Date.parse('2030-03-01T09:00:00Z');
+
+/** Frozen until a test moves it. Given `Date.now`, it also runs by itself. */
 export class FakeClock {
-  private timeMs = Date.parse('2030-03-01T09:00:00Z');
+  private readonly getBaseTimeMs: () => number;
+  private offsetMs = 0;
+
+  constructor(getBaseTimeMs = () => FROZEN_TIME_MS) {
+    this.getBaseTimeMs = getBaseTimeMs;
+  }
 
   now() {
-    return new Date(this.timeMs);
+    return new Date(this.getBaseTimeMs() + this.offsetMs);
   }
 
   set(instant: string | Date) {
-    this.timeMs = new Date(instant).getTime();
+    this.offsetMs = new Date(instant).getTime() - this.getBaseTimeMs();
   }
 
   advance(durationMs: number) {
-    this.timeMs += durationMs;
+    this.offsetMs += durationMs;
   }
 }

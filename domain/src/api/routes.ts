@@ -46,13 +46,6 @@ export type RouteInput<Name extends RouteName> = {
   [Part in InputPart<Name>]: z.input<Routes[Name][Part]>;
 };
 
-/** The input argument, optional for a route that takes none. */
-export type RouteArguments<Name extends RouteName> = [InputPart<Name>] extends [
-  never,
-]
-  ? [input?: RouteInput<Name>]
-  : [input: RouteInput<Name>];
-
 /** What a handler receives after validation. */
 export type ParsedRouteInput<Name extends RouteName> = {
   [Part in InputPart<Name>]: z.output<Routes[Name][Part]>;

@@ -1,5 +1,9 @@
 import {fromZonedTime, getTimezoneOffset} from 'date-fns-tz';
-import {DAY_MS} from './duration';
+import {DAY_MS, HOUR_MS} from './duration';
+import type {Language, LocalizedText} from './language';
+
+const MOSCOW_UTC_OFFSET_HOURS = 3;
+const MOSCOW_ZONE_NAME: LocalizedText = {en: 'MSK', ru: 'МСК'};
 
 /** A wall-clock reading: `yyyy-MM-dd` and `HH:mm`. */
 export interface ClubTime {
@@ -29,4 +33,13 @@ export function addDays(day: string, dayCount: number): string {
   return new Date(Date.parse(day) + dayCount * DAY_MS)
     .toISOString()
     .slice(0, 10);
+}
+
+/** Names a zone by its offset from Moscow, as Russians do: «МСК», «МСК+2». */
+export function formatZoneName(instant: Date | string, timeZone: string, language: Language): string {
+  const hours = getUtcOffsetMs(instant, timeZone) / HOUR_MS - MOSCOW_UTC_OFFSET_HOURS;
+  if (hours === 0) {
+    return MOSCOW_ZONE_NAME[language];
+  }
+  return `${MOSCOW_ZONE_NAME[language]}${hours > 0 ? '+' : '−'}${Math.abs(hours)}`;
 }

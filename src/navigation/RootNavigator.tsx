@@ -1,0 +1,54 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AlertListener} from '../components/alerts/AlertListener';
+import {AchievementCelebration} from '../components/rating/AchievementCelebration';
+import {useSocketConnection} from '../hooks/useSocketConnection';
+import {useThemeColors} from '../hooks/useThemeColors';
+import {useServerClient} from '../services/ServerClient';
+import {useSessionStore, type Session} from '../store/sessionStore';
+import {createLinking} from './linking';
+import {ScreenBoundary} from './ScreenBoundary';
+import {STACK_SCREENS} from './screens';
+import {TabNavigator} from './TabNavigator';
+import type {RootStackParamList, SessionPhase} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function getSessionPhase(session: Session | null): SessionPhase {
+  if (!session) {
+    return 'signedOut';
+  }
+  return session.hasProfile ? 'signedIn' : 'profileSetup';
+}
+
+export function RootNavigator(): ReactElement {
+  const {t} = useTranslation();
+  const {serverUrl} = useServerClient();
+  const {page} = useThemeColors();
+  const currentPhase = useSessionStore(({session}) => getSessionPhase(session));
+  const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
+  const theme = useMemo(() => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: page}}), [page]);
+  const screens = STACK_SCREENS.filter(([, {phase = 'signedIn'}]) => phase === currentPhase || phase === 'always');
+  useSocketConnection();
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{formatter: () => t('common.appName')}}>
+      <Stack.Navigator
+        // A link that was opened while signed out is followed after sign-in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenLayout={ScreenBoundary}
+        screenOptions={{headerShown: false}}>
+        {currentPhase === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {screens.map(([name, {component}]) => <Stack.Screen key={name} name={name} component={component} />)}
+      </Stack.Navigator>
+      {currentPhase === 'signedIn' && (
+        <>
+          <AlertListener />
+          <AchievementCelebration />
+        </>
+      )}
+    </NavigationContainer>
+  );
+}

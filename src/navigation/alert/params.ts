@@ -1,0 +1,3 @@
+export type AlertParamList = {
+  Inbox: undefined;
+};

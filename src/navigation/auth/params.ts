@@ -1,0 +1,4 @@
+export type AuthParamList = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+};

@@ -1,0 +1,3 @@
+export type ChatParamList = {
+  ClubChat: {clubId: string};
+};

@@ -1,0 +1,4 @@
+export type FloorParamList = {
+  Scanner: {tournamentId?: string} | undefined;
+  LiveControl: {tournamentId: string};
+};

@@ -1,0 +1,4 @@
+export type LiveParamList = {
+  TvBoard: {token: string};
+  ClubAnalytics: {clubId: string};
+};

@@ -1,0 +1,6 @@
+export type ModerationParamList = {
+  Reports: undefined;
+  UserSearch: undefined;
+  ModerationLog: undefined;
+  BlockedUsers: undefined;
+};

@@ -1,0 +1,4 @@
+export type ProfileParamList = {
+  EditProfile: undefined;
+  Settings: undefined;
+};

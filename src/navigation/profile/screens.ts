@@ -1,0 +1,4 @@
+import type {ScreenTable} from '../types';
+import type {ProfileParamList} from './params';
+
+export const profileScreens: ScreenTable<ProfileParamList> = {};

@@ -1,0 +1,7 @@
+export type RatingParamList = {
+  Achievements: undefined;
+  History: undefined;
+  PlayerCard: {userId: string};
+  Seasons: undefined;
+  ResultCorrection: {tournamentId: string};
+};

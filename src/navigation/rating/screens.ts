@@ -1,0 +1,4 @@
+import type {ScreenTable} from '../types';
+import type {RatingParamList} from './params';
+
+export const ratingScreens: ScreenTable<RatingParamList> = {};

@@ -1,0 +1,6 @@
+export type TournamentParamList = {
+  TournamentDetail: {tournamentId: string};
+  Pass: {tournamentId: string};
+  ClubTournaments: undefined;
+  TournamentForm: {tournamentId?: string; copyOfId?: string} | undefined;
+};

@@ -1,0 +1,4 @@
+import type {ScreenTable} from '../types';
+import type {TournamentParamList} from './params';
+
+export const tournamentScreens: ScreenTable<TournamentParamList> = {};

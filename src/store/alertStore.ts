@@ -1,0 +1,3 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useAlertStore = createPersistedStore('alerts', {});

@@ -1,0 +1,88 @@
+import {addDays, formatZoneName, getUtcOffsetMs, toClubTime} from '@finalka/domain/common/clubTime';
+import {MINUTE_MS} from '@finalka/domain/common/duration';
+import type {Language} from '@finalka/domain/common/language';
+import {t} from 'i18next';
+import {getServerNow} from '../store/serverClockStore';
+import {getLanguage} from './i18n';
+
+function createPerLanguage<Formatter>(create: (locale: string) => Formatter): Record<Language, Formatter> {
+  return {en: create('en-GB'), ru: create('ru-RU')};
+}
+
+function createDayFormats(options: Intl.DateTimeFormatOptions): Record<Language, Intl.DateTimeFormat> {
+  return createPerLanguage(locale => new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}));
+}
+
+const INTEGER_FORMATS = createPerLanguage(locale => new Intl.NumberFormat(locale, {maximumFractionDigits: 0}));
+const DECIMAL_FORMATS = createPerLanguage(
+  locale => new Intl.NumberFormat(locale, {minimumFractionDigits: 1, maximumFractionDigits: 1}),
+);
+const DAY_FORMATS = {
+  short: createDayFormats({day: 'numeric', month: 'short'}),
+  long: createDayFormats({day: 'numeric', month: 'long'}),
+  weekday: createDayFormats({weekday: 'long', day: 'numeric', month: 'long'}),
+  year: createDayFormats({day: 'numeric', month: 'long', year: 'numeric'}),
+};
+
+export function formatInteger(value: number): string {
+  return INTEGER_FORMATS[getLanguage()].format(value);
+}
+
+export function formatDecimal(value: number): string {
+  return DECIMAL_FORMATS[getLanguage()].format(value);
+}
+
+export function formatRoubles(amount: number): string {
+  return t('common.roubles', {amount: formatInteger(amount)});
+}
+
+/** "3rd", «3-е». */
+export function formatOrdinal(value: number): string {
+  return t('common.ordinal', {count: value, ordinal: true});
+}
+
+/** "3rd place", «3-е место». */
+export function formatPlace(place: number): string {
+  return t('common.place', {ordinal: formatOrdinal(place)});
+}
+
+/** `day` is `yyyy-MM-dd`. */
+export function formatDay(day: string, style: keyof typeof DAY_FORMATS = 'long'): string {
+  const text = DAY_FORMATS[style][getLanguage()].format(new Date(day));
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "Today, 7 January" or "Friday 15 January". */
+export function formatDayHeading(day: string, today: string): string {
+  const date = formatDay(day);
+  switch (day) {
+    case today:
+      return t('common.today', {date});
+    case addDays(today, 1):
+      return t('common.tomorrow', {date});
+    case addDays(today, -1):
+      return t('common.yesterday', {date});
+    default:
+      return formatDay(day, 'weekday');
+  }
+}
+
+export function formatClubTime(instant: Date | string, timeZone: string): string {
+  return toClubTime(instant, timeZone).time;
+}
+
+/** "7 January", with the year when it is not the current one. */
+export function formatClubDate(instant: Date | string, timeZone: string): string {
+  const {day} = toClubTime(instant, timeZone);
+  const currentYear = toClubTime(getServerNow(), timeZone).day.slice(0, 4);
+  return formatDay(day, day.startsWith(currentYear) ? 'long' : 'year');
+}
+
+/** Names the zone as Russians do («МСК+2»), or returns null when the device's clock shows the same time. */
+export function formatZoneIfDifferent(instant: Date | string, timeZone: string): string | null {
+  const offsetMs = getUtcOffsetMs(instant, timeZone);
+  if (offsetMs === -new Date(instant).getTimezoneOffset() * MINUTE_MS) {
+    return null;
+  }
+  return formatZoneName(instant, timeZone, getLanguage());
+}
