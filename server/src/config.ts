@@ -62,6 +62,7 @@ const configSchema = z.object({
   OPERATOR_CONTACT: z.string(),
   MAP_TILE_URL: createUrlSchema(['https', 'http']).optional(),
   MAP_TILE_ATTRIBUTION: z.string().default(''),
+  MAX_PENDING_REQUESTS: countSchema.default(2000),
   WRITES_PER_USER_PER_MINUTE: countSchema.default(1200),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])

@@ -6,12 +6,17 @@ import Fastify, {
 } from 'fastify';
 import {randomUUID} from 'node:crypto';
 import type {ServerContext} from '../context';
+import {registerLegalPages} from '../legal/registerLegalPages';
 import {frameHandlers, routeHandlers} from '../modules';
 import {registerSocket} from '../socket/registerSocket';
 import {sendError} from './errorHandler';
 import {registerHealthRoutes} from './health';
 import {registerJsonBodyParser} from './jsonBody';
+import {registerLoadShedding} from './loadShedding';
+import {registerMetrics} from './metrics';
+import {registerOpenApi} from './openApi';
 import {registerRoutes} from './registerRoutes';
+import {registerRequestLog} from './requestLog';
 import {registerSecurityHeaders, registerWebApp} from './webApp';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -23,7 +28,6 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
-    // A request line can hold a TV board token.
     logController: new LogController({disableRequestLogging: true}),
     genReqId: () => randomUUID(),
     trustProxy: context.config.TRUSTED_PROXIES ?? false,
@@ -39,7 +43,14 @@ export async function createApp(
     done();
   });
 
+  registerRequestLog(app);
+  await registerLoadShedding(app, context.config);
+  if (context.config.METRICS_PORT !== undefined) {
+ await registerMetrics(app, context);
+}
+
   registerJsonBodyParser(app);
+  registerOpenApi(app);
   registerHealthRoutes(app, context);
   registerRoutes(app, context, routeHandlers);
   await registerSocket(app, context, frameHandlers);
@@ -47,6 +58,7 @@ export async function createApp(
   // A scope of its own keeps the pages' headers off the API's responses.
   await app.register(async pages => {
     await registerSecurityHeaders(pages, context.config);
+    registerLegalPages(pages, context.config);
     if (webDirectory) {
       await registerWebApp(pages, webDirectory);
     } else {
