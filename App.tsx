@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import './global.css';
 import {OfflineBanner} from './src/components/offline/OfflineBanner';
 import {ScreenBannerProvider} from './src/components/ScreenBanner';
@@ -12,7 +15,10 @@ import {useStartup} from './src/hooks/useStartup';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {QueryProvider} from './src/providers/QueryProvider';
 import {AppCrashScreen} from './src/screens/crash/CrashScreen';
-import {ServerClientProvider, type ServerClient} from './src/services/ServerClient';
+import {
+  ServerClientProvider,
+  type ServerClient,
+} from './src/services/ServerClient';
 import {usePreferenceStore} from './src/store/preferenceStore';
 
 interface AppProps {

@@ -13,4 +13,6 @@ const serverClient = createServerClient(buildConfig.serverUrl);
 const device = createPhoneDevice(buildConfig);
 
 registerNotificationHandlers();
-AppRegistry.registerComponent(appName, () => () => <App serverClient={serverClient} device={device} />);
+AppRegistry.registerComponent(appName, () => () => (
+  <App serverClient={serverClient} device={device} />
+));

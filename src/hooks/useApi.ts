@@ -1,4 +1,8 @@
-import type {RouteInput, RouteName, RouteResponse} from '@finalka/domain/api/routes';
+import type {
+  RouteInput,
+  RouteName,
+  RouteResponse,
+} from '@finalka/domain/api/routes';
 import type {Page} from '@finalka/domain/common/schemas';
 import {
   keepPreviousData,
@@ -20,9 +24,19 @@ type PagedRouteName = {
   [Name in RouteName]: RouteResponse<Name> extends Page<unknown> ? Name : never;
 }[RouteName];
 
-export type ApiQuery<Name extends RouteName> = UseQueryResult<RouteResponse<Name>, RequestError>;
-export type ApiPagedQuery<Name extends RouteName> = UseInfiniteQueryResult<InfiniteData<RouteResponse<Name>>, RequestError>;
-export type ApiMutation<Name extends RouteName> = UseMutationResult<RouteResponse<Name>, RequestError, RouteInput<Name>>;
+export type ApiQuery<Name extends RouteName> = UseQueryResult<
+  RouteResponse<Name>,
+  RequestError
+>;
+export type ApiPagedQuery<Name extends RouteName> = UseInfiniteQueryResult<
+  InfiniteData<RouteResponse<Name>>,
+  RequestError
+>;
+export type ApiMutation<Name extends RouteName> = UseMutationResult<
+  RouteResponse<Name>,
+  RequestError,
+  RouteInput<Name>
+>;
 
 interface QueryOptions {
   /** Saves the result on the device for reading offline. */
@@ -41,11 +55,19 @@ interface MutationOptions<Name extends RouteName> {
 }
 
 /** A query's key is `[route name, input]`, so a route name addresses all of its cached results. */
-export async function invalidateRoutes(queryClient: QueryClient, names: readonly RouteName[]): Promise<void> {
-  await Promise.all(names.map(name => queryClient.invalidateQueries({queryKey: [name]})));
+export async function invalidateRoutes(
+  queryClient: QueryClient,
+  names: readonly RouteName[],
+): Promise<void> {
+  await Promise.all(
+    names.map(name => queryClient.invalidateQueries({queryKey: [name]})),
+  );
 }
 
-function toQueryOptions(input: object | null, {isPersisted, keepsPreviousData, staleTime}: QueryOptions): object {
+function toQueryOptions(
+  input: object | null,
+  {isPersisted, keepsPreviousData, staleTime}: QueryOptions,
+): object {
   return {
     enabled: input !== null,
     staleTime,
@@ -55,7 +77,11 @@ function toQueryOptions(input: object | null, {isPersisted, keepsPreviousData, s
 }
 
 /** Reads a route. A null `input` disables the query. */
-export function useApiQuery<Name extends RouteName>(name: Name, input: RouteInput<Name> | null, options: QueryOptions = {}): ApiQuery<Name> {
+export function useApiQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name> | null,
+  options: QueryOptions = {},
+): ApiQuery<Name> {
   const {api} = useServerClient();
   return useQuery({
     queryKey: [name, input],
@@ -65,12 +91,19 @@ export function useApiQuery<Name extends RouteName>(name: Name, input: RouteInpu
 }
 
 /** Reads a list route page by page. A null `input` disables the query. */
-export function useApiPagedQuery<Name extends PagedRouteName>(name: Name, input: RouteInput<Name> | null, options: QueryOptions = {}): ApiPagedQuery<Name> {
+export function useApiPagedQuery<Name extends PagedRouteName>(
+  name: Name,
+  input: RouteInput<Name> | null,
+  options: QueryOptions = {},
+): ApiPagedQuery<Name> {
   const {api} = useServerClient();
 
   function fetchPage(cursor: string | null): Promise<RouteResponse<Name>> {
     const {query} = input as {query?: object};
-    return api.call(name, {...input, query: {...query, cursor: cursor ?? undefined}} as RouteInput<Name>);
+    return api.call(name, {
+      ...input,
+      query: {...query, cursor: cursor ?? undefined},
+    } as RouteInput<Name>);
   }
 
   return useInfiniteQuery({
@@ -89,7 +122,11 @@ export function showErrorToast(error: Error): void {
 /** Stays pending until the invalidated queries on screen are fresh, so a button never shows the old state. */
 export function useApiMutation<Name extends RouteName>(
   name: Name,
-  {invalidates = [], onSuccess, onError = showErrorToast}: MutationOptions<Name> = {},
+  {
+    invalidates = [],
+    onSuccess,
+    onError = showErrorToast,
+  }: MutationOptions<Name> = {},
 ): ApiMutation<Name> {
   const {api} = useServerClient();
   const queryClient = useQueryClient();

@@ -4,5 +4,9 @@ import {useApiQuery, type ApiQuery} from './useApi';
 const STALE_TIME_MS = 2000;
 
 export function useCurrentUser(): ApiQuery<'getMe'> {
-  return useApiQuery('getMe', {}, {isPersisted: true, staleTime: STALE_TIME_MS});
+  return useApiQuery(
+    'getMe',
+    {},
+    {isPersisted: true, staleTime: STALE_TIME_MS},
+  );
 }

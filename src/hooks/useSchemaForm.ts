@@ -1,6 +1,11 @@
 import {createErrorMap} from '@finalka/domain/api/validation';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm, type DefaultValues, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type * as z from 'zod';
 import {getLanguage} from '../utils/i18n';
 

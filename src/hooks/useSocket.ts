@@ -8,7 +8,10 @@ export function useSocketStatus(): SocketStatus {
   return useSyncExternalStore(socket.onStatusChange, socket.getStatus);
 }
 
-export function useSocketFrame<Type extends ServerFrame['type']>(type: Type, listener: (frame: ServerFrameOf<Type>) => void): void {
+export function useSocketFrame<Type extends ServerFrame['type']>(
+  type: Type,
+  listener: (frame: ServerFrameOf<Type>) => void,
+): void {
   const {socket} = useServerClient();
   const handleFrame = useEffectEvent((frame: ServerFrame) => {
     if (frame.type === type) {

@@ -17,7 +17,10 @@ export function useStartup(device: Device): boolean {
 
   useEffect(() => {
     if (isRestored) {
-      const language = preference === 'system' ? resolveLanguage(device.getLanguageTags()) : preference;
+      const language =
+        preference === 'system'
+          ? resolveLanguage(device.getLanguageTags())
+          : preference;
       setLanguage(language).then(() => setHasLanguage(true));
     }
   }, [device, isRestored, preference]);

@@ -16,7 +16,10 @@ function changeWatcherCount(tournamentId: string, change: number): number {
 }
 
 /** While the screen is in front, reads `routeNames` again after each change to the tournament and each gap in watching. */
-export function useTournamentUpdates(tournamentId: string, routeNames: readonly RouteName[]): void {
+export function useTournamentUpdates(
+  tournamentId: string,
+  routeNames: readonly RouteName[],
+): void {
   const {socket} = useServerClient();
   const queryClient = useQueryClient();
   const isSocketOpen = useSocketStatus() === 'open';

@@ -29,19 +29,34 @@ export function RootNavigator(): ReactElement {
   const {page} = useThemeColors();
   const currentPhase = useSessionStore(({session}) => getSessionPhase(session));
   const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
-  const theme = useMemo(() => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: page}}), [page]);
-  const screens = STACK_SCREENS.filter(([, {phase = 'signedIn'}]) => phase === currentPhase || phase === 'always');
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: page},
+    }),
+    [page],
+  );
+  const screens = STACK_SCREENS.filter(
+    ([, {phase = 'signedIn'}]) => phase === currentPhase || phase === 'always',
+  );
   useSocketConnection();
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{formatter: () => t('common.appName')}}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{formatter: () => t('common.appName')}}>
       <Stack.Navigator
         // A link that was opened while signed out is followed after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenLayout={ScreenBoundary}
         screenOptions={{headerShown: false}}>
-        {currentPhase === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}
-        {screens.map(([name, {component}]) => <Stack.Screen key={name} name={name} component={component} />)}
+        {currentPhase === 'signedIn' && (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {screens.map(([name, {component}]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
       {currentPhase === 'signedIn' && (
         <>

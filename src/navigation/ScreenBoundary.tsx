@@ -5,10 +5,21 @@ import {Spinner} from '../components/Spinner';
 import {CrashScreen} from '../screens/crash/CrashScreen';
 
 /** A navigator's `screenLayout`: covers a screen while its code loads, and confines its crash. */
-export function ScreenBoundary({children}: {children: ReactElement}): ReactElement {
+export function ScreenBoundary({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
-      <Suspense fallback={<View className="flex-1 items-center justify-center bg-page"><Spinner /></View>}>{children}</Suspense>
+      <Suspense
+        fallback={
+          <View className="flex-1 items-center justify-center bg-page">
+            <Spinner />
+          </View>
+        }>
+        {children}
+      </Suspense>
     </ErrorBoundary>
   );
 }

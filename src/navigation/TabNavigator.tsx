@@ -1,4 +1,7 @@
-import {createBottomTabNavigator, type BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
@@ -14,22 +17,59 @@ import type {TabParamList} from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const ClubsScreen = loadLazily(() => import('../screens/clubs/ClubsScreen'), 'ClubsScreen');
-const RatingScreen = loadLazily(() => import('../screens/rating/RatingScreen'), 'RatingScreen');
-const ProfileScreen = loadLazily(() => import('../screens/profile/ProfileScreen'), 'ProfileScreen');
+const ClubsScreen = loadLazily(
+  () => import('../screens/clubs/ClubsScreen'),
+  'ClubsScreen',
+);
+const RatingScreen = loadLazily(
+  () => import('../screens/rating/RatingScreen'),
+  'RatingScreen',
+);
+const ProfileScreen = loadLazily(
+  () => import('../screens/profile/ProfileScreen'),
+  'ProfileScreen',
+);
 
-function createTabOptions(title: string, TabGlyph: Glyph): BottomTabNavigationOptions {
-  return {title, tabBarIcon: ({color, size}) => <TabGlyph variant="Bold" color={color} size={size} />};
+function createTabOptions(
+  title: string,
+  TabGlyph: Glyph,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({color, size}) => (
+      <TabGlyph variant="Bold" color={color} size={size} />
+    ),
+  };
 }
 
 export function TabNavigator(): ReactElement {
   const {t} = useTranslation();
   return (
-    <Tabs.Navigator backBehavior="history" tabBar={props => <TabBar {...props} />} screenLayout={ScreenBoundary} screenOptions={{headerShown: false}}>
-      <Tabs.Screen name="Tournaments" component={TournamentsScreen} options={createTabOptions(t('common.tabs.tournaments'), Calendar)} />
-      <Tabs.Screen name="Clubs" component={ClubsScreen} options={createTabOptions(t('common.tabs.clubs'), Location)} />
-      <Tabs.Screen name="Rating" component={RatingScreen} options={createTabOptions(t('common.tabs.rating'), Cup)} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={createTabOptions(t('common.tabs.profile'), Profile)} />
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={props => <TabBar {...props} />}
+      screenLayout={ScreenBoundary}
+      screenOptions={{headerShown: false}}>
+      <Tabs.Screen
+        name="Tournaments"
+        component={TournamentsScreen}
+        options={createTabOptions(t('common.tabs.tournaments'), Calendar)}
+      />
+      <Tabs.Screen
+        name="Clubs"
+        component={ClubsScreen}
+        options={createTabOptions(t('common.tabs.clubs'), Location)}
+      />
+      <Tabs.Screen
+        name="Rating"
+        component={RatingScreen}
+        options={createTabOptions(t('common.tabs.rating'), Cup)}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions(t('common.tabs.profile'), Profile)}
+      />
     </Tabs.Navigator>
   );
 }

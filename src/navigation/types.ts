@@ -19,10 +19,24 @@ export type TabParamList = {
   Profile: undefined;
 };
 
-export type RootStackParamList = {Tabs: NavigatorScreenParams<TabParamList> | undefined} & AlertParamList & AuthParamList & ChatParamList & ClubParamList & FloorParamList & LiveParamList & ModerationParamList & ProfileParamList & RatingParamList & TournamentParamList;
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AlertParamList &
+  AuthParamList &
+  ChatParamList &
+  ClubParamList &
+  FloorParamList &
+  LiveParamList &
+  ModerationParamList &
+  ProfileParamList &
+  RatingParamList &
+  TournamentParamList;
 
 export type ScreenName = keyof RootStackParamList;
-export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 export type SessionPhase = 'signedOut' | 'profileSetup' | 'signedIn';
 

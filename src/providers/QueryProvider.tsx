@@ -1,6 +1,11 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
-import {useEffect, useState, type PropsWithChildren, type ReactElement} from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {AppState} from 'react-native';
 import {useDevice} from '../device/DeviceContext';
 import {createPersistOptions, createQueryClient} from '../services/queryCache';
@@ -16,7 +21,9 @@ export function QueryProvider({children}: PropsWithChildren): ReactElement {
   useEffect(() => {
     onlineManager.setEventListener(setOnline => network.subscribe(setOnline));
     focusManager.setEventListener(setFocused => {
-      const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+      const subscription = AppState.addEventListener('change', state =>
+        setFocused(state === 'active'),
+      );
       return () => subscription.remove();
     });
   }, [network]);
@@ -35,7 +42,9 @@ export function QueryProvider({children}: PropsWithChildren): ReactElement {
   );
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}>
       {children}
     </PersistQueryClientProvider>
   );

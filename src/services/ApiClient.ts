@@ -1,9 +1,16 @@
 import type {ErrorCode, ErrorDetails} from '@finalka/domain/api/errors';
-import type {RouteInput, RouteName, RouteResponse} from '@finalka/domain/api/routes';
+import type {
+  RouteInput,
+  RouteName,
+  RouteResponse,
+} from '@finalka/domain/api/routes';
 
 export interface ApiClient {
   /** Rejects with a `RequestError`. */
-  call<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteResponse<Name>>;
+  call<Name extends RouteName>(
+    name: Name,
+    input: RouteInput<Name>,
+  ): Promise<RouteResponse<Name>>;
 }
 
 interface RequestFailure {

@@ -11,4 +11,5 @@ export interface ServerClient {
   push: PushGateway;
 }
 
-export const [ServerClientProvider, useServerClient] = createRequiredContext<ServerClient>('ServerClientProvider');
+export const [ServerClientProvider, useServerClient] =
+  createRequiredContext<ServerClient>('ServerClientProvider');

@@ -1,9 +1,15 @@
 import {getSession} from '../store/sessionStore';
 import type {ApiClient} from './ApiClient';
 import type {RequestSender} from './createRequestSender';
-import {isUnauthorizedError, type SessionRefresher} from './createSessionRefresher';
+import {
+  isUnauthorizedError,
+  type SessionRefresher,
+} from './createSessionRefresher';
 
-export function createApiClient(sendRequest: RequestSender, refreshSession: SessionRefresher): ApiClient {
+export function createApiClient(
+  sendRequest: RequestSender,
+  refreshSession: SessionRefresher,
+): ApiClient {
   return {
     async call(name, input: object) {
       const session = getSession();

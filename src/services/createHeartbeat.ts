@@ -12,7 +12,10 @@ interface Heartbeat {
 }
 
 /** Detects a dead connection and measures the server's clock. React Native exposes no protocol-level ping. */
-export function createHeartbeat(writePing: () => void, onTimeout: () => void): Heartbeat {
+export function createHeartbeat(
+  writePing: () => void,
+  onTimeout: () => void,
+): Heartbeat {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let pingSentAtMs: number | null = null;
 
@@ -34,7 +37,11 @@ export function createHeartbeat(writePing: () => void, onTimeout: () => void): H
   function handlePong(serverTime: string): void {
     const roundTripMs = Date.now() - (pingSentAtMs ?? 0);
     if (roundTripMs <= MAX_CLOCK_SAMPLE_ROUND_TRIP_MS) {
-      useServerClockStore.setState({offsetMs: Math.round(Date.parse(serverTime) + roundTripMs / 2 - Date.now())});
+      useServerClockStore.setState({
+        offsetMs: Math.round(
+          Date.parse(serverTime) + roundTripMs / 2 - Date.now(),
+        ),
+      });
     }
     stop();
     timer = setTimeout(sendPing, PING_INTERVAL_MS);

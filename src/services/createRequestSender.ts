@@ -1,6 +1,13 @@
-import {buildRoutePath, type RouteDefinition} from '@finalka/domain/api/definitions';
+import {
+  buildRoutePath,
+  type RouteDefinition,
+} from '@finalka/domain/api/definitions';
 import type {ErrorBody} from '@finalka/domain/api/errors';
-import {routes, type RouteName, type RouteResponse} from '@finalka/domain/api/routes';
+import {
+  routes,
+  type RouteName,
+  type RouteResponse,
+} from '@finalka/domain/api/routes';
 import {onlineManager} from '@tanstack/react-query';
 import axios, {isAxiosError} from 'axios';
 import i18next from 'i18next';
@@ -15,18 +22,27 @@ export type RequestSender = <Name extends RouteName>(
 ) => Promise<RouteResponse<Name>>;
 
 function createNoConnectionError(): RequestError {
-  return new RequestError({code: 'no_connection', reason: i18next.t('common.noConnection')});
+  return new RequestError({
+    code: 'no_connection',
+    reason: i18next.t('common.noConnection'),
+  });
 }
 
 // A response without our error body comes from a proxy or a captive portal, not from the server.
 function toRequestError(error: unknown): RequestError {
-  const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
-  return response?.data?.reason ? new RequestError({...response.data, status: response.status}) : createNoConnectionError();
+  const response = isAxiosError<ErrorBody | undefined>(error)
+    ? error.response
+    : undefined;
+  return response?.data?.reason
+    ? new RequestError({...response.data, status: response.status})
+    : createNoConnectionError();
 }
 
 export function createRequestSender(serverUrl: string): RequestSender {
   const http = axios.create({baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS});
-  http.interceptors.response.use(undefined, error => Promise.reject(toRequestError(error)));
+  http.interceptors.response.use(undefined, error =>
+    Promise.reject(toRequestError(error)),
+  );
 
   return async (name, {params, query, body}, accessToken) => {
     const route: RouteDefinition = routes[name];

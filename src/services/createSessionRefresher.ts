@@ -1,4 +1,9 @@
-import {getSession, setSession, updateSession, useSessionStore} from '../store/sessionStore';
+import {
+  getSession,
+  setSession,
+  updateSession,
+  useSessionStore,
+} from '../store/sessionStore';
 import {RequestError} from './ApiClient';
 import type {RequestSender} from './createRequestSender';
 
@@ -9,7 +14,9 @@ export function isUnauthorizedError(error: unknown): boolean {
   return error instanceof RequestError && error.code === 'unauthorized';
 }
 
-export function createSessionRefresher(sendRequest: RequestSender): SessionRefresher {
+export function createSessionRefresher(
+  sendRequest: RequestSender,
+): SessionRefresher {
   let pendingRefresh: Promise<void> | null = null;
 
   async function refreshTokens(): Promise<void> {
@@ -20,7 +27,9 @@ export function createSessionRefresher(sendRequest: RequestSender): SessionRefre
       return;
     }
     const {refreshToken} = session;
-    const tokens = await sendRequest('refreshSession', {body: {refreshToken}}).catch((error: unknown) =>
+    const tokens = await sendRequest('refreshSession', {
+      body: {refreshToken},
+    }).catch((error: unknown) =>
       isUnauthorizedError(error) ? null : Promise.reject(error),
     );
     // The user may have signed out while the request was in flight.

@@ -8,19 +8,29 @@ import {createHeartbeat} from './createHeartbeat';
 import type {SessionRefresher} from './createSessionRefresher';
 import type {SocketClient, SocketStatus} from './SocketClient';
 
-export function createSocketClient(serverUrl: string, refreshSession: SessionRefresher): SocketClient {
+export function createSocketClient(
+  serverUrl: string,
+  refreshSession: SessionRefresher,
+): SocketClient {
   const frames = createEmitter<ServerFrame>();
   const statuses = createEmitter<SocketStatus>();
-  const socket = new ReconnectingWebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH, null, {
-    startClosed: true,
-    maxEnqueuedMessages: 0,
-    // The random part spreads the devices out after a server restart.
-    minReconnectionDelay: 500 + Math.random() * 500,
-    reconnectionDelayGrowFactor: 1.6,
-    maxReconnectionDelay: 20_000,
-    connectionTimeout: 10_000,
-  });
-  const heartbeat = createHeartbeat(() => writeFrame({type: 'ping'}), () => socket.reconnect());
+  const socket = new ReconnectingWebSocket(
+    serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
+    null,
+    {
+      startClosed: true,
+      maxEnqueuedMessages: 0,
+      // The random part spreads the devices out after a server restart.
+      minReconnectionDelay: 500 + Math.random() * 500,
+      reconnectionDelayGrowFactor: 1.6,
+      maxReconnectionDelay: 20_000,
+      connectionTimeout: 10_000,
+    },
+  );
+  const heartbeat = createHeartbeat(
+    () => writeFrame({type: 'ping'}),
+    () => socket.reconnect(),
+  );
   let status: SocketStatus = 'connecting';
   let pendingAccessToken: string | undefined;
 
@@ -38,14 +48,20 @@ export function createSocketClient(serverUrl: string, refreshSession: SessionRef
   function authenticate(): void {
     pendingAccessToken = getSession()?.accessToken;
     if (pendingAccessToken) {
-      writeFrame({type: 'auth', accessToken: pendingAccessToken, language: getLanguage()});
+      writeFrame({
+        type: 'auth',
+        accessToken: pendingAccessToken,
+        language: getLanguage(),
+      });
     } else {
       setStatus('open');
     }
   }
 
   // After a failure here, the next pong starts another attempt.
-  async function refreshAndAuthenticate(rejectedAccessToken: string): Promise<void> {
+  async function refreshAndAuthenticate(
+    rejectedAccessToken: string,
+  ): Promise<void> {
     await refreshSession(rejectedAccessToken);
     authenticate();
   }
@@ -61,7 +77,9 @@ export function createSocketClient(serverUrl: string, refreshSession: SessionRef
       setStatus('open');
     } else if (frame.type === 'error' && pendingAccessToken) {
       if (frame.code === 'unauthorized') {
-        refreshAndAuthenticate(pendingAccessToken).catch(() => setStatus('reconnecting'));
+        refreshAndAuthenticate(pendingAccessToken).catch(() =>
+          setStatus('reconnecting'),
+        );
       }
       pendingAccessToken = undefined;
     } else {

@@ -10,7 +10,10 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        retry: (failureCount, error) => error instanceof RequestError && error.isRetryable && failureCount < MAX_RETRY_COUNT,
+        retry: (failureCount, error) =>
+          error instanceof RequestError &&
+          error.isRetryable &&
+          failureCount < MAX_RETRY_COUNT,
       },
       // The default would pause an offline write and send it later.
       mutations: {networkMode: 'always'},
@@ -19,13 +22,16 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createPersistOptions(storage: KeyValueStorage): Omit<PersistQueryClientOptions, 'queryClient'> {
+export function createPersistOptions(
+  storage: KeyValueStorage,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({storage, key: 'finalka.queries'}),
     maxAge: Infinity,
     dehydrateOptions: {
       // Testing for data, not success, keeps a query whose last refetch failed.
-      shouldDehydrateQuery: query => query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateQuery: query =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
   };

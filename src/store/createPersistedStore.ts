@@ -1,7 +1,13 @@
 import {create, type Mutate, type StoreApi, type UseBoundStore} from 'zustand';
-import {createJSONStorage, persist, type StateStorage} from 'zustand/middleware';
+import {
+  createJSONStorage,
+  persist,
+  type StateStorage,
+} from 'zustand/middleware';
 
-export type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
+export type PersistedStore<State> = UseBoundStore<
+  Mutate<StoreApi<State>, [['zustand/persist', unknown]]>
+>;
 
 const STORAGE_FORMAT_VERSION = 1;
 
@@ -18,7 +24,10 @@ const forwardingStorage: StateStorage = {
   removeItem: key => deviceStorage?.removeItem(key),
 };
 
-export function createPersistedStore<State extends object>(name: string, initialState: State): PersistedStore<State> {
+export function createPersistedStore<State extends object>(
+  name: string,
+  initialState: State,
+): PersistedStore<State> {
   return create<State>()(
     persist(() => initialState, {
       name: `finalka.${name}`,

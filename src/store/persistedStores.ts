@@ -9,7 +9,14 @@ import {useSessionStore} from './sessionStore';
 
 export async function restoreStores(storage: KeyValueStorage): Promise<void> {
   setStoreStorage(storage);
-  const stores = [useAlertStore, usePassStore, usePreferenceStore, useScheduleFilterStore, useServerClockStore, useSessionStore];
+  const stores = [
+    useAlertStore,
+    usePassStore,
+    usePreferenceStore,
+    useScheduleFilterStore,
+    useServerClockStore,
+    useSessionStore,
+  ];
   await Promise.all(stores.map(store => store.persist.rehydrate()));
 }
 

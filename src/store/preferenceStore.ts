@@ -6,4 +6,7 @@ export interface Preferences {
   theme: 'light' | 'dark' | 'system';
 }
 
-export const usePreferenceStore = createPersistedStore<Preferences>('preferences', {language: 'system', theme: 'system'});
+export const usePreferenceStore = createPersistedStore<Preferences>(
+  'preferences',
+  {language: 'system', theme: 'system'},
+);

@@ -1,3 +1,6 @@
 import {createPersistedStore} from './createPersistedStore';
 
-export const useScheduleFilterStore = createPersistedStore('scheduleFilters', {});
+export const useScheduleFilterStore = createPersistedStore(
+  'scheduleFilters',
+  {},
+);

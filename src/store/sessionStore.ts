@@ -6,7 +6,10 @@ export interface Session extends TokenPair {
   hasProfile: boolean;
 }
 
-export const useSessionStore = createPersistedStore<{session: Session | null}>('session', {session: null});
+export const useSessionStore = createPersistedStore<{session: Session | null}>(
+  'session',
+  {session: null},
+);
 
 export function getSession(): Session | null {
   return useSessionStore.getState().session;
@@ -17,7 +20,9 @@ export function setSession(session: Session | null): void {
 }
 
 export function updateSession(changes: Partial<Session>): void {
-  useSessionStore.setState(({session}) => ({session: session && {...session, ...changes}}));
+  useSessionStore.setState(({session}) => ({
+    session: session && {...session, ...changes},
+  }));
 }
 
 export function useUserId(): string | undefined {

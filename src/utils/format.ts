@@ -1,21 +1,38 @@
-import {addDays, formatZoneName, getUtcOffsetMs, toClubTime} from '@finalka/domain/common/clubTime';
+import {
+  addDays,
+  formatZoneName,
+  getUtcOffsetMs,
+  toClubTime,
+} from '@finalka/domain/common/clubTime';
 import {MINUTE_MS} from '@finalka/domain/common/duration';
 import type {Language} from '@finalka/domain/common/language';
 import {t} from 'i18next';
 import {getServerNow} from '../store/serverClockStore';
 import {getLanguage} from './i18n';
 
-function createPerLanguage<Formatter>(create: (locale: string) => Formatter): Record<Language, Formatter> {
+function createPerLanguage<Formatter>(
+  create: (locale: string) => Formatter,
+): Record<Language, Formatter> {
   return {en: create('en-GB'), ru: create('ru-RU')};
 }
 
-function createDayFormats(options: Intl.DateTimeFormatOptions): Record<Language, Intl.DateTimeFormat> {
-  return createPerLanguage(locale => new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}));
+function createDayFormats(
+  options: Intl.DateTimeFormatOptions,
+): Record<Language, Intl.DateTimeFormat> {
+  return createPerLanguage(
+    locale => new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}),
+  );
 }
 
-const INTEGER_FORMATS = createPerLanguage(locale => new Intl.NumberFormat(locale, {maximumFractionDigits: 0}));
+const INTEGER_FORMATS = createPerLanguage(
+  locale => new Intl.NumberFormat(locale, {maximumFractionDigits: 0}),
+);
 const DECIMAL_FORMATS = createPerLanguage(
-  locale => new Intl.NumberFormat(locale, {minimumFractionDigits: 1, maximumFractionDigits: 1}),
+  locale =>
+    new Intl.NumberFormat(locale, {
+      minimumFractionDigits: 1,
+      maximumFractionDigits: 1,
+    }),
 );
 const DAY_FORMATS = {
   short: createDayFormats({day: 'numeric', month: 'short'}),
@@ -47,7 +64,10 @@ export function formatPlace(place: number): string {
 }
 
 /** `day` is `yyyy-MM-dd`. */
-export function formatDay(day: string, style: keyof typeof DAY_FORMATS = 'long'): string {
+export function formatDay(
+  day: string,
+  style: keyof typeof DAY_FORMATS = 'long',
+): string {
   const text = DAY_FORMATS[style][getLanguage()].format(new Date(day));
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -67,19 +87,28 @@ export function formatDayHeading(day: string, today: string): string {
   }
 }
 
-export function formatClubTime(instant: Date | string, timeZone: string): string {
+export function formatClubTime(
+  instant: Date | string,
+  timeZone: string,
+): string {
   return toClubTime(instant, timeZone).time;
 }
 
 /** "7 January", with the year when it is not the current one. */
-export function formatClubDate(instant: Date | string, timeZone: string): string {
+export function formatClubDate(
+  instant: Date | string,
+  timeZone: string,
+): string {
   const {day} = toClubTime(instant, timeZone);
   const currentYear = toClubTime(getServerNow(), timeZone).day.slice(0, 4);
   return formatDay(day, day.startsWith(currentYear) ? 'long' : 'year');
 }
 
 /** Names the zone as Russians do («МСК+2»), or returns null when the device's clock shows the same time. */
-export function formatZoneIfDifferent(instant: Date | string, timeZone: string): string | null {
+export function formatZoneIfDifferent(
+  instant: Date | string,
+  timeZone: string,
+): string | null {
   const offsetMs = getUtcOffsetMs(instant, timeZone);
   if (offsetMs === -new Date(instant).getTimezoneOffset() * MINUTE_MS) {
     return null;

@@ -5,5 +5,7 @@ export function loadLazily<Name extends string, Props>(
   loadModule: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
   name: Name,
 ): ComponentType<Props> {
-  return lazy<ComponentType<Props>>(async () => ({default: (await loadModule())[name]}));
+  return lazy<ComponentType<Props>>(async () => ({
+    default: (await loadModule())[name],
+  }));
 }

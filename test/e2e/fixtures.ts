@@ -10,7 +10,12 @@ const WEB_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server with the built web app, its job worker and a running clock. */
 export function startWebServer(options = {}) {
-  return startTestServer({clock: new FakeClock(Date.now), webDirectory: WEB_DIRECTORY, runsJobs: true, ...options});
+  return startTestServer({
+    clock: new FakeClock(Date.now),
+    webDirectory: WEB_DIRECTORY,
+    runsJobs: true,
+    ...options,
+  });
 }
 
 export const test = base.extend({
@@ -26,14 +31,25 @@ export const test = base.extend({
   async openApp({browser, server}, provide) {
     const contexts = [];
     const pageErrors = [];
-    await provide(async (user, path = '/', {serverUrl = server.url, ...contextOptions} = {}) => {
-      const context = await createAppContext(browser, serverUrl, user, contextOptions);
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', error => pageErrors.push(error.stack));
-      await page.goto(path);
-      return page;
-    });
+    await provide(
+      async (
+        user,
+        path = '/',
+        {serverUrl = server.url, ...contextOptions} = {},
+      ) => {
+        const context = await createAppContext(
+          browser,
+          serverUrl,
+          user,
+          contextOptions,
+        );
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', error => pageErrors.push(error.stack));
+        await page.goto(path);
+        return page;
+      },
+    );
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors).toEqual([]);
   },

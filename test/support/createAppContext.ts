@@ -7,12 +7,20 @@ function createStorageState(serverUrl: string, user) {
     accessToken: user.getAccessToken(),
     refreshToken: user.refreshToken,
   };
-  const entry = {name: 'finalka.session', value: JSON.stringify({state: {session}, version: 1})};
+  const entry = {
+    name: 'finalka.session',
+    value: JSON.stringify({state: {session}, version: 1}),
+  };
   return {cookies: [], origins: [{origin: serverUrl, localStorage: [entry]}]};
 }
 
 /** A new device, signed in as `user` unless it is null. `contextOptions` go to Playwright. */
-export function createAppContext(browser, serverUrl: string, user, contextOptions = {}) {
+export function createAppContext(
+  browser,
+  serverUrl: string,
+  user,
+  contextOptions = {},
+) {
   return browser.newContext({
     baseURL: serverUrl,
     viewport: PHONE_VIEWPORT,

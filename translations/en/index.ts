@@ -17,4 +17,23 @@ import chat from './chat.json';
 import moderation from './moderation.json';
 import alerts from './alerts.json';
 
-export default {common, kit, device, auth, profile, tournaments, manage, floor, live, analytics, rating, results, players, clubs, reviews, chat, moderation, alerts};
+export default {
+  common,
+  kit,
+  device,
+  auth,
+  profile,
+  tournaments,
+  manage,
+  floor,
+  live,
+  analytics,
+  rating,
+  results,
+  players,
+  clubs,
+  reviews,
+  chat,
+  moderation,
+  alerts,
+};

@@ -36,8 +36,13 @@ export function addDays(day: string, dayCount: number): string {
 }
 
 /** Names a zone by its offset from Moscow, as Russians do: «МСК», «МСК+2». */
-export function formatZoneName(instant: Date | string, timeZone: string, language: Language): string {
-  const hours = getUtcOffsetMs(instant, timeZone) / HOUR_MS - MOSCOW_UTC_OFFSET_HOURS;
+export function formatZoneName(
+  instant: Date | string,
+  timeZone: string,
+  language: Language,
+): string {
+  const hours =
+    getUtcOffsetMs(instant, timeZone) / HOUR_MS - MOSCOW_UTC_OFFSET_HOURS;
   if (hours === 0) {
     return MOSCOW_ZONE_NAME[language];
   }

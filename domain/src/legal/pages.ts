@@ -1,4 +1,9 @@
-export const LEGAL_PAGE_NAMES = ['rules', 'privacy', 'consent', 'account-deletion'] as const;
+export const LEGAL_PAGE_NAMES = [
+  'rules',
+  'privacy',
+  'consent',
+  'account-deletion',
+] as const;
 export type LegalPageName = (typeof LEGAL_PAGE_NAMES)[number];
 
 export function getLegalPagePath(name: LegalPageName): string {

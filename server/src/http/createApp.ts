@@ -46,8 +46,8 @@ export async function createApp(
   registerRequestLog(app);
   await registerLoadShedding(app, context.config);
   if (context.config.METRICS_PORT !== undefined) {
- await registerMetrics(app, context);
-}
+    await registerMetrics(app, context);
+  }
 
   registerJsonBodyParser(app);
   registerOpenApi(app);

@@ -8,7 +8,10 @@ const MAX_HEAP_SHARE = 0.85;
 const RETRY_AFTER_SECONDS = 2;
 
 /** Answers 503 at once while too many requests are in progress or the heap is nearly full. */
-export async function registerLoadShedding(app: FastifyInstance, config: Config): Promise<void> {
+export async function registerLoadShedding(
+  app: FastifyInstance,
+  config: Config,
+): Promise<void> {
   await app.register(underPressure, {
     maxHeapUsedBytes: getHeapStatistics().heap_size_limit * MAX_HEAP_SHARE,
     retryAfter: RETRY_AFTER_SECONDS,

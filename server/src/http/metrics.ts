@@ -4,7 +4,10 @@ import {SECOND_MS} from '@finalka/domain/common/duration';
 import type {ServerContext} from '../context';
 
 /** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. */
-export async function registerMetrics(app: FastifyInstance, {config, sql}: ServerContext): Promise<void> {
+export async function registerMetrics(
+  app: FastifyInstance,
+  {config, sql}: ServerContext,
+): Promise<void> {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({register: registry});
@@ -17,20 +20,42 @@ export async function registerMetrics(app: FastifyInstance, {config, sql}: Serve
   });
   app.addHook('onResponse', (request, reply, done) => {
     requestDuration.observe(
-      {method: request.method, route: request.routeOptions.url ?? 'other', status: reply.statusCode},
+      {
+        method: request.method,
+        route: request.routeOptions.url ?? 'other',
+        status: reply.statusCode,
+      },
       reply.elapsedTime / SECOND_MS,
     );
     done();
   });
 
   function addGauge(name: string, help: string, readValue: () => number): void {
-    const gauge: Gauge = new Gauge({name, help, registers, collect: () => gauge.set(readValue())});
+    const gauge: Gauge = new Gauge({
+      name,
+      help,
+      registers,
+      collect: () => gauge.set(readValue()),
+    });
   }
-  addGauge('finalka_open_sockets', 'Open WebSocket connections', () => app.websocketServer.clients.size);
-  addGauge('finalka_database_waiting_queries', 'Queries that wait for a database connection', () => sql.stats.waiting);
+  addGauge(
+    'finalka_open_sockets',
+    'Open WebSocket connections',
+    () => app.websocketServer.clients.size,
+  );
+  addGauge(
+    'finalka_database_waiting_queries',
+    'Queries that wait for a database connection',
+    () => sql.stats.waiting,
+  );
 
   const metricsApp = Fastify();
-  metricsApp.get('/metrics', async (_request, reply) => reply.type(registry.contentType).send(await registry.metrics()));
-  await metricsApp.listen({host: config.METRICS_HOST, port: config.METRICS_PORT});
+  metricsApp.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
+  await metricsApp.listen({
+    host: config.METRICS_HOST,
+    port: config.METRICS_PORT,
+  });
   app.addHook('onClose', () => metricsApp.close());
 }

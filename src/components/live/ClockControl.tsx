@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 
 // TODO(live): not implemented.
-export function ClockControl(_props: {tournamentId: string}): ReactElement | null {
+export function ClockControl(_props: {
+  tournamentId: string;
+}): ReactElement | null {
   return null;
 }

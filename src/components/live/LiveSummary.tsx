@@ -2,6 +2,8 @@ import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import type {ReactElement} from 'react';
 
 // TODO(live): not implemented.
-export function LiveSummary(_props: {tournament: Tournament}): ReactElement | null {
+export function LiveSummary(_props: {
+  tournament: Tournament;
+}): ReactElement | null {
   return null;
 }

@@ -20,14 +20,24 @@ interface CitySheetProps {
   onClose: () => void;
 }
 
-export function CitySheet({isOpen, selectedCityId, onSelect, onClear, onClose}: CitySheetProps): ReactElement {
+export function CitySheet({
+  isOpen,
+  selectedCityId,
+  onSelect,
+  onClear,
+  onClose,
+}: CitySheetProps): ReactElement {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const citiesQuery = useCitySearch(isOpen ? searchText : null);
   const homeCityId = useCurrentUser().data?.cityId;
-  const pinnedCity = useCity(isOpen && searchText === '' ? homeCityId : null).data;
+  const pinnedCity = useCity(
+    isOpen && searchText === '' ? homeCityId : null,
+  ).data;
   const foundCities = citiesQuery.data?.pages.flatMap(page => page.items) ?? [];
-  const cities = pinnedCity ? [pinnedCity, ...foundCities.filter(city => city.id !== pinnedCity.id)] : foundCities;
+  const cities = pinnedCity
+    ? [pinnedCity, ...foundCities.filter(city => city.id !== pinnedCity.id)]
+    : foundCities;
 
   function closeSheet(): void {
     setSearchText('');
@@ -39,23 +49,53 @@ export function CitySheet({isOpen, selectedCityId, onSelect, onClear, onClose}: 
       isOpen={isOpen}
       onClose={closeSheet}
       title={t('common.city.title')}
-      search={{value: searchText, onChangeText: setSearchText, placeholder: t('common.city.search'), maxLength: MAX_SEARCH_LENGTH}}
+      search={{
+        value: searchText,
+        onChangeText: setSearchText,
+        label: t('common.city.search'),
+        maxLength: MAX_SEARCH_LENGTH,
+      }}
       header={
-        onClear && searchText === '' && (
-          <OptionRow label={t('common.city.all')} isSelected={!selectedCityId} onPress={() => {onClear(); closeSheet();}} />
+        onClear &&
+        searchText === '' && (
+          <OptionRow
+            label={t('common.city.all')}
+            isSelected={!selectedCityId}
+            onPress={() => {
+              onClear();
+              closeSheet();
+            }}
+          />
         )
       }
       items={cities}
       getKey={city => String(city.id)}
       renderItem={city => (
-        <OptionRow label={city.name} hint={city.region === city.name ? undefined : city.region} isSelected={city.id === selectedCityId} onPress={() => {onSelect(city); closeSheet();}} />
+        <OptionRow
+          label={city.name}
+          hint={city.region === city.name ? undefined : city.region}
+          isSelected={city.id === selectedCityId}
+          onPress={() => {
+            onSelect(city);
+            closeSheet();
+          }}
+        />
       )}
       empty={
         <QueryView query={citiesQuery}>
-          {() => <EmptyState icon={Location} title={t('common.city.notFound')} hint={t('common.city.notFoundHint')} />}
+          {() => (
+            <EmptyState
+              icon={Location}
+              title={t('common.city.notFound')}
+              hint={t('common.city.notFoundHint')}
+            />
+          )}
         </QueryView>
       }
-      onEndReached={() => citiesQuery.hasNextPage && citiesQuery.fetchNextPage({cancelRefetch: false})}
+      onEndReached={() =>
+        citiesQuery.hasNextPage &&
+        citiesQuery.fetchNextPage({cancelRefetch: false})
+      }
     />
   );
 }

@@ -8,7 +8,9 @@ import {TabScreen} from '../TabScreen';
 import {PersonAvatar} from './PersonAvatar';
 
 /** A tab's frame, with the inbox bell and the user's avatar in the header. */
-export function MainTabScreen(props: Omit<ComponentProps<typeof TabScreen>, 'headerRight'>): ReactElement {
+export function MainTabScreen(
+  props: Omit<ComponentProps<typeof TabScreen>, 'headerRight'>,
+): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser().data;
@@ -19,7 +21,11 @@ export function MainTabScreen(props: Omit<ComponentProps<typeof TabScreen>, 'hea
       headerRight={
         <>
           <AlertBell />
-          <Pressable role="button" aria-label={t('common.openProfile')} className="rounded-full active:opacity-70" onPress={() => navigation.navigate('Tabs', {screen: 'Profile'})}>
+          <Pressable
+            role="button"
+            aria-label={t('common.openProfile')}
+            className="rounded-full active:opacity-70"
+            onPress={() => navigation.navigate('Tabs', {screen: 'Profile'})}>
             <PersonAvatar person={user} size={44} hasRing />
           </Pressable>
         </>
