@@ -7,6 +7,8 @@ export interface Job<Payload = unknown> {
   run(context: ServerContext, payload: Payload): Promise<void>;
   /** A crontab pattern in UTC, for a job that repeats. */
   schedule?: string;
+  /** At most one enqueued job of this name runs at a time, across all servers. */
+  isSerial?: boolean;
 }
 
 interface EnqueueOptions {
@@ -24,6 +26,7 @@ export async function enqueueJob<Payload>(
   await sql`
     select from graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::text::json,
-      run_at => ${runAt}, job_key => ${key ?? null}
+      run_at => ${runAt}, job_key => ${key ?? null},
+      queue_name => ${job.isSerial ? job.name : null}
     )`;
 }

@@ -1,0 +1,147 @@
+import {getUtcOffsetMs, toClubTime} from '../common/clubTime';
+import {HOUR_MS} from '../common/duration';
+import {fillTemplate, type Language} from '../common/language';
+import type {AlertKind} from './schemas';
+
+const MOSCOW_UTC_OFFSET_HOURS = 3;
+
+export interface AlertText {
+  title: string;
+  body: string;
+}
+
+export interface AlertFacts {
+  kind: AlertKind;
+  tournamentTitle: string;
+  clubName: string;
+  startAt: string;
+  timeZone: string;
+  tableNumber?: number | null;
+  seatNumber?: number | null;
+}
+
+// The start alert names the clock time, because an inexact alarm can fire late.
+const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
+  start: {
+    en: {
+      title: 'Starting soon',
+      body: '{tournament} at {club} starts at {time}.',
+    },
+    ru: {
+      title: 'Скоро начало',
+      body: '{tournament} в клубе {club} начнётся в {time}.',
+    },
+  },
+  time_change: {
+    en: {
+      title: 'Start time changed',
+      body: '{tournament} now starts on {day} at {time}.',
+    },
+    ru: {
+      title: 'Турнир перенесён',
+      body: '{tournament} теперь начнётся {day} в {time}.',
+    },
+  },
+  cancelled: {
+    en: {
+      title: 'Tournament cancelled',
+      body: '{tournament} on {day} at {time} will not take place.',
+    },
+    ru: {
+      title: 'Турнир отменён',
+      body: '{tournament} {day} в {time} не состоится.',
+    },
+  },
+  final_table: {
+    en: {
+      title: 'Final table',
+      body: 'You are at the final table of {tournament}.',
+    },
+    ru: {
+      title: 'Финальный стол',
+      body: 'Вы за финальным столом турнира {tournament}.',
+    },
+  },
+  promoted: {
+    en: {
+      title: 'A seat opened up',
+      body: 'You are now registered for {tournament} on {day} at {time}.',
+    },
+    ru: {
+      title: 'Место освободилось',
+      body: 'Вы записаны на турнир {tournament} {day} в {time}.',
+    },
+  },
+  walk_in: {
+    en: {
+      title: 'Checked in by the club',
+      body: '{club} registered you for {tournament} and checked you in.',
+    },
+    ru: {
+      title: 'Вы в турнире',
+      body: 'Клуб {club} записал вас на турнир {tournament} и отметил на входе.',
+    },
+  },
+  seat_change: {
+    en: {
+      title: 'New seat',
+      body: 'Move to table {table}, seat {seat} in {tournament}.',
+    },
+    ru: {
+      title: 'Пересадка',
+      body: 'Пересядьте за стол {table}, место {seat}. Турнир {tournament}.',
+    },
+  },
+  result_corrected: {
+    en: {
+      title: 'Results corrected',
+      body: 'The results of {tournament} on {day} have changed. Check your place and points.',
+    },
+    ru: {
+      title: 'Результаты исправлены',
+      body: 'Итоги турнира {tournament} за {day} изменились. Проверьте своё место и очки.',
+    },
+  },
+};
+
+const DAY_OPTIONS = {day: 'numeric', month: 'long', timeZone: 'UTC'} as const;
+const DAY_FORMATS: Record<Language, Intl.DateTimeFormat> = {
+  en: new Intl.DateTimeFormat('en-GB', DAY_OPTIONS),
+  ru: new Intl.DateTimeFormat('ru-RU', DAY_OPTIONS),
+};
+
+function quoteName(name: string, language: Language): string {
+  if (/^[«"“].*[»"”]$/.test(name)) {
+    return name;
+  }
+  return language === 'ru' ? `«${name}»` : `“${name}”`;
+}
+
+/** The zone is always named, because the text is written without knowing the reader's. */
+function formatZone(
+  {startAt, timeZone}: AlertFacts,
+  language: Language,
+): string {
+  const moscowZone = language === 'ru' ? 'МСК' : 'MSK';
+  const hours =
+    getUtcOffsetMs(startAt, timeZone) / HOUR_MS - MOSCOW_UTC_OFFSET_HOURS;
+  return hours === 0
+    ? moscowZone
+    : `${moscowZone}${hours > 0 ? '+' : ''}${hours}`;
+}
+
+export function formatAlert(facts: AlertFacts, language: Language): AlertText {
+  const {title, body} = TEMPLATES[facts.kind][language];
+  const {day, time} = toClubTime(facts.startAt, facts.timeZone);
+  return {
+    title,
+    body: fillTemplate(body, {
+      tournament: quoteName(facts.tournamentTitle, language),
+      club: quoteName(facts.clubName, language),
+      day: DAY_FORMATS[language].format(new Date(day)),
+      time: `${time} ${formatZone(facts, language)}`,
+      table: facts.tableNumber,
+      seat: facts.seatNumber,
+    }),
+  };
+}

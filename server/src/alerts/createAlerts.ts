@@ -1,0 +1,80 @@
+import {TOGGLE_BY_KIND} from '@finalka/domain/alerts/rules';
+import type {AlertKind} from '@finalka/domain/alerts/schemas';
+import {MINUTE_MS} from '@finalka/domain/common/duration';
+import type {Queryable, SqlFragment} from '../database/connect';
+import type {Transaction} from '../database/transaction';
+import {enqueueJob} from '../jobs/job';
+import {publishMessages} from '../socket/bus';
+import {sendCopiesJob} from './copies/sendCopiesJob';
+import {selectAlerts, toAlert, type AlertRow} from './queries';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = MINUTE_MS;
+const ALWAYS_COPIED_KINDS: AlertKind[] = [
+  'time_change',
+  'cancelled',
+  'final_table',
+  'promoted',
+];
+
+interface NewAlerts {
+  kind: AlertKind;
+  tournamentId: string;
+  userIds: string[];
+  /** Required for `seat_change`. */
+  details?: {table: number; seat: number};
+}
+
+/** True when the joined `users` row is to get an e-mail or SMS copy unless a device acknowledges. */
+function selectNeedsCopy(sql: Queryable, kind: AlertKind): SqlFragment {
+  if (kind !== 'start') {
+    return sql`${ALWAYS_COPIED_KINDS.includes(kind)}::boolean`;
+  }
+  return sql`not exists (
+    select from sessions
+    join device_reminders on device_reminders.session_id = sessions.id
+    where sessions.user_id = users.id
+      and device_reminders.tournament_id = tournaments.id
+      and device_reminders.start_at = tournaments.start_at
+  )`;
+}
+
+/**
+ * Stores an alert for each of `userIds` whose toggle allows it, and pushes it on commit.
+ * Call it after updating the tournament's row.
+ */
+export async function createAlerts(
+  transaction: Transaction,
+  {kind, tournamentId, userIds, details}: NewAlerts,
+): Promise<void> {
+  if (userIds.length === 0) {
+    return;
+  }
+  const {sql, now} = transaction;
+  const toggle = TOGGLE_BY_KIND[kind];
+  const copyDueAt = new Date(now.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
+  // The CTE shadows the table, so selectAlerts reads only the inserted rows.
+  const rows = await sql<AlertRow[]>`
+    with alerts as (
+      insert into alerts (user_id, tournament_id, kind, start_at, table_number, seat_number, created_at, copy_due_at)
+      select users.id, tournaments.id, ${kind}, tournaments.start_at,
+        ${details?.table ?? null}, ${details?.seat ?? null}, ${now},
+        case when ${selectNeedsCopy(sql, kind)} then ${copyDueAt}::timestamptz end
+      from users, tournaments
+      where users.id = any(${userIds}) and users.deleted_at is null and tournaments.id = ${tournamentId}
+        ${toggle ? sql`and users.${sql(toggle)}` : sql``}
+      on conflict do nothing
+      returning *
+    )
+    ${selectAlerts(sql)}`;
+
+  await publishMessages(
+    sql,
+    rows.map(row => ({
+      topic: `user:${row.userId}`,
+      frame: {type: 'alert', alert: toAlert(row, row.language)},
+    })),
+  );
+  if (rows.some(row => row.copyDueAt !== null)) {
+    await enqueueJob(transaction, sendCopiesJob, {}, {runAt: copyDueAt});
+  }
+}
