@@ -1,7 +1,10 @@
 import type {ServerContext} from '../context';
 import type {Transaction} from '../database/transaction';
 
-/** A job can run late or more than once, so `run` reads the current state before it acts. */
+/**
+ * A job can run late or more than once, so `run` reads the current state before it acts.
+ * A run that takes over 50 seconds counts as lost and is started again.
+ */
 export interface Job<Payload = unknown> {
   name: string;
   run(context: ServerContext, payload: Payload): Promise<void>;
