@@ -1,6 +1,6 @@
 import {
   convertCameraToViewport,
-  convertRegionToCamera,
+  convertRegionToViewport,
   createViewport,
 } from './mapViewport';
 
@@ -32,19 +32,23 @@ test('a bottom inset extends the viewport southwards', () => {
 test.each([
   ['Kazan', {lat: 55.79, lng: 49.12}, 12],
   ['Anadyr, across the 180th meridian', {lat: 64.73, lng: 177.5}, 4],
-])('the region around %s converts back to its zoom', (_name, center, zoom) => {
-  const [west, , east] = convertCameraToViewport(
-    {center, zoom},
-    PHONE,
-    0,
-  ).bounds;
-  const region = {
-    latitude: center.lat,
-    longitude: center.lng,
-    longitudeDelta: east - west,
-  };
-  expect(convertRegionToCamera(region, PHONE.width).zoom).toBeCloseTo(zoom);
-});
+])(
+  'the region around %s converts back to its viewport',
+  (_name, center, zoom) => {
+    const {bounds} = convertCameraToViewport({center, zoom}, PHONE, 0);
+    const [west, south, east, north] = bounds;
+    const region = {
+      latitude: (south + north) / 2,
+      longitude: center.lng,
+      latitudeDelta: north - south,
+      longitudeDelta: east - west,
+    };
+    expect(convertRegionToViewport(region, PHONE.width)).toEqual({
+      bounds: bounds.map(edge => expect.closeTo(edge, 6)),
+      zoom,
+    });
+  },
+);
 
 test('bounds past the 180th meridian wrap to western longitudes', () => {
   expect(createViewport([170, 60, 195, 70], 4).bounds).toEqual([

@@ -7,6 +7,7 @@ const TILE_SIZE = 256;
 interface Region {
   latitude: number;
   longitude: number;
+  latitudeDelta: number;
   longitudeDelta: number;
 }
 
@@ -62,14 +63,19 @@ export function convertCameraToViewport(
   );
 }
 
-export function convertRegionToCamera(
-  {latitude, longitude, longitudeDelta}: Region,
+export function convertRegionToViewport(
+  {latitude, longitude, latitudeDelta, longitudeDelta}: Region,
   width: number,
-): MapCamera {
-  // East minus west is negative across the 180th meridian.
+): MapViewport {
+  // Android reports east minus west, which is negative across the 180th meridian.
   const span = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
-  return {
-    center: {lat: latitude, lng: longitude},
-    zoom: Math.log2((360 * width) / (span * TILE_SIZE)),
-  };
+  return createViewport(
+    [
+      longitude - span / 2,
+      latitude - latitudeDelta / 2,
+      longitude + span / 2,
+      latitude + latitudeDelta / 2,
+    ],
+    Math.log2((360 * width) / (span * TILE_SIZE)),
+  );
 }

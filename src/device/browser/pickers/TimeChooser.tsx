@@ -42,7 +42,7 @@ function OptionGrid({
       <Text variant="captionStrong" tone="secondary">
         {label}
       </Text>
-      <View className="flex-row flex-wrap rounded-card bg-page p-1">
+      <View className="flex-row flex-wrap rounded-3xl bg-page p-1">
         {options.map(option => (
           <View key={option} className="w-1/6 items-center">
             <PickerCell

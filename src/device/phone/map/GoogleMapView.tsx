@@ -13,7 +13,7 @@ import MapView, {
 } from 'react-native-maps';
 import {
   convertCameraToViewport,
-  convertRegionToCamera,
+  convertRegionToViewport,
   MAX_ZOOM,
   MIN_ZOOM,
 } from '../../shared/mapViewport';
@@ -67,15 +67,6 @@ export function GoogleMapView({
     }
   }, [camera, isReady]);
 
-  function reportViewport(
-    currentCamera: MapCamera,
-    size: LayoutRectangle,
-  ): void {
-    onViewportChange?.(
-      convertCameraToViewport(currentCamera, size, bottomInset),
-    );
-  }
-
   function handlePress({
     nativeEvent: {action, coordinate},
   }: MapPressEvent): void {
@@ -109,11 +100,13 @@ export function GoogleMapView({
           toolbarEnabled={false}
           onMapReady={() => {
             setIsReady(true);
-            reportViewport(camera, layout);
+            onViewportChange?.(
+              convertCameraToViewport(camera, layout, bottomInset),
+            );
           }}
           onMapLoaded={() => setHasLoadedTiles(true)}
           onRegionChangeComplete={region =>
-            reportViewport(convertRegionToCamera(region, layout.width), layout)
+            onViewportChange?.(convertRegionToViewport(region, layout.width))
           }
           onPress={handlePress}>
           {markers.map(marker => (
