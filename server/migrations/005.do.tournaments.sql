@@ -4,6 +4,9 @@ create table tournaments (
   -- A copy of the club's city, so that one index serves the schedule's city filter.
   city_id integer not null references cities,
   season_id uuid references seasons,
+  -- Shared by the tournaments that one repeat rule published.
+  series_id uuid,
+  idempotency_key text check (char_length(idempotency_key) <= 64),
   title text not null check (char_length(title) between 1 and 80),
   description text not null default '' check (char_length(description) <= 2000),
   start_at timestamptz(3) not null,
@@ -16,7 +19,14 @@ create table tournaments (
   ),
   registered_count integer not null default 0 check (registered_count between 0 and capacity),
   updated_at timestamptz(3) not null
-);
+) with (fillfactor = 90); -- Free space lets a change of registered_count skip the indexes.
+create index tournaments_schedule on tournaments (start_at, id, late_reg_end_at, buy_in)
+  where status not in ('finished', 'cancelled');
+create index tournaments_city_schedule on tournaments (city_id, start_at, id, late_reg_end_at, buy_in)
+  where status not in ('finished', 'cancelled');
+create index on tournaments (club_id, start_at, id);
+create unique index on tournaments (club_id, idempotency_key) where idempotency_key is not null;
+create index on tournaments (series_id, start_at) where series_id is not null;
 
 create table registrations (
   id uuid primary key default gen_random_uuid(),
@@ -37,3 +47,12 @@ create table registrations (
     exclude (tournament_id with =, place with =) where (place is not null) deferrable
 );
 create index on registrations (user_id, state);
+
+create table waitlist_entries (
+  tournament_id uuid not null references tournaments,
+  -- Drawn under the tournament's row lock, so it gives the order of joining.
+  sequence_number bigint generated always as identity,
+  user_id uuid not null references users,
+  primary key (tournament_id, sequence_number),
+  unique (user_id, tournament_id)
+);
