@@ -21,7 +21,8 @@ export type ClientFrame = z.output<typeof clientFrameSchema>;
 export type ServerFrame =
   | {type: 'authenticated'}
   | {type: 'pong'; serverTime: string}
-  | ({type: 'error'} & ErrorBody)
+  /** `clientId` repeats that of the rejected frame. */
+  | ({type: 'error'; clientId?: string} & ErrorBody)
   | AlertServerFrame
   | ChatServerFrame
   | LiveServerFrame;
@@ -35,4 +36,6 @@ export const CLOSE_CODES = {
   /** Frames may have been missed: reconnect and catch up. */
   restart: 1012,
   sessionRevoked: 4401,
+  authenticationTimeout: 4408,
+  rateLimited: 4429,
 } as const;

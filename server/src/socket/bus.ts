@@ -6,10 +6,16 @@ export const BUS_CHANNEL = 'socket_bus';
 export type Topic =
   `${'user' | 'session' | 'channel' | 'tournament'}:${string}`;
 
+/** The subscriber's rights in the club, or in all clubs, may have changed. */
+export interface AccessChange {
+  clubId?: string;
+}
+
 /** What every server does, in this order, to its connections that subscribe to `topic`. */
 export interface BusMessage {
   topic: Topic;
   frame?: ServerFrame;
+  accessChange?: AccessChange;
   closeCode?: number;
 }
 
