@@ -1,0 +1,152 @@
+import type {Language} from '@finalka/domain/common/language';
+import {assertFloorOpen, findPlayer} from '@finalka/domain/floor/roster';
+import type {
+  ActionResult,
+  Floor,
+  FloorLogKind,
+  LogDetails,
+} from '@finalka/domain/floor/schemas';
+import {takeSnapshot} from '@finalka/domain/floor/undo';
+import {randomInt} from 'node:crypto';
+import type {ServerContext} from '../context';
+import {runTransaction, type Transaction} from '../database/transaction';
+import type {Actor} from '../http/access';
+import {publishTournamentChange} from '../live/publishTournamentChange';
+import {promoteFromWaitlist} from '../registrations/waitlist';
+import {lockTournament} from '../tournaments/queries';
+import {appendLogEntry, listRecordedActions} from './actionLog';
+import {loadFloor, saveFloor} from './floorStore';
+
+export interface FloorRequest {
+  params: {id: string};
+  body: {actionId?: string | null; userId?: string};
+  actor: Actor;
+  language: Language;
+}
+
+/** One action in progress, holding the tournament's lock. */
+export interface FloorAction {
+  transaction: Transaction;
+  request: FloorRequest;
+  floor: Floor;
+}
+
+interface Outcome {
+  kind: FloorLogKind;
+  after: Floor;
+  playerId?: string;
+  details?: LogDetails;
+  /** Set when the action wrote rows of its own, so that it is logged even if `after` equals the floor. */
+  hasOwnWrites?: boolean;
+  waitlistSequenceNumber?: number;
+}
+
+const TABLE_KINDS: FloorLogKind[] = [
+  'tables',
+  'table_break',
+  'final_table',
+  'final_draw',
+];
+
+export function pickRandomIndex(count: number): number {
+  return randomInt(count);
+}
+
+export async function applyFloorChange(
+  transaction: Transaction,
+  before: Floor,
+  after: Floor,
+): Promise<boolean> {
+  const hasChanged = await saveFloor(transaction, before, after);
+  if (
+    before.tournament.status === 'final_table' &&
+    after.tournament.status !== 'final_table'
+  ) {
+    // Seats that were freed while the final table had registration closed.
+    await promoteFromWaitlist(transaction, after.tournament);
+  }
+  return hasChanged;
+}
+
+/** Saves an action's outcome, logs it and tells the watching screens. */
+export async function commitAction(
+  {transaction, request, floor}: FloorAction,
+  {
+    kind,
+    after,
+    playerId,
+    details,
+    hasOwnWrites,
+    waitlistSequenceNumber,
+  }: Outcome,
+): Promise<ActionResult> {
+  const player = findPlayer(after, playerId) ?? null;
+  if (!(await applyFloorChange(transaction, floor, after)) && !hasOwnWrites) {
+    return {entryId: null, player};
+  }
+  const tournamentId = floor.tournament.id;
+  const [entryId] = await Promise.all([
+    appendLogEntry(transaction, {
+      tournamentId,
+      kind,
+      scope: playerId ?? (TABLE_KINDS.includes(kind) ? 'tables' : kind),
+      actorId: request.actor.userId,
+      actionId: request.body.actionId,
+      playerId,
+      details: details ?? {
+        place: player?.place,
+        tableNumber: player?.tableNumber,
+        seatNumber: player?.seatNumber,
+      },
+      undoData:
+        kind === 'finish'
+          ? null
+          : {
+              snapshot: takeSnapshot(floor, after, playerId),
+              waitlistSequenceNumber,
+            },
+    }),
+    publishTournamentChange(transaction.sql, tournamentId),
+  ]);
+  return {entryId, player};
+}
+
+/** Runs `work` under the tournament's lock, unless the request repeats a logged one. */
+export function runFloorAction(
+  context: ServerContext,
+  request: FloorRequest,
+  work: (action: FloorAction) => Promise<ActionResult>,
+): Promise<ActionResult> {
+  const {params, body, language} = request;
+  return runTransaction(context, async transaction => {
+    const tournament = await lockTournament(transaction, params.id);
+    const [floor, recordedActions] = await Promise.all([
+      loadFloor(transaction.sql, tournament, language),
+      listRecordedActions(transaction, tournament.id, body.actionId),
+    ]);
+    const recorded = recordedActions.find(
+      ({playerId}) => body.userId === undefined || body.userId === playerId,
+    );
+    return recorded
+      ? {
+          entryId: recorded.id,
+          player: findPlayer(floor, recorded.playerId) ?? null,
+        }
+      : work({transaction, request, floor});
+  });
+}
+
+/** Runs an action that is a pure rule over the floor of an unfinished tournament. */
+export function applyFloorRule(
+  context: ServerContext,
+  request: FloorRequest,
+  rule: (floor: Floor, now: Date) => Outcome,
+): Promise<ActionResult> {
+  return runFloorAction(context, request, action => {
+    assertFloorOpen(action.floor.tournament);
+    return commitAction(action, {
+      playerId: request.body.userId,
+      ...rule(action.floor, action.transaction.now),
+    });
+  });
+}

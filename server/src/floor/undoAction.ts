@@ -1,0 +1,113 @@
+import {ApiError} from '@finalka/domain/api/errors';
+import {assertFloorOpen, findPlayer} from '@finalka/domain/floor/roster';
+import type {
+  ActionResult,
+  Floor,
+  FloorLogKind,
+} from '@finalka/domain/floor/schemas';
+import {revertAction} from '@finalka/domain/floor/undo';
+import type {Tournament} from '@finalka/domain/tournaments/schemas';
+import {requireRow} from '../database/rows';
+import type {Transaction} from '../database/transaction';
+import {publishTournamentChange} from '../live/publishTournamentChange';
+// TODO(floor): import {restoreClock} from '../live/restoreClock';
+import {admitPlayer} from '../registrations/admitPlayer';
+import {releaseRegistration} from '../registrations/releaseRegistration';
+import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
+import {selectIsSuperseded, type UndoData} from './actionLog';
+import {
+  applyFloorChange,
+  pickRandomIndex,
+  type FloorAction,
+} from './runFloorAction';
+
+type FloorUndoData = Extract<UndoData, {snapshot: unknown}>;
+
+interface StoredEntry {
+  /** Read only where `undoData` holds a floor snapshot. */
+  kind: FloorLogKind;
+  playerId: string | null;
+  isPlayerDeleted: boolean;
+  undoData: UndoData | null;
+  isUndone: boolean;
+  isSuperseded: boolean;
+}
+
+/** Reverses the writes that an action made outside the floor. */
+async function revertOwnWrites(
+  transaction: Transaction,
+  tournament: Tournament,
+  {kind, playerId, isPlayerDeleted}: StoredEntry,
+  {snapshot, waitlistSequenceNumber}: FloorUndoData,
+): Promise<void> {
+  if (kind === 'late_registration') {
+    await setLateRegistrationEnd(
+      transaction,
+      tournament,
+      snapshot.lateRegEndAt,
+    );
+  }
+  if (kind === 'release' && playerId) {
+    if (isPlayerDeleted) {
+      throw new ApiError('user_not_found');
+    }
+    await admitPlayer(transaction, tournament, playerId);
+  }
+  if (kind === 'walk_in' && playerId) {
+    await releaseRegistration(transaction, tournament, playerId);
+    if (waitlistSequenceNumber !== undefined && !isPlayerDeleted) {
+      await transaction.sql`
+        insert into waitlist_entries (tournament_id, sequence_number, user_id) overriding system value
+        values (${tournament.id}, ${waitlistSequenceNumber}, ${playerId})`;
+    }
+  }
+}
+
+async function revertEntry(
+  {transaction, floor}: FloorAction,
+  entry: StoredEntry,
+): Promise<Floor> {
+  const {kind, undoData} = entry;
+  if (!undoData || entry.isSuperseded) {
+    throw new ApiError(undoData ? 'undo_superseded' : 'undo_unavailable');
+  }
+  if ('previousClock' in undoData) {
+    // TODO(floor): await restoreClock(transaction, floor.tournament.id, undoData.previousClock);
+    return floor;
+  }
+  const after = revertAction(floor, {
+    kind,
+    snapshot: undoData.snapshot,
+    now: transaction.now,
+    pickIndex: pickRandomIndex,
+  });
+  await applyFloorChange(transaction, floor, after);
+  await revertOwnWrites(transaction, after.tournament, entry, undoData);
+  return after;
+}
+
+export async function undoAction(
+  action: FloorAction,
+  entryId: number,
+): Promise<ActionResult> {
+  const {
+    transaction: {sql, now},
+    request,
+    floor,
+  } = action;
+  const rows = await sql<StoredEntry[]>`
+    select kind, player_id, undo_data, undone_at is not null as is_undone,
+      users.deleted_at is not null as is_player_deleted, ${selectIsSuperseded(sql)} as is_superseded
+    from floor_log
+    left join users on users.id = floor_log.player_id
+    where floor_log.id = ${entryId} and tournament_id = ${floor.tournament.id}`;
+  const entry = requireRow(rows, 'not_found');
+  if (entry.isUndone) {
+    return {entryId: null, player: findPlayer(floor, entry.playerId) ?? null};
+  }
+  assertFloorOpen(floor.tournament);
+  const after = await revertEntry(action, entry);
+  await sql`update floor_log set undone_by = ${request.actor.userId}, undone_at = ${now} where id = ${entryId}`;
+  await publishTournamentChange(sql, floor.tournament.id);
+  return {entryId: null, player: findPlayer(after, entry.playerId) ?? null};
+}
