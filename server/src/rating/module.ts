@@ -1,4 +1,54 @@
+import {ApiError} from '@finalka/domain/api/errors';
 import type {ratingRoutes} from '@finalka/domain/rating/routes';
+import {runTransaction} from '../database/transaction';
 import type {ServerModule} from '../serverModule';
+import {listClubLeaders} from './clubLeaders';
+import {segmentTiesJob, settleSeasonsJob} from './jobs';
+import {createSeason, updateSeason} from './saveSeason';
+import {getSeason, listSeasons} from './seasonQueries';
+import {getSeasonSummary} from './seasonSummary';
+import {findStanding, listStandings} from './standings';
 
-export const ratingModule: ServerModule<typeof ratingRoutes> = {routes: {}};
+export const ratingModule: ServerModule<typeof ratingRoutes> = {
+  routes: {
+    listSeasons: ({sql, clock}, {query}) =>
+      listSeasons(sql, query, clock.now()),
+    getSeason: ({sql, clock}, {params}) =>
+      getSeason(sql, params.id, clock.now()),
+    createSeason: (context, {actor, body}) =>
+      runTransaction(context, transaction =>
+        createSeason(transaction, actor.userId, body),
+      ),
+    updateSeason: (context, {actor, params, body}) =>
+      runTransaction(context, transaction =>
+        updateSeason(transaction, actor.userId, params.id, body),
+      ),
+    async listStandings({sql, clock}, {params, query, language}) {
+      const page = await listStandings(sql, params.id, query, language);
+      if (page.items.length === 0) {
+        // Tells an unknown season from an empty one, at no cost to the usual call.
+        await getSeason(sql, params.id, clock.now());
+      }
+      return page;
+    },
+    async getMyStanding({sql}, {actor, params, query, language}) {
+      const standing = await findStanding(sql, {
+        seasonId: params.id,
+        userId: actor.userId,
+        language,
+        includesCityRank: query.cityId !== undefined,
+      });
+      if (!standing) {
+        throw new ApiError('standing_not_found');
+      }
+      return standing.cityId === query.cityId
+        ? standing
+        : {...standing, cityRank: null};
+    },
+    getSeasonSummary: ({sql}, {actor, params, language}) =>
+      getSeasonSummary(sql, params.id, actor.userId, language),
+    listClubLeaders: (context, {params, query, language}) =>
+      listClubLeaders(context, params.id, query, language),
+  },
+  jobs: [settleSeasonsJob, segmentTiesJob],
+};

@@ -1,0 +1,49 @@
+import type {SqlFragment} from '../database/connect';
+import type {Transaction} from '../database/transaction';
+import {syncCountedAchievements} from '../players/syncAchievements';
+import {syncTop100} from '../players/syncTop100';
+import {lockStandings} from '../rating/lockStandings';
+import {segmentLargeTies, updateRankIndex} from '../rating/rankIndex';
+import {recordResults} from './recordResults';
+import {addToStandings, addToStatistics, selectResultDeltas} from './totals';
+
+const SEASON_TABLES = [
+  'standings',
+  'club_standings',
+  'rank_block_counts',
+  'rank_point_counts',
+  'rank_tie_segments',
+];
+
+/** Recounts the standings and the rank index of the seasons whose `season_id` matches `condition`. */
+export async function rebuildStandings(
+  transaction: Transaction,
+  condition: SqlFragment,
+): Promise<void> {
+  const {sql} = transaction;
+  await lockStandings(transaction);
+  for (const table of SEASON_TABLES) {
+    await sql`delete from ${sql(table)} where ${condition}`;
+  }
+  await addToStandings(sql, selectResultDeltas(sql, condition, 1));
+  await updateRankIndex(sql, condition, 1);
+  await segmentLargeTies(sql);
+}
+
+/**
+ * Derives points, standings, ranks, statistics and achievements from the places in finished
+ * tournaments, for use after a bulk insert. It leaves no achievement waiting for its celebration.
+ */
+export async function rebuildDerivedTables(
+  transaction: Transaction,
+): Promise<void> {
+  const {sql} = transaction;
+  const allRows = sql`true`;
+  await recordResults(sql, allRows, null);
+  await rebuildStandings(transaction, allRows);
+  await sql`delete from player_statistics`;
+  await addToStatistics(sql, selectResultDeltas(sql, allRows, 1));
+  await syncCountedAchievements(transaction, allRows);
+  await syncTop100(transaction);
+  await sql`update user_achievements set is_celebrated = true where not is_celebrated`;
+}

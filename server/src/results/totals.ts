@@ -1,0 +1,62 @@
+import type {Queryable, SqlFragment} from '../database/connect';
+
+/** One row of addends per counted result in the tournaments that match `condition`. `sign` -1 negates them. */
+export function selectResultDeltas(
+  sql: Queryable,
+  condition: SqlFragment,
+  sign: 1 | -1,
+): SqlFragment {
+  return sql`
+    select user_id, season_id, club_id, sign as played, sign * points as points, sign * place as place,
+      sign * (place = 1)::integer as wins, sign * (final_table or place = 1)::integer as final_tables
+    from tournaments
+    join registrations on registrations.tournament_id = tournaments.id
+    cross join (select ${sign}::integer as sign) as direction
+    where ${condition} and points is not null`;
+}
+
+export async function addToStatistics(
+  sql: Queryable,
+  deltas: SqlFragment,
+): Promise<void> {
+  await sql`
+    insert into player_statistics as totals (user_id, club_id, played, wins, final_tables, place_sum)
+    select user_id, club_id, sum(played), sum(wins), sum(final_tables), sum(place)
+    from (${deltas}) as deltas
+    group by user_id, club_id
+    order by user_id
+    on conflict (user_id, club_id) do update set
+      played = totals.played + excluded.played,
+      wins = totals.wins + excluded.wins,
+      final_tables = totals.final_tables + excluded.final_tables,
+      place_sum = totals.place_sum + excluded.place_sum`;
+}
+
+/** Updates national and club standings. The caller keeps the rank index in step. */
+export async function addToStandings(
+  sql: Queryable,
+  deltas: SqlFragment,
+): Promise<void> {
+  await sql`
+    with deltas as (
+      select deltas.*, users.created_at, users.city_id
+      from (${deltas}) as deltas join users on users.id = deltas.user_id
+      where season_id is not null
+    ), updated_club_standings as (
+      insert into club_standings as totals (season_id, club_id, user_id, user_created_at, points, played, wins)
+      select season_id, club_id, user_id, created_at, sum(points), sum(played), sum(wins)
+      from deltas group by season_id, club_id, user_id, created_at
+      on conflict (user_id, season_id, club_id) do update set
+        points = totals.points + excluded.points,
+        played = totals.played + excluded.played,
+        wins = totals.wins + excluded.wins
+    )
+    insert into standings as totals (season_id, user_id, user_created_at, city_id, points, played, wins, final_tables)
+    select season_id, user_id, created_at, city_id, sum(points), sum(played), sum(wins), sum(final_tables)
+    from deltas group by season_id, user_id, created_at, city_id
+    on conflict (user_id, season_id) do update set
+      points = totals.points + excluded.points,
+      played = totals.played + excluded.played,
+      wins = totals.wins + excluded.wins,
+      final_tables = totals.final_tables + excluded.final_tables`;
+}
