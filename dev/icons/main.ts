@@ -1,4 +1,4 @@
-// Draws every Android, iOS and web icon from mark.svg: npm run icons
+// Draws the Android, iOS and web app icons from mark.svg: npm run icons
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {renderIcon, type IconStyle} from './renderIcon';
@@ -40,7 +40,6 @@ const iosIcons: Icon[] = [
 ];
 
 const webIcons: Icon[] = [
-  ['public/favicon.png', ROUNDED, 48],
   ['public/icons/icon-192.png', ROUNDED, 192],
   ['public/icons/icon-512.png', ROUNDED, 512],
   ['public/icons/icon-maskable-512.png', SQUARE, 512],
