@@ -54,6 +54,6 @@ body :focus-visible {
 /* Fields show focus on their own border. */
 input:focus-visible,
 textarea:focus-visible,
-[role='dialog']:focus-visible {
+[tabindex='-1']:focus-visible {
   outline: none;
 }

@@ -28,7 +28,7 @@ export function DateField({
   return (
     <DateTimeField
       icon={Calendar}
-      placeholder={t('kit.pickDate')}
+      placeholder={t('kit.choose')}
       value={
         value && new Date(value).toLocaleDateString(i18n.language, DATE_FORMAT)
       }

@@ -11,7 +11,7 @@ const MAX_BADGE_COUNT = 99;
 
 interface IconButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   icon: Glyph;
-  /** The accessible name. It should mention `badgeCount`, which screen readers skip. */
+  /** The accessible name. */
   label: string;
   variant?: ButtonVariant;
   iconVariant?: GlyphVariant;
@@ -33,10 +33,12 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   const {className: variantClassName, tone} = BUTTON_VARIANTS[variant];
+  const badgeText =
+    badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={badgeCount > 0 ? `${label}: ${badgeText}` : label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={twMerge(
@@ -57,7 +59,7 @@ export function IconButton({
             variant="captionStrong"
             tone="onAccent"
             maxFontSizeMultiplier={1.2}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {badgeText}
           </Text>
         </View>
       )}

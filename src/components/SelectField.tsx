@@ -27,11 +27,12 @@ export function SelectField({
   ...field
 }: SelectFieldProps): ReactElement {
   const messageId = useId();
+  const text = value || placeholder;
   return (
     <FieldFrame messageId={messageId} {...field}>
       <Pressable
         role="button"
-        aria-label={value ? `${field.label}: ${value}` : field.label}
+        aria-label={text ? `${field.label}: ${text}` : field.label}
         aria-describedby={messageId}
         disabled={disabled}
         onPress={() => {
@@ -47,7 +48,7 @@ export function SelectField({
           tone={value ? 'primary' : 'secondary'}
           numberOfLines={2}
           className="flex-1 leading-5">
-          {value || placeholder}
+          {text}
         </Text>
         <Icon icon={icon} size={18} tone="secondary" />
       </Pressable>

@@ -21,14 +21,19 @@ const VARIANTS = {
   captionStrong: 'font-semibold text-xs',
 };
 
+// Onest's tabular 1 leaves a visible gap in bold text, so those variants opt in.
+const TABULAR_VARIANTS = new Set(['display', 'body', 'small', 'caption']);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  isTabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
   tone = 'primary',
+  isTabular = TABULAR_VARIANTS.has(variant),
   className,
   style,
   ...props
@@ -37,7 +42,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       className={twMerge(VARIANTS[variant], TONES[tone].className, className)}
-      style={[styles.tabularDigits, style]}
+      style={[isTabular && styles.tabularDigits, style]}
       {...props}
     />
   );

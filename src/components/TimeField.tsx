@@ -11,7 +11,7 @@ export function TimeField(props: DateTimeFieldProps): ReactElement {
   return (
     <DateTimeField
       icon={Clock}
-      placeholder={t('kit.pickTime')}
+      placeholder={t('kit.choose')}
       picker={{mode: 'time', value: props.value || DEFAULT_PICKER_TIME}}
       {...props}
     />

@@ -64,9 +64,9 @@ const DARK_COLORS: ThemeColors = {
   'success-text': '#5fd491',
   'warning-text': '#ffa75d',
   'error-text': '#fe8a89',
-  'lime-soft': '#414a35',
+  'lime-soft': '#38402d',
   'violet-soft': '#343550',
-  'success-soft': '#274638',
+  'success-soft': '#254235',
   'warning-soft': '#4f3b2b',
   'error-soft': '#4a2d30',
 };

@@ -85,21 +85,22 @@ export function SheetPanel<Item>({
     }
   }, [isOpen]);
 
+  // Not padding: a browser reports no content size change when only padding changes.
+  const footerSpacer = <View style={{height: footerHeight}} />;
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingHorizontal: LAYOUT.gutter,
-      paddingBottom: footerHeight,
     },
   } as const;
 
   return (
     <SheetContext value={{title, onClose}}>
       <GestureHandlerRootView>
-        <Animated.View
-          aria-hidden
-          style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
           <View
+            // Takes the initial focus, which would otherwise scroll to the off-screen sheet.
+            tabIndex={-1}
             className="flex-1 bg-black/60"
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
@@ -121,6 +122,9 @@ export function SheetPanel<Item>({
             snapPoints={list && FULL_HEIGHT}
             topInset={insets.top + TOP_MARGIN}
             enablePanDownToClose
+            // Overdrag pads the sheet below the window, and focus in a browser scrolls into that padding.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture
             keyboardBlurBehavior="restore"
             onClose={onClose}>
@@ -130,6 +134,7 @@ export function SheetPanel<Item>({
                   <View className="gap-3 px-5 pb-2">{children}</View>
                   <BottomSheetFlatList
                     initialNumToRender={16}
+                    ListFooterComponent={footerSpacer}
                     {...scrollProps}
                     {...list}
                   />
@@ -137,6 +142,7 @@ export function SheetPanel<Item>({
               ) : (
                 <BottomSheetScrollView {...scrollProps}>
                   <View className="gap-3">{children}</View>
+                  {footerSpacer}
                 </BottomSheetScrollView>
               )}
               <View
