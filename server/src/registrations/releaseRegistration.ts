@@ -1,6 +1,7 @@
 import {holdsSeat} from '@finalka/domain/registrations/rules';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import type {Transaction} from '../database/transaction';
+import {removeFromPlay} from '../floor/removeFromPlay';
 import {publishTournamentChange} from '../live/publishTournamentChange';
 import {getTournament} from '../tournaments/queries';
 import {findRegistration} from './queries';
@@ -18,7 +19,7 @@ export async function releaseRegistration(
     return;
   }
   if (registration.state === 'checked_in') {
-    // TODO(tournaments): call removeFromPlay.
+    await removeFromPlay(transaction, tournament, userId);
   }
   await sql`update registrations set state = 'cancelled' where id = ${registration.id}`;
   await sql`update tournaments set registered_count = registered_count - 1 where id = ${tournament.id}`;

@@ -12,6 +12,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {scheduleStartAlert} from '../alerts/scheduleStartAlert';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
+import {findSeasonId} from '../rating/findSeasonId';
 import {scheduleRegistrationClose} from './closeRegistrationJob';
 import {validateTimes} from './validateTimes';
 
@@ -61,7 +62,7 @@ async function insertTournament(
     id: randomUUID(),
     clubId,
     cityId,
-    seasonId: null,
+    seasonId: await findSeasonId(transaction, columns.startAt, timeZone),
     updatedAt: now,
   };
   await sql`insert into tournaments ${sql(row)}`;

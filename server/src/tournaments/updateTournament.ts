@@ -18,6 +18,7 @@ import {createAlerts} from '../alerts/createAlerts';
 import {scheduleStartAlert} from '../alerts/scheduleStartAlert';
 import type {Transaction} from '../database/transaction';
 import {publishTournamentChange} from '../live/publishTournamentChange';
+import {findSeasonId} from '../rating/findSeasonId';
 import {listRegisteredUserIds} from '../registrations/queries';
 import {promoteFromWaitlist} from '../registrations/waitlist';
 import {assertNoError} from './assertNoError';
@@ -33,7 +34,7 @@ async function assertStartCanMove(
 ): Promise<void> {
   const eliminations = await sql`
     select from registrations
-    where tournament_id = ${moved.id} and place is not null
+    where tournament_id = ${moved.id} and (place is not null or reentry_count > 0)
     limit 1`;
   if (eliminations.length > 0) {
     throw new ApiError('start_locked');
@@ -63,7 +64,11 @@ async function applyChanges(
   const hasMoved = updated.startAt !== tournament.startAt;
   if (hasMoved) {
     await assertStartCanMove(transaction, updated);
-    updated.seasonId = null;
+    updated.seasonId = await findSeasonId(
+      transaction,
+      updated.startAt,
+      updated.timeZone,
+    );
   }
 
   const columns = {
