@@ -16,7 +16,7 @@
       name="theme-color"
       content="#16181b"
       media="(prefers-color-scheme: dark)" />
-    <link rel="icon" href="/favicon.png" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <title>Финалка</title>
   </head>

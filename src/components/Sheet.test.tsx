@@ -2,6 +2,8 @@ import {act, render, screen} from '@testing-library/react-native';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+// Compiles the lazily loaded libraries outside the test timeout.
+import './internal/SheetPanel';
 import {Sheet} from './Sheet';
 
 const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
@@ -24,6 +26,8 @@ function SiblingSheets({openTitle}) {
 beforeAll(() => i18next.use(initReactI18next).init({lng: 'en', resources: {}}));
 
 beforeEach(async () => {
+  // The sheet library warns that the test renderer has no native scroll view.
+  jest.spyOn(console, 'warn').mockImplementation();
   jest.useFakeTimers();
   render(<SiblingSheets openTitle="Actions" />);
   await screen.findByText('Actions');
