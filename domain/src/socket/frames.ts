@@ -4,6 +4,7 @@ import type {ErrorBody} from '../api/errors';
 import {chatClientFrameSchemas, type ChatServerFrame} from '../chat/frames';
 import {LANGUAGES} from '../common/language';
 import {liveClientFrameSchemas, type LiveServerFrame} from '../live/frames';
+import type {PlayerServerFrame} from '../players/frames';
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({
@@ -25,7 +26,8 @@ export type ServerFrame =
   | ({type: 'error'; clientId?: string} & ErrorBody)
   | AlertServerFrame
   | ChatServerFrame
-  | LiveServerFrame;
+  | LiveServerFrame
+  | PlayerServerFrame;
 
 export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<
   ServerFrame,
@@ -35,6 +37,7 @@ export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<
 export const CLOSE_CODES = {
   /** Frames may have been missed: reconnect and catch up. */
   restart: 1012,
+  serverFull: 1013,
   sessionRevoked: 4401,
   authenticationTimeout: 4408,
   rateLimited: 4429,

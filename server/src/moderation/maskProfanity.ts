@@ -4,7 +4,7 @@ import russianList from 'bad-words-next/lib/ru';
 
 const WORD = /[\p{L}\d]+/gu;
 /** Numbers and hands such as A5s, which the list would read as look-alike letters. */
-const POKER_NOTATION = /^(?=\D*\d)[\dakqjtshdcobx]+$/;
+const POKER_NOTATION = /^(?=\D*\d)(?:[\dbxk]+|[2-9akqjt][\dakqjtshdco]+)$/;
 const RUSSIAN_PREFIXES =
   /^(?:не|ни|по)?(?:вы|до|за|на|недо|пере|по|при|про|ра[зс]|под|от|об|из|вз|[авосу])?[ъь]?(?=(?<=[аеиоуыъь])еб|ху[еийюя]|п[еи]зд|бляд|дроч|сра[лт]|трах|залуп)/;
 /** Ordinary words that begin like an entry of the lists, and entries that are not obscene. */

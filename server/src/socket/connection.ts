@@ -1,14 +1,19 @@
 import {ApiError} from '@finalka/domain/api/errors';
 import type {Language} from '@finalka/domain/common/language';
-import type {ClientFrame, ServerFrame} from '@finalka/domain/socket/frames';
+import {
+  CLOSE_CODES,
+  type ClientFrame,
+  type ServerFrame,
+} from '@finalka/domain/socket/frames';
 import type {WebSocket} from '@fastify/websocket';
 import type {Caller} from '../auth/accessTokens';
 import type {ServerContext} from '../context';
-import type {Topic} from './bus';
+import type {AccessChange, Topic} from './bus';
 import type {SocketHub, Subscriber} from './hub';
 
 const MAX_SEND_BACKLOG_BYTES = 1024 * 1024;
 const MAX_TOPIC_COUNT = 128;
+const TEXT_FRAME = {binary: false};
 
 export type FrameHandlers = {
   [Type in ClientFrame['type']]?: (
@@ -18,24 +23,35 @@ export type FrameHandlers = {
   ) => Promise<void> | void;
 };
 
+type AccessChangeListener = (change: AccessChange) => Promise<void>;
+
 export class SocketConnection implements Subscriber {
   caller: Caller | null = null;
   language: Language;
+  queuedTaskCount = 0;
+  private queue = Promise.resolve();
   private readonly socket: WebSocket;
   private readonly hub: SocketHub;
-  private readonly topics = new Set<Topic>();
+  private readonly subscriptions = new Map<
+    Topic,
+    AccessChangeListener | undefined
+  >();
 
   constructor(socket: WebSocket, hub: SocketHub, language: Language) {
     this.socket = socket;
     this.hub = hub;
     this.language = language;
-    socket.once('close', () =>
-      this.topics.forEach(topic => this.unsubscribe(topic)),
+    socket.on('close', () =>
+      this.subscriptions.forEach((_listener, topic) => this.unsubscribe(topic)),
     );
   }
 
   get isOpen(): boolean {
     return this.socket.readyState === this.socket.OPEN;
+  }
+
+  get hasSubscriptions(): boolean {
+    return this.subscriptions.size > 0;
   }
 
   requireCaller(): Caller {
@@ -45,36 +61,64 @@ export class SocketConnection implements Subscriber {
     return this.caller;
   }
 
-  subscribe(topic: Topic): void {
+  /** Runs the connection's tasks one at a time. If one throws, the client must reconnect and catch up. */
+  enqueueTask(task: () => Promise<void>): void {
+    this.queuedTaskCount += 1;
+    this.queue = this.queue
+      .then(task)
+      .catch(() => this.close(CLOSE_CODES.restart))
+      .finally(() => {
+        this.queuedTaskCount -= 1;
+      });
+  }
+
+  isSubscribed(topic: Topic): boolean {
+    return this.subscriptions.has(topic);
+  }
+
+  subscribe(topic: Topic, onAccessChange?: AccessChangeListener): void {
     // A handler can resume after the socket has closed.
-    if (!this.isOpen || this.topics.has(topic)) {
+    if (!this.isOpen) {
       return;
     }
-    if (this.topics.size >= MAX_TOPIC_COUNT) {
+    if (
+      !this.isSubscribed(topic) &&
+      this.subscriptions.size >= MAX_TOPIC_COUNT
+    ) {
       throw new ApiError('rate_limited');
     }
-    this.topics.add(topic);
+    this.subscriptions.set(topic, onAccessChange);
     this.hub.subscribe(topic, this);
   }
 
   unsubscribe(topic: Topic): void {
-    this.topics.delete(topic);
+    this.subscriptions.delete(topic);
     this.hub.unsubscribe(topic, this);
+  }
+
+  handleAccessChange(change: AccessChange): void {
+    this.enqueueTask(async () => {
+      for (const listener of [...this.subscriptions.values()]) {
+        await listener?.(change);
+      }
+    });
   }
 
   send(frame: ServerFrame): void {
     this.sendSerialized(JSON.stringify(frame));
   }
 
-  sendSerialized(frame: string): void {
+  sendSerialized(frame: Buffer | string): void {
     if (this.socket.bufferedAmount > MAX_SEND_BACKLOG_BYTES) {
       this.socket.terminate();
     } else {
-      this.socket.send(frame);
+      this.socket.send(frame, TEXT_FRAME);
     }
   }
 
+  /** Frames that are still queued lose the caller's rights. */
   close(code: number): void {
+    this.caller = null;
     this.socket.close(code);
   }
 }

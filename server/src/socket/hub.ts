@@ -1,7 +1,8 @@
-import type {BusMessage, Topic} from './bus';
+import type {AccessChange, BusMessage, Topic} from './bus';
 
 export interface Subscriber {
-  sendSerialized(frame: string): void;
+  sendSerialized(frame: Buffer): void;
+  handleAccessChange(change: AccessChange): void;
   close(code: number): void;
 }
 
@@ -22,15 +23,18 @@ export class SocketHub {
     }
   }
 
-  dispatch({topic, frame, closeCode}: BusMessage): void {
+  dispatch({topic, frame, accessChange, closeCode}: BusMessage): void {
     const subscribers = this.subscribersByTopic.get(topic);
     if (!subscribers) {
       return;
     }
-    const serializedFrame = frame && JSON.stringify(frame);
+    const serializedFrame = frame && Buffer.from(JSON.stringify(frame));
     for (const subscriber of subscribers) {
       if (serializedFrame) {
         subscriber.sendSerialized(serializedFrame);
+      }
+      if (accessChange) {
+        subscriber.handleAccessChange(accessChange);
       }
       if (closeCode) {
         subscriber.close(closeCode);

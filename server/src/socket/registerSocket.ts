@@ -1,27 +1,24 @@
 import websocket, {type WebSocket} from '@fastify/websocket';
 import {SOCKET_PATH} from '@finalka/domain/api/definitions';
-import {ApiError} from '@finalka/domain/api/errors';
-import {
-  clientFrameSchema,
-  CLOSE_CODES,
-  type ClientFrame,
-} from '@finalka/domain/socket/frames';
+import type {Language} from '@finalka/domain/common/language';
+import {CLOSE_CODES} from '@finalka/domain/socket/frames';
 import type {FastifyInstance} from 'fastify';
 import type {ServerContext} from '../context';
-import {toApiError} from '../http/errorHandler';
-import {getRequestLanguage, parseInput} from '../http/input';
+import {getRequestLanguage} from '../http/input';
 import {authenticateConnection} from './authenticate';
 import {BUS_CHANNEL} from './bus';
 import {SocketConnection, type FrameHandlers} from './connection';
+import {ConnectionMonitor} from './connectionMonitor';
+import {FrameReceiver} from './frameReceiver';
 import {SocketHub} from './hub';
 
-const MAX_FRAME_BYTES = 16 * 1024;
-
-type UntypedFrameHandler = (
-  context: ServerContext,
-  connection: SocketConnection,
-  frame: ClientFrame,
-) => Promise<void> | void;
+const SWEEP_INTERVAL_MS = 30_000;
+const SERVER_OPTIONS = {
+  // A larger frame is not buffered: ws closes the socket with code 1009.
+  maxPayload: 256 * 1024,
+  // A peer that ignores the closing handshake must not delay a shutdown.
+  closeTimeout: 2000,
+};
 
 const sessionFrameHandlers: FrameHandlers = {
   async auth(context, connection, {accessToken, language}) {
@@ -34,60 +31,45 @@ const sessionFrameHandlers: FrameHandlers = {
   },
 };
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new ApiError('malformed_json');
-  }
-}
-
 export async function registerSocket(
   app: FastifyInstance,
   context: ServerContext,
   areaFrameHandlers: FrameHandlers,
 ): Promise<void> {
   const hub = new SocketHub();
+  const monitor = new ConnectionMonitor();
   const frameHandlers = {...sessionFrameHandlers, ...areaFrameHandlers};
 
-  async function handleFrame(
-    connection: SocketConnection,
-    text: string,
-  ): Promise<void> {
-    try {
-      const frame = parseInput(
-        clientFrameSchema,
-        parseJson(text),
-        'frame',
-        connection.language,
-      );
-      await (frameHandlers[frame.type] as UntypedFrameHandler)(
-        context,
-        connection,
-        frame,
-      );
-    } catch (error) {
-      const apiError = toApiError(error);
-      if (apiError !== error) {
-        context.log.error({err: error}, 'Socket frame failed');
-      }
-      connection.send({type: 'error', ...apiError.toBody(connection.language)});
-    }
+  function acceptSocket(socket: WebSocket, language: Language): void {
+    const connection = new SocketConnection(socket, hub, language);
+    const receiver = new FrameReceiver(context, connection, frameHandlers);
+    monitor.addConnection(socket, connection);
+    socket.on('message', (data: Buffer, isBinary) =>
+      receiver.receiveFrame(data, isBinary),
+    );
   }
 
-  await app.register(websocket, {options: {maxPayload: MAX_FRAME_BYTES}});
-  app.get(SOCKET_PATH, {websocket: true}, (socket: WebSocket, request) => {
-    const connection = new SocketConnection(
-      socket,
-      hub,
-      getRequestLanguage(request),
-    );
-    // One connection's frames are handled strictly in order.
-    let queue = Promise.resolve();
-    socket.on('message', data => {
-      queue = queue.then(() => handleFrame(connection, data.toString()));
-    });
+  await app.register(websocket, {
+    options: SERVER_OPTIONS,
+    // ws answers a client's protocol violation with the proper close code by itself.
+    errorHandler: error =>
+      context.log.debug({err: error}, 'Socket protocol error'),
   });
+  app.get(SOCKET_PATH, {websocket: true}, (socket: WebSocket, request) => {
+    if (
+      app.websocketServer.clients.size > context.config.SOCKET_MAX_CONNECTIONS
+    ) {
+      socket.close(CLOSE_CODES.serverFull);
+    } else {
+      acceptSocket(socket, getRequestLanguage(request));
+    }
+  });
+
+  const sweepTimer = setInterval(
+    () => monitor.sweepConnections(),
+    SWEEP_INTERVAL_MS,
+  ).unref();
+  app.addHook('onClose', async () => clearInterval(sweepTimer));
 
   await context.sql.listen(
     BUS_CHANNEL,

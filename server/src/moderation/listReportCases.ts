@@ -1,0 +1,77 @@
+import type {Language} from '@finalka/domain/common/language';
+import {
+  idSchema,
+  instantSchema,
+  type Page,
+  type PageQuery,
+} from '@finalka/domain/common/schemas';
+import type {
+  ReportCase,
+  ReportStatus,
+} from '@finalka/domain/moderation/schemas';
+import * as z from 'zod';
+import {selectPersonColumns} from '../account/personColumns';
+import type {Queryable, SqlFragment} from '../database/connect';
+import {buildPage, decodeCursor} from '../database/pagination';
+
+const CONTEXT_MESSAGE_COUNT = 2;
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+type ReportCaseRow = Omit<ReportCase, 'author'> & ReportCase['author'];
+
+/** The visible messages between two offsets from the joined `messages` row. */
+function selectContextMessages(
+  sql: Queryable,
+  firstOffset: number,
+  lastOffset: number,
+): SqlFragment {
+  return sql`to_json(array(
+    select json_build_object('id', neighbours.id, 'senderName', senders.display_name, 'text', neighbours.text)
+    from messages as neighbours
+    join users as senders on senders.id = neighbours.sender_id
+    where neighbours.channel_id = messages.channel_id and neighbours.state = 'visible'
+      and neighbours.sequence between messages.sequence + ${firstOffset} and messages.sequence + ${lastOffset}
+    order by neighbours.sequence
+  ))`;
+}
+
+export async function listReportCases(
+  sql: Queryable,
+  {status, cursor, limit}: PageQuery & {status: ReportStatus},
+  language: Language,
+): Promise<Page<ReportCase>> {
+  const after = decodeCursor(sortKeySchema, cursor);
+  const [follows, direction] =
+    status === 'open' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
+  const rows = await sql<ReportCaseRow[]>`
+    select cases.id as content_id, cases.status, cases.status_changed_at,
+      case when cases.message_id is null then 'review' else 'message' end as kind,
+      (select count(*) from reports where case_id = cases.id) as report_count,
+      array(select distinct reason from reports where case_id = cases.id order by reason) as reasons,
+      clubs.id as club_id, clubs.name as club_name,
+      ${selectPersonColumns(sql, language)}, users.banned_at is not null as is_banned,
+      coalesce(messages.text, reviews.text) as text, reviews.stars,
+      coalesce(messages.state = 'hidden', reviews.hidden) as hidden,
+      ${selectContextMessages(sql, -CONTEXT_MESSAGE_COUNT, -1)} as messages_before,
+      ${selectContextMessages(sql, 1, CONTEXT_MESSAGE_COUNT)} as messages_after
+    from report_cases as cases
+    join clubs on clubs.id = cases.club_id
+    join users on users.id = cases.author_id
+    left join messages on messages.id = cases.message_id
+    left join reviews on reviews.id = cases.review_id
+    where cases.status = ${status}
+      ${after ? sql`and (cases.status_changed_at, cases.id) ${follows} (${new Date(after[0])}, ${after[1]})` : sql``}
+    order by cases.status_changed_at ${direction}, cases.id ${direction}
+    limit ${limit + 1}`;
+  const reportCases = rows.map(
+    ({userId, displayName, photoUrl, isBanned, ...reportCase}) => ({
+      ...reportCase,
+      author: {userId, displayName, photoUrl, isBanned},
+    }),
+  );
+  return buildPage(reportCases, limit, ({statusChangedAt, contentId}) => [
+    statusChangedAt,
+    contentId,
+  ]);
+}
