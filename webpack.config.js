@@ -6,6 +6,7 @@ const HtmlPlugin = require('html-webpack-plugin');
 const CssExtractPlugin = require('mini-css-extract-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const {DefinePlugin} = require('webpack');
+const {GenerateSW} = require('workbox-webpack-plugin');
 
 const COMPRESSIBLE_FILES = /\.(js|css|json|svg)$/;
 
@@ -27,6 +28,19 @@ const createCompressionPlugins = () => [
     compressionOptions: {params: {[zlib.constants.BROTLI_PARAM_QUALITY]: 9}},
   }),
 ];
+
+const createServiceWorkerPlugin = () =>
+  new GenerateSW({
+    exclude: [/\.(gz|br|txt)$/, /^service-worker/],
+    importScripts: ['/service-worker-events.js'],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    dontCacheBustURLsMatching: /^\/?assets\//,
+    // Workbox leaves a larger file out with only a warning, and the app would not start offline.
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|legal|ping|health|\.well-known)\b/],
+  });
 
 module.exports = (_env, {mode = 'production'} = {}) => {
   const isProduction = mode === 'production';
@@ -87,7 +101,9 @@ module.exports = (_env, {mode = 'production'} = {}) => {
       new CopyPlugin({
         patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],
       }),
-      ...(isProduction ? createCompressionPlugins() : []),
+      ...(isProduction
+        ? [...createCompressionPlugins(), createServiceWorkerPlugin()]
+        : []),
     ],
     optimization: {
       minimizer: [

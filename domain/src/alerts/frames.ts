@@ -7,4 +7,7 @@ export const alertClientFrameSchemas = [
   z.object({type: z.literal('acknowledge_alert'), alertId: idSchema}),
 ] as const;
 
-export type AlertServerFrame = {type: 'alert'; alert: Alert};
+export type AlertServerFrame =
+  | {type: 'alert'; alert: Alert}
+  /** Replaces a time-change alert that is switched off: the pass and its reminder still have to move. */
+  | {type: 'pass_changed'};

@@ -2,6 +2,7 @@ import type {User} from '../account/schemas';
 import {DAY_MS, MINUTE_MS} from '../common/duration';
 import type {RegistrationState} from '../registrations/schemas';
 import type {TournamentStatus} from '../tournaments/schemas';
+import {isTerminalStatus} from '../tournaments/status';
 import type {AlertKind} from './schemas';
 
 const START_ALERT_LEAD_MS = 30 * MINUTE_MS;
@@ -43,8 +44,7 @@ function isAlertCurrent(alert: AlertState, now: Date): boolean {
   const hasCurrentStart = alert.startAt === alert.currentStartAt;
   const isParticipating =
     alert.registrationState !== 'cancelled' &&
-    alert.tournamentStatus !== 'cancelled' &&
-    alert.tournamentStatus !== 'finished';
+    !isTerminalStatus(alert.tournamentStatus);
 
   switch (alert.kind) {
     case 'start':

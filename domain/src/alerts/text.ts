@@ -1,9 +1,6 @@
-import {getUtcOffsetMs, toClubTime} from '../common/clubTime';
-import {HOUR_MS} from '../common/duration';
+import {formatZoneName, toClubTime} from '../common/clubTime';
 import {fillTemplate, type Language} from '../common/language';
 import type {AlertKind} from './schemas';
-
-const MOSCOW_UTC_OFFSET_HOURS = 3;
 
 export interface AlertText {
   title: string;
@@ -94,11 +91,11 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
   },
   result_corrected: {
     en: {
-      title: 'Results corrected',
+      title: 'Results changed',
       body: 'The results of {tournament} on {day} have changed. Check your place and points.',
     },
     ru: {
-      title: 'Результаты исправлены',
+      title: 'Итоги изменены',
       body: 'Итоги турнира {tournament} за {day} изменились. Проверьте своё место и очки.',
     },
   },
@@ -118,18 +115,6 @@ function quoteName(name: string, language: Language): string {
 }
 
 /** The zone is always named, because the text is written without knowing the reader's. */
-function formatZone(
-  {startAt, timeZone}: AlertFacts,
-  language: Language,
-): string {
-  const moscowZone = language === 'ru' ? 'МСК' : 'MSK';
-  const hours =
-    getUtcOffsetMs(startAt, timeZone) / HOUR_MS - MOSCOW_UTC_OFFSET_HOURS;
-  return hours === 0
-    ? moscowZone
-    : `${moscowZone}${hours > 0 ? '+' : ''}${hours}`;
-}
-
 export function formatAlert(facts: AlertFacts, language: Language): AlertText {
   const {title, body} = TEMPLATES[facts.kind][language];
   const {day, time} = toClubTime(facts.startAt, facts.timeZone);
@@ -139,7 +124,7 @@ export function formatAlert(facts: AlertFacts, language: Language): AlertText {
       tournament: quoteName(facts.tournamentTitle, language),
       club: quoteName(facts.clubName, language),
       day: DAY_FORMATS[language].format(new Date(day)),
-      time: `${time} ${formatZone(facts, language)}`,
+      time: `${time} ${formatZoneName(facts.startAt, facts.timeZone, language)}`,
       table: facts.tableNumber,
       seat: facts.seatNumber,
     }),

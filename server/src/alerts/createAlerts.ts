@@ -1,3 +1,4 @@
+import type {AlertServerFrame} from '@finalka/domain/alerts/frames';
 import {TOGGLE_BY_KIND} from '@finalka/domain/alerts/rules';
 import type {AlertKind} from '@finalka/domain/alerts/schemas';
 import {MINUTE_MS} from '@finalka/domain/common/duration';
@@ -67,11 +68,22 @@ export async function createAlerts(
     )
     ${selectAlerts(sql)}`;
 
+  const frameByUserId = new Map<string, AlertServerFrame>(
+    kind === 'time_change'
+      ? userIds.map(userId => [userId, {type: 'pass_changed'}])
+      : [],
+  );
+  for (const row of rows) {
+    frameByUserId.set(row.userId, {
+      type: 'alert',
+      alert: toAlert(row, row.language),
+    });
+  }
   await publishMessages(
     sql,
-    rows.map(row => ({
-      topic: `user:${row.userId}`,
-      frame: {type: 'alert', alert: toAlert(row, row.language)},
+    Array.from(frameByUserId, ([userId, frame]) => ({
+      topic: `user:${userId}`,
+      frame,
     })),
   );
   if (rows.some(row => row.copyDueAt !== null)) {

@@ -1,4 +1,5 @@
 import {getStartAlertTime} from '@finalka/domain/alerts/rules';
+import {isTerminalStatus} from '@finalka/domain/tournaments/status';
 import {runTransaction, type Transaction} from '../database/transaction';
 import {enqueueJob, type Job} from '../jobs/job';
 import {lockTournament} from '../tournaments/queries';
@@ -11,11 +12,7 @@ async function createStartAlerts(
   const {sql, now} = transaction;
   const tournament = await lockTournament(transaction, tournamentId);
   const {status, startAt} = tournament;
-  if (
-    status === 'cancelled' ||
-    status === 'finished' ||
-    now >= new Date(startAt)
-  ) {
+  if (isTerminalStatus(status) || now >= new Date(startAt)) {
     return;
   }
   // The queue follows the database's clock, which can be ahead of this server's.

@@ -1,5 +1,6 @@
 import {formatAlert} from '@finalka/domain/alerts/text';
 import {fillTemplate, type Language} from '@finalka/domain/common/language';
+import {buildTournamentUrl} from '@finalka/domain/tournaments/links';
 import type {AlertRow} from '../queries';
 
 // An SMS is billed per 67 Cyrillic characters.
@@ -39,7 +40,7 @@ export function formatMailCopy(
   const {appName, mergedSubject, footer} = TEXTS[language];
   const entries = alerts.map(alert => ({
     ...formatAlert(alert, language),
-    url: `${publicUrl}/tournaments/${alert.tournamentId}`,
+    url: buildTournamentUrl(publicUrl, alert.tournamentId),
   }));
   const titles = [...new Set(entries.map(({title}) => title))];
   return {

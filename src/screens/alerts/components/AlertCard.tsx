@@ -1,0 +1,70 @@
+import type {Alert, AlertKind} from '@finalka/domain/alerts/schemas';
+import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
+import CalendarEdit from 'iconsax-react-nativejs/dist/esm/CalendarEdit';
+import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import type {Glyph} from '../../../components/Icon';
+import {IconWell} from '../../../components/IconWell';
+import {Text} from '../../../components/Text';
+import type {Tint} from '../../../constants/themeTones';
+import {toDeviceTime} from '../../../utils/toDeviceTime';
+
+const ICON_BY_KIND: Record<AlertKind, {icon: Glyph; tone: Tint}> = {
+  start: {icon: Timer1, tone: 'violet'},
+  time_change: {icon: CalendarEdit, tone: 'warning'},
+  cancelled: {icon: CalendarRemove, tone: 'error'},
+  final_table: {icon: Cup, tone: 'lime'},
+  promoted: {icon: Ticket, tone: 'success'},
+  walk_in: {icon: TickCircle, tone: 'success'},
+  seat_change: {icon: ArrowSwapHorizontal, tone: 'violet'},
+  result_corrected: {icon: Ranking, tone: 'neutral'},
+};
+
+interface AlertCardProps {
+  alert: Alert;
+  isNew: boolean;
+  onPress: () => void;
+}
+
+export function AlertCard({
+  alert,
+  isNew,
+  onPress,
+}: AlertCardProps): ReactElement {
+  const {t} = useTranslation();
+  // A newer server can send a kind that this build does not know.
+  const icon = ICON_BY_KIND[alert.kind] ?? ICON_BY_KIND.start;
+  return (
+    <Card onPress={onPress} className="flex-row gap-3">
+      <IconWell {...icon} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" className="flex-1">
+            {alert.title}
+          </Text>
+          <Text variant="caption" tone="secondary" isTabular>
+            {toDeviceTime(alert.createdAt).time}
+          </Text>
+          {isNew && (
+            <View
+              role="img"
+              aria-label={t('alerts.new')}
+              className="h-2.5 w-2.5 rounded-full bg-violet"
+            />
+          )}
+        </View>
+        <Text variant="small" tone={isNew ? 'primary' : 'secondary'}>
+          {alert.body}
+        </Text>
+      </View>
+    </Card>
+  );
+}
