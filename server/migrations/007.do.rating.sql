@@ -28,6 +28,7 @@ create table player_statistics (
   place_sum integer not null,
   primary key (user_id, club_id)
 ) with (fillfactor = 90);
+create index on player_statistics (club_id);
 
 create table user_achievements (
   user_id uuid not null,

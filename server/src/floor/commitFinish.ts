@@ -2,7 +2,7 @@ import {finishTournament} from '@finalka/domain/floor/finish';
 import {assertFloorOpen, countCheckedIn} from '@finalka/domain/floor/roster';
 import type {ActionResult} from '@finalka/domain/floor/schemas';
 import {clearWaitlist} from '../registrations/waitlist';
-// TODO(floor): import {applyResults} from '../results/applyResults';
+import {applyResults} from '../results/applyResults';
 import {commitAction, type FloorAction} from './runFloorAction';
 
 export async function commitFinish(action: FloorAction): Promise<ActionResult> {
@@ -23,6 +23,6 @@ export async function commitFinish(action: FloorAction): Promise<ActionResult> {
     sql`update tournaments set registered_count = ${playerCount} where id = ${tournament.id}`,
     clearWaitlist(transaction, tournament.id),
   ]);
-  // TODO(floor): await applyResults(transaction, tournament.id);
+  await applyResults(transaction, tournament.id);
   return result;
 }

@@ -9,7 +9,7 @@ import {createAlerts} from '../alerts/createAlerts';
 import {publishChatAccess} from '../chat/publishChatAccess';
 import type {Queryable} from '../database/connect';
 import type {Transaction} from '../database/transaction';
-// TODO(floor): import {syncAchievements} from '../players/syncAchievements';
+import {syncAchievements} from '../players/syncAchievements';
 
 export async function loadFloor(
   sql: Queryable,
@@ -83,7 +83,7 @@ async function notifyPlayers(
   for (const {before, after} of changes) {
     const {userId, tableNumber, seatNumber} = after;
     if (isCheckedIn(before) !== isCheckedIn(after)) {
-      // TODO(floor): await syncAchievements(transaction, [userId]);
+      await syncAchievements(transaction, [userId]);
       await publishChatAccess(transaction, userId, tournament.clubId);
     } else if (
       before.place === null &&

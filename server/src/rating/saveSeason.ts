@@ -9,6 +9,7 @@ import {getSeasonEnd} from '@finalka/domain/rating/seasons';
 import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../database/transaction';
 import {enqueueJob} from '../jobs/job';
+import {logModeratorAction} from '../moderation/logModeratorAction';
 import {adoptTournaments, lockSeasonDates} from './adoptTournaments';
 import {settleSeasonsJob} from './jobs';
 import {getSeason} from './seasonQueries';
@@ -55,6 +56,12 @@ export async function createSeason(
 ): Promise<Season> {
   const seasonId = randomUUID();
   await lockSeasonDates(transaction);
+  await logModeratorAction(transaction, {
+    moderatorId,
+    action: 'create_season',
+    targetId: seasonId,
+    note: fields.name,
+  });
   return saveSeason(transaction, seasonId, fields);
 }
 
@@ -70,5 +77,11 @@ export async function updateSeason(
   if (!seasonFormSchema.safeParse(fields).success) {
     throw new ApiError('season_ends_before_start');
   }
+  await logModeratorAction(transaction, {
+    moderatorId,
+    action: 'update_season',
+    targetId: seasonId,
+    note: fields.name,
+  });
   return saveSeason(transaction, seasonId, fields);
 }

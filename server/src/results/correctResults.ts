@@ -10,6 +10,7 @@ import {createAlerts} from '../alerts/createAlerts';
 import type {Transaction} from '../database/transaction';
 import type {Actor} from '../http/access';
 import {publishTournamentChange} from '../live/publishTournamentChange';
+import {logModeratorAction} from '../moderation/logModeratorAction';
 import {lockTournament} from '../tournaments/queries';
 import {changeResults} from './applyResults';
 import {findResultSummary} from './listResults';
@@ -70,6 +71,12 @@ export async function correctResults(
     update results set corrected_at = ${now}, reason = ${reason}, is_winner_marked = ${isWinnerMarked}
     where tournament_id = ${tournamentId}`;
   // A club's corrections are logged too, so that moderators see every change to the rating.
+  await logModeratorAction(transaction, {
+    moderatorId: actor.userId,
+    action: 'correct_results',
+    targetId: tournamentId,
+    note: reason,
+  });
   await announceCorrection(transaction, tournamentId, changed);
   await changeResults(transaction, tournamentId, async () => {
     await sql`
@@ -94,6 +101,12 @@ export async function voidResults(
     return;
   }
   await sql`update results set voided_at = ${now}, reason = ${reason} where tournament_id = ${tournamentId}`;
+  await logModeratorAction(transaction, {
+    moderatorId,
+    action: 'void_tournament',
+    targetId: tournamentId,
+    note: reason,
+  });
   await announceCorrection(transaction, tournamentId, results.placements);
   await changeResults(
     transaction,
