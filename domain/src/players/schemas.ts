@@ -51,7 +51,6 @@ const playerStatisticsSchema = z.object({
   finalTables: z.int(),
   averagePlace: z.number().nullable(),
 });
-export type PlayerStatistics = z.infer<typeof playerStatisticsSchema>;
 
 export const playerCardSchema = personSchema.extend({
   city: z.string().nullable(),

@@ -14,3 +14,14 @@ export function getSeasonEnd(endDate: string): Date {
     SEASON_TIME_ZONE,
   );
 }
+
+export function getSeasonPhase(
+  {startDate, endDate}: {startDate: string; endDate: string},
+  now: Date,
+): 'upcoming' | 'active' | 'ended' {
+  const today = getSeasonDay(now);
+  if (today < startDate) {
+    return 'upcoming';
+  }
+  return today > endDate ? 'ended' : 'active';
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {applyCorrection} from './corrections';
+import {applyCorrection, planMove} from './corrections';
 
 const USER_IDS = ['a', 'b', 'c', 'd', 'e', 'f'];
 const toPlaces = userIds =>
@@ -64,5 +64,20 @@ for (const [code, changes] of Object.entries({
 })) {
   test(`throws ${code}`, () => {
     assert.throws(() => applyCorrection(createOrder(0), changes), {code});
+  });
+}
+
+for (const [userId, place, mode, expected] of [
+  ['e', 2, 'swap', 'aecdbf'],
+  ['e', 2, 'shift', 'aebcdf'],
+  ['a', 6, 'shift', 'bcdefa'],
+]) {
+  test(`moving ${userId} to place ${place} with a ${mode} gives ${expected}`, () => {
+    const order = createOrder(0);
+    const {placements} = applyCorrection(
+      order,
+      planMove(order.placements, {userId, place}, mode),
+    );
+    assert.equal(placements.map(entry => entry.userId).join(''), expected);
   });
 }

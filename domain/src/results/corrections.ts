@@ -81,3 +81,20 @@ export function findChangedPlacements<Entry extends Placement>(
       finalTable !== original[index].finalTable,
   );
 }
+
+/** The changes that put a player in `target.place`: its holder swaps with them, or those in between shift by one. */
+export function planMove(
+  placements: Placement[],
+  target: PlaceChange,
+  mode: 'swap' | 'shift',
+): PlaceChange[] {
+  const others = placements.filter(({userId}) => userId !== target.userId);
+  const oldPlace =
+    placements.findIndex(({userId}) => userId === target.userId) + 1;
+  const otherChanges = others.map(({userId, place}, index) =>
+    mode === 'swap'
+      ? {userId, place: place === target.place ? oldPlace : place}
+      : {userId, place: index + 1 < target.place ? index + 1 : index + 2},
+  );
+  return [target, ...otherChanges];
+}

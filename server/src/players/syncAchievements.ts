@@ -1,6 +1,7 @@
 import {ACHIEVEMENTS} from '@finalka/domain/players/achievements';
 import type {Queryable, SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
+import {publishRecordChange} from './publishRecordChange';
 
 /** Rows of `user_id, code, progress, target` for every achievement but `top_100`. `condition` filters `user_id`. */
 export function selectProgress(
@@ -62,4 +63,5 @@ export async function syncAchievements(
     transaction,
     sql`user_id = any(${userIds}::uuid[])`,
   );
+  await publishRecordChange(sql, changedUserIds);
 }

@@ -1,6 +1,7 @@
 import {TOP_RANK_LIMIT} from '@finalka/domain/players/achievements';
 import {getSeasonDay} from '@finalka/domain/rating/seasons';
 import type {Transaction} from '../database/transaction';
+import {publishRecordChange} from './publishRecordChange';
 
 /** Makes the holders of `top_100` exactly the leaders of the ended seasons. Call it under `lockStandings`. */
 export async function syncTop100({sql, now}: Transaction): Promise<void> {
@@ -22,4 +23,8 @@ export async function syncTop100({sql, now}: Transaction): Promise<void> {
       returning user_id
     )
     select user_id from awarded union all select user_id from revoked`;
+  await publishRecordChange(
+    sql,
+    rows.map(row => row.userId),
+  );
 }

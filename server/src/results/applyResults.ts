@@ -1,4 +1,5 @@
 import type {Transaction} from '../database/transaction';
+import {publishRecordChange} from '../players/publishRecordChange';
 import {syncCountedAchievements} from '../players/syncAchievements';
 import {syncTop100} from '../players/syncTop100';
 import {lockStandings} from '../rating/lockStandings';
@@ -52,6 +53,7 @@ export async function changeResults(
 
   await syncCountedAchievements(transaction, isPlayer);
   await syncTop100(transaction);
+  await publishRecordChange(sql, userIds);
 }
 
 /** Awards the points of a tournament that the caller has locked and marked finished, with places 1…N. */

@@ -1,6 +1,28 @@
-import type {ReactElement} from 'react';
+import type {Achievement} from '@finalka/domain/players/schemas';
+import {Suspense, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {useAchievements, useRecordUpdates} from '../../hooks/usePlayers';
+import {loadLazily} from '../../utils/loadLazily';
 
-// TODO(rating): not implemented.
+const CelebrationQueue = loadLazily<
+  'CelebrationQueue',
+  {achievements: Achievement[]}
+>(() => import('./CelebrationQueue'), 'CelebrationQueue');
+
 export function AchievementCelebration(): ReactElement | null {
-  return null;
+  const {data, isFetchedAfterMount, isSuccess} = useAchievements();
+  useRecordUpdates();
+  const newAchievements = data?.items.filter(({isNew}) => isNew) ?? [];
+  // A saved response may predate a celebration on another device.
+  if (!isFetchedAfterMount || !isSuccess || newAchievements.length === 0) {
+    return null;
+  }
+  return (
+    // A chunk that fails to download must not take the app, and its passes, with it.
+    <ErrorBoundary fallback={null}>
+      <Suspense>
+        <CelebrationQueue achievements={newAchievements} />
+      </Suspense>
+    </ErrorBoundary>
+  );
 }

@@ -1,7 +1,9 @@
 export type RatingParamList = {
   Achievements: undefined;
-  History: undefined;
+  History: {filter?: string} | undefined;
   PlayerCard: {userId: string};
   Seasons: undefined;
+  SeasonForm: {seasonId?: string} | undefined;
+  Results: {tournamentId: string};
   ResultCorrection: {tournamentId: string};
 };

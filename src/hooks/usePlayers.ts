@@ -1,0 +1,57 @@
+import type {HistoryFilter} from '@finalka/domain/players/schemas';
+import {useQueryClient} from '@tanstack/react-query';
+import {
+  invalidateRoutes,
+  useApiMutation,
+  useApiPagedQuery,
+  useApiQuery,
+  type ApiMutation,
+  type ApiPagedQuery,
+  type ApiQuery,
+} from './useApi';
+import {RATING_ROUTES} from './useRating';
+import {useSocketFrame} from './useSocket';
+import {useSessionStore} from '../store/sessionStore';
+
+export function useOwnUserId(): string | undefined {
+  return useSessionStore(({session}) => session?.userId);
+}
+
+export function usePlayerCard(userId: string): ApiQuery<'getPlayer'> {
+  const isOwnCard = useOwnUserId() === userId;
+  return useApiQuery(
+    'getPlayer',
+    {params: {id: userId}},
+    {isPersisted: isOwnCard},
+  );
+}
+
+export function useHistory(
+  filter: HistoryFilter,
+): ApiPagedQuery<'listMyHistory'> {
+  return useApiPagedQuery(
+    'listMyHistory',
+    {query: {filter}},
+    {isPersisted: true},
+  );
+}
+
+export function useAchievements(): ApiQuery<'listMyAchievements'> {
+  return useApiQuery('listMyAchievements', {query: {}}, {isPersisted: true});
+}
+
+export function useMarkAchievementCelebrated(): ApiMutation<'markAchievementCelebrated'> {
+  return useApiMutation('markAchievementCelebrated', {
+    invalidates: ['listMyAchievements'],
+    // The user did not ask for this request; a failure only repeats the celebration later.
+    onError: () => undefined,
+  });
+}
+
+/** Reads the rating again when the server reports a change to the user's results or achievements. */
+export function useRecordUpdates(): void {
+  const queryClient = useQueryClient();
+  useSocketFrame('record_changed', () =>
+    invalidateRoutes(queryClient, RATING_ROUTES),
+  );
+}
