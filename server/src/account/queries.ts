@@ -2,6 +2,7 @@ import type {User} from '@finalka/domain/account/schemas';
 import type {Config} from '../config';
 import type {Queryable, SqlFragment} from '../database/connect';
 import {requireRow} from '../database/rows';
+import type {Transaction} from '../database/transaction';
 import {selectPhotoUrl} from './personColumns';
 
 /** True when the joined `users` row has proved a contact in MODERATOR_CONTACTS. */
@@ -28,4 +29,35 @@ export async function getUser(
     left join cities on cities.id = users.city_id
     where users.id = ${userId}`;
   return requireRow(rows, 'user_not_found');
+}
+
+/**
+ * Serialises changes to one account, and throws `unauthorized` once it is deleted.
+ * The lock mode lets other transactions insert rows that reference the user.
+ */
+export async function lockAccount(
+  {sql}: Transaction,
+  userId: string,
+): Promise<{cityId: number | null}> {
+  const rows = await sql<{cityId: number | null}[]>`
+    select city_id from users where id = ${userId} and deleted_at is null for no key update`;
+  return requireRow(rows, 'unauthorized');
+}
+
+/** Keeps the contact from being removed until the transaction ends. */
+export async function findContactOwnerId(
+  {sql}: Transaction,
+  contact: string,
+): Promise<string | undefined> {
+  const [owner] = await sql<{userId: string}[]>`
+    select user_id from contacts where contact = ${contact} for share`;
+  return owner?.userId;
+}
+
+export async function insertContact(
+  {sql, now}: Transaction,
+  userId: string,
+  contact: string,
+): Promise<void> {
+  await sql`insert into contacts (contact, user_id, verified_at) values (${contact}, ${userId}, ${now})`;
 }

@@ -5,3 +5,6 @@ export interface Mailer {
 export interface SmsSender {
   send(message: {to: string; text: string}): Promise<void>;
 }
+
+/** Shorter than the app's request timeout, so that the user sees the real cause of a failed send. */
+export const SEND_TIMEOUT_MS = 10_000;
