@@ -52,13 +52,6 @@ export const floorSchema = z.object({
 });
 export type Floor = z.infer<typeof floorSchema>;
 
-export const actionResultSchema = z.object({
-  /** The log entry to undo. Null when the action changed nothing. */
-  entryId: z.int().nullable(),
-  player: floorPlayerSchema.nullable(),
-});
-export type ActionResult = z.infer<typeof actionResultSchema>;
-
 /** What the scanner shows. A rejected pass of the admin's own club carries it as the error's details. */
 export const passSummarySchema = personSchema.extend({
   state: registrationStateSchema,
@@ -126,6 +119,13 @@ export const logEntrySchema = z.object({
   canUndo: z.boolean(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
+
+export const actionResultSchema = z.object({
+  /** The log entry to undo. Null when the action changed nothing. */
+  entry: logEntrySchema.pick({id: true, kind: true, details: true}).nullable(),
+  player: floorPlayerSchema.nullable(),
+});
+export type ActionResult = z.infer<typeof actionResultSchema>;
 
 export const walkInCandidateSchema = personSchema.extend({
   waitlistPosition: z.int().nullable(),

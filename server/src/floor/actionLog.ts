@@ -73,14 +73,18 @@ export function logClockAction(
   });
 }
 
+interface RecordedAction extends Pick<LogEntry, 'id' | 'kind' | 'details'> {
+  playerId: string | null;
+}
+
 /** The entries that earlier requests with this idempotency key created. */
 export async function listRecordedActions(
   {sql}: Transaction,
   tournamentId: string,
   actionId: string | null | undefined,
-): Promise<{id: number; playerId: string | null}[]> {
+): Promise<RecordedAction[]> {
   return actionId
-    ? sql`select id, player_id from floor_log where tournament_id = ${tournamentId} and action_id = ${actionId}`
+    ? sql`select id, kind, details, player_id from floor_log where tournament_id = ${tournamentId} and action_id = ${actionId}`
     : [];
 }
 

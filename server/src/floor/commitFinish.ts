@@ -10,7 +10,7 @@ export async function commitFinish(action: FloorAction): Promise<ActionResult> {
   const {sql} = transaction;
   const {tournament} = floor;
   if (tournament.status === 'finished') {
-    return {entryId: null, player: null};
+    return {entry: null, player: null};
   }
   assertFloorOpen(tournament);
   const playerCount = countCheckedIn(floor);

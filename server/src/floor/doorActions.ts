@@ -21,13 +21,13 @@ export async function releaseAbsentPlayer(
     throw new ApiError('already_checked_in');
   }
   await releaseRegistration(transaction, floor.tournament, userId);
-  const {entryId} = await commitAction(action, {
+  const {entry} = await commitAction(action, {
     kind: 'release',
     playerId: userId,
     after: floor,
     hasOwnWrites: player !== undefined,
   });
-  return {entryId, player: null};
+  return {entry, player: player ? {...player, state: 'cancelled'} : null};
 }
 
 export async function moveLateRegistrationEnd(

@@ -82,10 +82,15 @@ export async function commitAction(
 ): Promise<ActionResult> {
   const player = findPlayer(after, playerId) ?? null;
   if (!(await applyFloorChange(transaction, floor, after)) && !hasOwnWrites) {
-    return {entryId: null, player};
+    return {entry: null, player};
   }
   const tournamentId = floor.tournament.id;
-  const [entryId] = await Promise.all([
+  const loggedDetails = details ?? {
+    place: player?.place,
+    tableNumber: player?.tableNumber,
+    seatNumber: player?.seatNumber,
+  };
+  const [id] = await Promise.all([
     appendLogEntry(transaction, {
       tournamentId,
       kind,
@@ -93,11 +98,7 @@ export async function commitAction(
       actorId: request.actor.userId,
       actionId: request.body.actionId,
       playerId,
-      details: details ?? {
-        place: player?.place,
-        tableNumber: player?.tableNumber,
-        seatNumber: player?.seatNumber,
-      },
+      details: loggedDetails,
       undoData:
         kind === 'finish'
           ? null
@@ -108,7 +109,7 @@ export async function commitAction(
     }),
     publishTournamentChange(transaction.sql, tournamentId),
   ]);
-  return {entryId, player};
+  return {entry: {id, kind, details: loggedDetails}, player};
 }
 
 /** Runs `work` under the tournament's lock, unless the request repeats a logged one. */
@@ -129,7 +130,7 @@ export function runFloorAction(
     );
     return recorded
       ? {
-          entryId: recorded.id,
+          entry: recorded,
           player: findPlayer(floor, recorded.playerId) ?? null,
         }
       : work({transaction, request, floor});

@@ -103,11 +103,11 @@ export async function undoAction(
     where floor_log.id = ${entryId} and tournament_id = ${floor.tournament.id}`;
   const entry = requireRow(rows, 'not_found');
   if (entry.isUndone) {
-    return {entryId: null, player: findPlayer(floor, entry.playerId) ?? null};
+    return {entry: null, player: findPlayer(floor, entry.playerId) ?? null};
   }
   assertFloorOpen(floor.tournament);
   const after = await revertEntry(action, entry);
   await sql`update floor_log set undone_by = ${request.actor.userId}, undone_at = ${now} where id = ${entryId}`;
   await publishTournamentChange(sql, floor.tournament.id);
-  return {entryId: null, player: findPlayer(after, entry.playerId) ?? null};
+  return {entry: null, player: findPlayer(after, entry.playerId) ?? null};
 }
