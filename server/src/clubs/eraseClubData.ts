@@ -1,0 +1,19 @@
+import type {Transaction} from '../database/transaction';
+
+/** Erases a user's reviews, favourites and unapproved requests. The caller holds the user's row lock. */
+export async function eraseClubData(
+  {sql}: Transaction,
+  userId: string,
+): Promise<void> {
+  // The trigger on reviews would lock the clubs in arbitrary order, so two erasures could deadlock.
+  await sql`
+    select from clubs
+    where requester_id = ${userId} or id in (select club_id from reviews where user_id = ${userId})
+    order by id
+    for no key update`;
+  await sql`delete from reviews where user_id = ${userId}`;
+  await sql`delete from review_tombstones where user_id = ${userId}`;
+  await sql`delete from favourites where user_id = ${userId}`;
+  await sql`delete from clubs where requester_id = ${userId} and status in ('pending', 'rejected')`;
+  await sql`update clubs set requester_id = null where requester_id = ${userId}`;
+}
