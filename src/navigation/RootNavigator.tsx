@@ -3,11 +3,15 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertListener} from '../components/alerts/AlertListener';
+import {LanguageSync} from '../components/profile/LanguageSync';
 import {AchievementCelebration} from '../components/rating/AchievementCelebration';
+import {PassSync} from '../components/tournaments/PassSync';
+import {useSessionRevocation} from '../hooks/useAuth';
 import {useSocketConnection} from '../hooks/useSocketConnection';
 import {useThemeColors} from '../hooks/useThemeColors';
 import {useServerClient} from '../services/ServerClient';
 import {useSessionStore, type Session} from '../store/sessionStore';
+import {keepTabsAtRoot} from './keepTabsAtRoot';
 import {createLinking} from './linking';
 import {ScreenBoundary} from './ScreenBoundary';
 import {STACK_SCREENS} from './screens';
@@ -40,6 +44,7 @@ export function RootNavigator(): ReactElement {
     ([, {phase = 'signedIn'}]) => phase === currentPhase || phase === 'always',
   );
   useSocketConnection();
+  useSessionRevocation();
 
   return (
     <NavigationContainer
@@ -49,6 +54,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         // A link that was opened while signed out is followed after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        UNSTABLE_router={keepTabsAtRoot}
         screenLayout={ScreenBoundary}
         screenOptions={{headerShown: false}}>
         {currentPhase === 'signedIn' && (
@@ -61,7 +67,9 @@ export function RootNavigator(): ReactElement {
       {currentPhase === 'signedIn' && (
         <>
           <AlertListener />
+          <PassSync />
           <AchievementCelebration />
+          <LanguageSync />
         </>
       )}
     </NavigationContainer>

@@ -1,12 +1,31 @@
-import type {LinkingOptions} from '@react-navigation/native';
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import {authScreens} from './auth/screens';
 import {STACK_SCREENS} from './screens';
 import type {RootStackParamList} from './types';
 
 export function createLinking(
   serverUrl: string,
 ): LinkingOptions<RootStackParamList> {
+  let openedPath = '/';
+
   return {
     prefixes: ['finalka://', serverUrl],
+    getStateFromPath(path, config) {
+      openedPath = path;
+      return getStateFromPath(path, config);
+    },
+    // The address keeps the opened link during sign-in and setup, so that a reload does not lose it.
+    getPathFromState(state, config) {
+      if (state.routes.some(({name}) => name in authScreens)) {
+        return openedPath;
+      }
+      openedPath = '/';
+      return getPathFromState(state, config);
+    },
     config: {
       // Back from a linked screen leads to the tabs.
       initialRouteName: 'Tabs',

@@ -1,6 +1,9 @@
 import {getSession} from '../store/sessionStore';
 import type {ApiClient} from './ApiClient';
-import type {RequestSender} from './createRequestSender';
+import {
+  createNoConnectionError,
+  type RequestSender,
+} from './createRequestSender';
 import {
   isUnauthorizedError,
   type SessionRefresher,
@@ -13,10 +16,15 @@ export function createApiClient(
   return {
     async call(name, input: object) {
       const session = getSession();
-      try {
-        return await sendRequest(name, input, session?.accessToken);
-      } catch (error) {
-        if (!session || !isUnauthorizedError(error)) {
+      if (!session) {
+        return sendRequest(name, input);
+      }
+      const response = await sendRequest(
+        name,
+        input,
+        session.accessToken,
+      ).catch(async (error: unknown) => {
+        if (!isUnauthorizedError(error)) {
           throw error;
         }
         await refreshSession(session.accessToken);
@@ -25,7 +33,13 @@ export function createApiClient(
           throw error;
         }
         return sendRequest(name, input, refreshedSession.accessToken);
+      });
+      // A slow response must not reach the next person who signs in on this device.
+      const currentSession = getSession();
+      if (currentSession && currentSession.userId !== session.userId) {
+        throw createNoConnectionError();
       }
+      return response;
     },
   };
 }

@@ -21,7 +21,7 @@ export type RequestSender = <Name extends RouteName>(
   accessToken?: string,
 ) => Promise<RouteResponse<Name>>;
 
-function createNoConnectionError(): RequestError {
+export function createNoConnectionError(): RequestError {
   return new RequestError({
     code: 'no_connection',
     reason: i18next.t('common.noConnection'),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {MAX_CONTACT_LENGTH, normalizeContact} from './contact';
+import {isEmailAddress, MAX_CONTACT_LENGTH, normalizeContact} from './contact';
 import {CODE_LENGTH} from './rules';
 
 export const contactSchema = z
@@ -23,6 +23,14 @@ export const codeSchema = z
   .meta({minLength: CODE_LENGTH, maxLength: CODE_LENGTH, examples: ['407315']});
 
 export const codeRequestSchema = z.object({contact: contactSchema});
+
+/** The form's schema when the server sends no SMS. */
+export const emailCodeRequestSchema = z.object({
+  contact: z
+    .string()
+    .overwrite(text => normalizeContact(text) ?? '')
+    .refine(isEmailAddress, {params: {errorCode: 'email_invalid'}}),
+});
 
 export const contactProofSchema = z.object({
   contact: contactSchema,

@@ -3,6 +3,7 @@ import {MINUTE_MS} from '@finalka/domain/common/duration';
 import {eraseAlertData} from '../alerts/eraseAlertData';
 import {revokeSessions} from '../auth/sessions';
 import {eraseChatData} from '../chat/eraseChatData';
+import {eraseClubData} from '../clubs/eraseClubData';
 import type {ServerContext} from '../context';
 import {runTransaction, type Transaction} from '../database/transaction';
 import {enqueueJob, type Job} from '../jobs/job';
@@ -19,9 +20,11 @@ async function eraseActivity(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
+  await eraseClubData(transaction, userId);
   await releaseFutureSeats(transaction, userId);
   await eraseChatData(transaction, userId);
   await eraseAlertData(transaction, userId);
+  await transaction.sql`delete from walk_in_codes where user_id = ${userId}`;
 }
 
 /** Erases what was written by requests that were still in progress during the deletion. */

@@ -1,4 +1,5 @@
 export type ProfileParamList = {
   EditProfile: undefined;
   Settings: undefined;
+  AddContact: undefined;
 };

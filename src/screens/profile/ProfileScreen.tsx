@@ -1,6 +1,43 @@
+import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FavouriteClubs} from '../../components/clubs/FavouriteClubs';
+import {WalkInCodeRow} from '../../components/floor/WalkInCodeRow';
+import {QueryView} from '../../components/QueryView';
+import {PlayerRecord} from '../../components/rating/PlayerRecord';
+import {SectionHeader} from '../../components/SectionHeader';
+import {MainTabScreen} from '../../components/shared/MainTabScreen';
+import {UpcomingRegistrations} from '../../components/tournaments/UpcomingRegistrations';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {AccountLinks} from './components/AccountLinks';
+import {ClubAdminLinks} from './components/ClubAdminLinks';
+import {ModeratorLinks} from './components/ModeratorLinks';
+import {ProfileHero} from './components/ProfileHero';
 
-// TODO(accounts): not implemented.
-export function ProfileScreen(): ReactElement | null {
-  return null;
+export function ProfileScreen(): ReactElement {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const userQuery = useCurrentUser();
+
+  return (
+    <MainTabScreen
+      title={t('common.tabs.profile')}
+      onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
+      <QueryView query={userQuery}>
+        {user => (
+          <>
+            <ProfileHero user={user} />
+            {user.clubId !== null && <ClubAdminLinks />}
+            {user.role === 'moderator' && <ModeratorLinks />}
+            <PlayerRecord userId={user.id} />
+            <UpcomingRegistrations />
+            <FavouriteClubs />
+          </>
+        )}
+      </QueryView>
+      <SectionHeader title={t('profile.account')} />
+      <WalkInCodeRow />
+      <AccountLinks />
+    </MainTabScreen>
+  );
 }

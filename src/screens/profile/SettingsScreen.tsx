@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {AccountActions} from './components/AccountActions';
+import {AlertSettings} from './components/AlertSettings';
+import {AppearanceSettings} from './components/AppearanceSettings';
+import {ContactSettings} from './components/ContactSettings';
+import {ServiceLinks} from './components/ServiceLinks';
+
+export function SettingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const userQuery = useCurrentUser();
+  return (
+    <Screen title={t('profile.settings')}>
+      <QueryView query={userQuery}>
+        {user => (
+          <>
+            <AlertSettings user={user} />
+            <ContactSettings contacts={user.contacts} />
+          </>
+        )}
+      </QueryView>
+      <AppearanceSettings />
+      <ServiceLinks />
+      <AccountActions />
+    </Screen>
+  );
+}
