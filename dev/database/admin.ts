@@ -47,3 +47,15 @@ export async function dropDatabase(databaseName: string): Promise<void> {
     sql => sql`drop database if exists ${sql(databaseName)} with (force)`,
   );
 }
+
+export async function exitUnlessDatabaseIsReachable(): Promise<void> {
+  try {
+    await runAsAdmin(sql => sql`select`);
+  } catch (error) {
+    const {message, code} = error as NodeJS.ErrnoException;
+    console.error(
+      `PostgreSQL is not reachable (${message || code}): start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/postgres for a user who can create databases.`,
+    );
+    process.exit(1);
+  }
+}

@@ -22,6 +22,9 @@ function createUrlSchema(protocols: string[]): z.ZodURL {
   });
 }
 
+const listSchema = z
+  .string()
+  .transform(list => list.split(',').map(item => item.trim()));
 const portSchema = z.coerce.number().int().min(0).max(65535);
 const countSchema = z.coerce.number().int().positive();
 
@@ -37,9 +40,7 @@ const configSchema = z.object({
   PUBLIC_URL: createUrlSchema(['https', 'http']).transform(
     url => new URL(url).origin,
   ),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform(list => list.split(',').map(address => address.trim()))
+  TRUSTED_PROXIES: listSchema
     .pipe(
       z.array(
         z.union(
@@ -62,6 +63,23 @@ const configSchema = z.object({
   OPERATOR_CONTACT: z.string(),
   MAP_TILE_URL: createUrlSchema(['https', 'http']).optional(),
   MAP_TILE_ATTRIBUTION: z.string().default(''),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(
+            /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+            'must list SHA-256 fingerprints as AA:BB:…',
+          ),
+      ),
+    )
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
   MAX_PENDING_REQUESTS: countSchema.default(2000),
   WRITES_PER_USER_PER_MINUTE: countSchema.default(1200),
   LOG_LEVEL: z

@@ -4,3 +4,4 @@ import {fileURLToPath} from 'node:url';
 export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );
+export const WEB_DIRECTORY = fileURLToPath(new URL('../web', import.meta.url));

@@ -9,6 +9,7 @@ import type {ServerContext} from '../context';
 import {registerLegalPages} from '../legal/registerLegalPages';
 import {frameHandlers, routeHandlers} from '../modules';
 import {registerSocket} from '../socket/registerSocket';
+import {registerAppLinks} from './appLinks';
 import {sendError} from './errorHandler';
 import {registerHealthRoutes} from './health';
 import {registerJsonBodyParser} from './jsonBody';
@@ -51,6 +52,7 @@ export async function createApp(
 
   registerJsonBodyParser(app);
   registerOpenApi(app);
+  registerAppLinks(app, context.config);
   registerHealthRoutes(app, context);
   registerRoutes(app, context, routeHandlers);
   await registerSocket(app, context, frameHandlers);

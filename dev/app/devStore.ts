@@ -1,0 +1,20 @@
+import {create} from 'zustand';
+
+export interface DevState {
+  isPanelOpen: boolean;
+  isOffline: boolean;
+  usesRealCamera: boolean;
+  usesTimerPush: boolean;
+  location: 'device' | 'kazan' | 'denied';
+  /** The pass in front of the fake camera. */
+  heldPassToken: string | null;
+}
+
+export const useDevStore = create<DevState>(() => ({
+  isPanelOpen: false,
+  isOffline: false,
+  usesRealCamera: false,
+  usesTimerPush: false,
+  location: 'device',
+  heldPassToken: null,
+}));

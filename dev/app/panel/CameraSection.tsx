@@ -1,0 +1,40 @@
+import {useState, type ReactElement} from 'react';
+import {TextInput} from 'react-native';
+import type {PanelPass} from '../../panelApi';
+import {useDevStore} from '../devStore';
+import {PanelButton, PanelSection, panelStyles} from './parts';
+import {usePolledList} from './usePolledList';
+
+export function CameraSection({serverUrl}: {serverUrl: string}): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const passes = usePolledList<PanelPass>(
+    `${serverUrl}/dev/passes?q=${encodeURIComponent(searchText)}`,
+  );
+  const heldPassToken = useDevStore(state => state.heldPassToken);
+
+  return (
+    <PanelSection title="Hold a pass before the camera (newest first)">
+      <TextInput
+        aria-label="Find a pass"
+        placeholder="Player, tournament or club"
+        placeholderTextColor="#aaabad"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={[panelStyles.control, panelStyles.text]}
+      />
+      {passes.map(({token, playerName, state, tournamentTitle, clubName}) => (
+        <PanelButton
+          key={token}
+          label={playerName}
+          hint={`${tournamentTitle} · ${clubName} · ${state}`}
+          isSelected={token === heldPassToken}
+          onPress={() =>
+            useDevStore.setState({
+              heldPassToken: token === heldPassToken ? null : token,
+            })
+          }
+        />
+      ))}
+    </PanelSection>
+  );
+}

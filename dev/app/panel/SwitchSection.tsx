@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useDevStore} from '../devStore';
+import {PanelButton, PanelSection, panelStyles} from './parts';
+
+const SWITCHES = [
+  ['isOffline', 'Offline'],
+  ['usesRealCamera', 'Real camera'],
+  ['usesTimerPush', 'Timer alerts'],
+] as const;
+
+const LOCATIONS = [
+  ['device', 'Real location'],
+  ['kazan', 'In Kazan'],
+  ['denied', 'Denied'],
+] as const;
+
+export function SwitchSection(): ReactElement {
+  const state = useDevStore();
+  return (
+    <PanelSection title="Device">
+      <View style={panelStyles.row}>
+        {SWITCHES.map(([name, label]) => (
+          <PanelButton
+            key={name}
+            label={label}
+            isSelected={state[name]}
+            onPress={() => useDevStore.setState({[name]: !state[name]})}
+          />
+        ))}
+      </View>
+      <View style={panelStyles.row}>
+        {LOCATIONS.map(([location, label]) => (
+          <PanelButton
+            key={location}
+            label={label}
+            isSelected={state.location === location}
+            onPress={() => useDevStore.setState({location})}
+          />
+        ))}
+      </View>
+    </PanelSection>
+  );
+}

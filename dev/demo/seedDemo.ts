@@ -1,0 +1,28 @@
+import type {ServerContext} from '../../server/src/context';
+import {seedHistory} from './seedHistory';
+import {seedPeople} from './seedPeople';
+import {seedSchedule} from './seedSchedule';
+
+export async function isDemoSeeded({sql}: ServerContext): Promise<boolean> {
+  const rows = await sql`select from users limit 1`;
+  return rows.length > 0;
+}
+
+async function eraseAllData({sql}: ServerContext): Promise<void> {
+  const tables = await sql<{tablename: string}[]>`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename not in ('cities', 'schema_migrations')`;
+  await sql`truncate ${sql(tables.map(({tablename}) => tablename))}`;
+  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`;
+}
+
+/** Replaces all data with a demo dated from now. */
+export async function seedDemo(context: ServerContext): Promise<void> {
+  await eraseAllData(context);
+  const people = await seedPeople(context);
+  await seedHistory(context, people.moderator);
+  await seedSchedule(context, people);
+  await context.sql`update user_achievements set is_celebrated = true`;
+  await context.sql`update alerts set is_acknowledged = true, copy_due_at = null`;
+  await context.sql`analyze`;
+}

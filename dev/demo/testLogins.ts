@@ -1,0 +1,35 @@
+import {MODERATOR_CONTACT} from '../environment';
+import type {TestLogin} from '../panelApi';
+
+export const TEST_LOGINS = {
+  regular: {
+    contact: '+79000000001',
+    name: 'Северный Лис',
+    description: 'Player with a pass for today',
+  },
+  secondPlayer: {
+    contact: '+79000000002',
+    name: 'Дама Пик',
+    description: 'Player at a live table',
+  },
+  newcomer: {
+    contact: '+79000000003',
+    name: 'Белая Пешка',
+    description: 'Player who has never won',
+  },
+  firstAdmin: {
+    contact: 'admin@finalka.test',
+    name: 'Марат Галеев',
+    description: 'Admin of «Пятая улица»',
+  },
+  secondAdmin: {
+    contact: 'admin2@finalka.test',
+    name: 'Ольга Ветрова',
+    description: 'Admin of «Баттон»',
+  },
+  moderator: {
+    contact: MODERATOR_CONTACT,
+    name: 'Вера Соколова',
+    description: 'Moderator',
+  },
+} satisfies Record<string, TestLogin>;

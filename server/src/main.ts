@@ -1,0 +1,40 @@
+import closeWithGrace from 'close-with-grace';
+import {systemClock} from './clock';
+import {ConfigError, parseConfig} from './config';
+import {createServer} from './createServer';
+import {createSmppSender} from './messaging/createSmppSender';
+import {createSmtpMailer} from './messaging/createSmtpMailer';
+import {WEB_DIRECTORY} from './paths';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+async function startServer(): Promise<void> {
+  const config = parseConfig(process.env);
+  const server = await createServer(
+    {
+      config,
+      clock: systemClock,
+      mailer: createSmtpMailer(config),
+      smsSender: config.SMPP_URL ? createSmppSender(config.SMPP_URL) : null,
+    },
+    {webDirectory: WEB_DIRECTORY, runsJobs: true},
+  );
+  await server.listen();
+
+  closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err, signal}) => {
+    server.context.log[err ? 'error' : 'info']({err, signal}, 'Stopping');
+    await server.close();
+  });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  const {message, code} = error as NodeJS.ErrnoException;
+  const summary =
+    error instanceof ConfigError
+      ? 'Invalid settings'
+      : 'Cannot start: check DATABASE_URL, HOST and PORT';
+  console.error(`${summary}\n${message || code}`);
+  process.exit(1);
+}
