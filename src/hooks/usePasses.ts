@@ -1,12 +1,16 @@
 import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
 import type {Pass} from '@finalka/domain/registrations/pass';
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import type {ApiClient} from '../services/ApiClient';
 import {useServerClient} from '../services/ServerClient';
 import {replacePasses, usePassStore} from '../store/passStore';
 import {invalidateRoutes} from './useApi';
-import {useSocketFrame} from './useSocket';
+import {useSocketStatus} from './useSocket';
 
 export const PASSES_QUERY_KEY = ['listMyPasses', 'all'];
 
@@ -29,14 +33,20 @@ export function usePass(tournamentId: string): Pass | undefined {
   );
 }
 
-/** Copies the server's passes to the store. A failed request leaves the store as it is. */
-export function usePassSync(): void {
+/** The state of the sync. Screens read the passes themselves from the store. */
+export function usePassesQuery(): UseQueryResult<Pass[]> {
   const {api} = useServerClient();
-  const queryClient = useQueryClient();
-  const {data: passes, dataUpdatedAt} = useQuery({
+  return useQuery({
     queryKey: PASSES_QUERY_KEY,
     queryFn: () => fetchAllPasses(api),
   });
+}
+
+/** Copies the server's passes to the store. A failed request leaves the store as it is. */
+export function usePassSync(): void {
+  const queryClient = useQueryClient();
+  const {data: passes, dataUpdatedAt} = usePassesQuery();
+  const isSocketOpen = useSocketStatus() === 'open';
 
   useEffect(() => {
     if (passes) {
@@ -44,9 +54,10 @@ export function usePassSync(): void {
     }
   }, [passes, dataUpdatedAt]);
 
-  function refreshPasses(): void {
-    invalidateRoutes(queryClient, ['listMyPasses']);
-  }
-  useSocketFrame('authenticated', refreshPasses);
-  useSocketFrame('alert', refreshPasses);
+  // Alerts invalidate the query while the socket is open; this covers the time when it was not.
+  useEffect(() => {
+    if (isSocketOpen) {
+      invalidateRoutes(queryClient, ['listMyPasses']);
+    }
+  }, [isSocketOpen, queryClient]);
 }

@@ -1,0 +1,100 @@
+import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
+import {getTournamentPhase} from '@finalka/domain/tournaments/status';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {usePass} from '../../hooks/usePasses';
+import {formatClubTime, formatZoneIfDifferent} from '../../utils/format';
+import {Card} from '../Card';
+import {Text} from '../Text';
+import {SeatProgress} from './SeatProgress';
+import {TournamentTags} from './TournamentTags';
+import {formatBuyIn, formatSeatCount, joinDetails} from './tournamentText';
+
+export interface TournamentCardProps {
+  tournament: TournamentSummary;
+  now: Date;
+  /** False in a list of one club's tournaments. */
+  hasClubName?: boolean;
+  /** Buttons under the pressable area. */
+  actions?: ReactNode;
+}
+
+export function TournamentCard({
+  tournament,
+  now,
+  hasClubName = true,
+  actions,
+}: TournamentCardProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id, title, startAt, timeZone, buyIn, clubName, city} = tournament;
+  const isRegistered = usePass(id) !== undefined;
+  const zoneName = formatZoneIfDifferent(startAt, timeZone);
+
+  return (
+    <Card className="p-0">
+      <Pressable
+        role="button"
+        className="gap-3 rounded-3xl p-4 active:opacity-70"
+        onPress={() =>
+          navigation.navigate('TournamentDetail', {tournamentId: id})
+        }>
+        <View className="flex-row gap-3">
+          <View>
+            <Text variant="title3">{formatClubTime(startAt, timeZone)}</Text>
+            {zoneName !== null && (
+              <Text variant="caption" tone="secondary">
+                {zoneName}
+              </Text>
+            )}
+          </View>
+          <View className="flex-1">
+            <View className="flex-row gap-2">
+              <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+                {title}
+              </Text>
+              <Text variant="smallStrong" className="leading-6">
+                {formatBuyIn(buyIn)}
+              </Text>
+            </View>
+            <View className="flex-row justify-end gap-2">
+              {hasClubName && (
+                <Text
+                  variant="caption"
+                  tone="secondary"
+                  numberOfLines={2}
+                  className="flex-1">
+                  {joinDetails(clubName, city)}
+                </Text>
+              )}
+              {buyIn > 0 && (
+                <Text variant="caption" tone="secondary">
+                  {t('tournaments.atClub')}
+                </Text>
+              )}
+            </View>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <TournamentTags
+            phase={getTournamentPhase(tournament, now)}
+            isRegistered={isRegistered}
+          />
+          <View className="grow basis-28 flex-row items-center gap-3 pl-1">
+            <SeatProgress tournament={tournament} className="flex-1" />
+            <Text variant="caption" tone="secondary">
+              {formatSeatCount(tournament)}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+      {actions ? (
+        <View className="-mt-1 flex-row items-center gap-2 px-4 pb-3">
+          {actions}
+        </View>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import type {TFunction} from 'i18next';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip, ChipRow} from '../../../components/Chip';
+import {CitySheet} from '../../../components/shared/CitySheet';
+import {Sheet} from '../../../components/Sheet';
+import {
+  setScheduleFilters,
+  useScheduleFilterStore,
+  type DayRange,
+  type ScheduleFilters,
+} from '../../../store/scheduleFilterStore';
+import {formatDay} from '../../../utils/format';
+import {BuyInFilter, formatBuyInRange} from './BuyInFilter';
+import {DayFilter} from './DayFilter';
+
+function formatDayRange(t: TFunction, {from, to}: DayRange): string | null {
+  const first = from && formatDay(from, 'short');
+  const last = to && formatDay(to, 'short');
+  if (first && last) {
+    return from === to ? first : `${first} – ${last}`;
+  }
+  if (first) {
+    return t('tournaments.filters.fromDay', {day: first});
+  }
+  return last ? t('tournaments.filters.untilDay', {day: last}) : null;
+}
+
+export function ScheduleFilterBar({today}: {today: string}): ReactElement {
+  const {t} = useTranslation();
+  const {city, days, buyIn} = useScheduleFilterStore();
+  const [openFilter, setOpenFilter] = useState<keyof ScheduleFilters | null>(
+    null,
+  );
+  const daysLabel = formatDayRange(t, days);
+  const buyInLabel = formatBuyInRange(t, buyIn);
+
+  function closeSheet(): void {
+    setOpenFilter(null);
+  }
+
+  function applyFilters(filters: Partial<ScheduleFilters>): void {
+    setScheduleFilters(filters);
+    closeSheet();
+  }
+
+  return (
+    <View>
+      <ChipRow>
+        <Chip
+          icon={city ? Location : undefined}
+          label={city?.name ?? t('common.city.title')}
+          isSelected={city !== null}
+          hasDropdown
+          onPress={() => setOpenFilter('city')}
+        />
+        <Chip
+          label={daysLabel ?? t('tournaments.filters.dates')}
+          isSelected={daysLabel !== null}
+          hasDropdown
+          onPress={() => setOpenFilter('days')}
+        />
+        <Chip
+          label={buyInLabel ?? t('tournaments.buyIn')}
+          isSelected={buyInLabel !== null}
+          hasDropdown
+          onPress={() => setOpenFilter('buyIn')}
+        />
+      </ChipRow>
+      <CitySheet
+        isOpen={openFilter === 'city'}
+        selectedCityId={city?.id}
+        onSelect={({id, name, timeZone}) =>
+          setScheduleFilters({city: {id, name, timeZone}})
+        }
+        onClear={() => setScheduleFilters({city: null})}
+        onClose={closeSheet}
+      />
+      <Sheet
+        isOpen={openFilter === 'days'}
+        title={t('tournaments.filters.dates')}
+        onClose={closeSheet}>
+        <DayFilter
+          initialRange={days}
+          today={today}
+          onApply={range => applyFilters({days: range})}
+        />
+      </Sheet>
+      <Sheet
+        isOpen={openFilter === 'buyIn'}
+        title={t('tournaments.buyIn')}
+        onClose={closeSheet}>
+        <BuyInFilter
+          initialRange={buyIn}
+          onApply={range => applyFilters({buyIn: range})}
+        />
+      </Sheet>
+    </View>
+  );
+}

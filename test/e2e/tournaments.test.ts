@@ -1,0 +1,193 @@
+import {DAY_MS} from '@finalka/domain/common/duration';
+import {
+  CITY_IDS,
+  createClub,
+  createTournament,
+  createUser,
+  createUsers,
+  registerPlayer,
+} from '../support/factories';
+import {expect, test} from './fixtures';
+
+const getButton = (scope, name) =>
+  scope.getByRole('button', {name, exact: true});
+
+async function fillTournamentForm(page, {title, capacity, buyIn}) {
+  await page.getByRole('textbox', {name: 'Title'}).fill(title);
+  await page.getByRole('textbox', {name: 'Capacity'}).fill(capacity);
+  await page.getByRole('textbox', {name: 'Buy-in'}).fill(buyIn);
+}
+
+async function createFullTournament(server, capacity = 2) {
+  const club = await createClub(server);
+  const tournament = await createTournament(server, club, {capacity});
+  const players = await createUsers(server, capacity);
+  for (const player of players) {
+    await registerPlayer(player, tournament);
+  }
+  return {club, tournament, players};
+}
+
+test('acceptance 2: a new tournament appears in the schedule filtered by its city', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  await createTournament(
+    server,
+    await createClub(server, {cityId: CITY_IDS.moscow}),
+    {title: 'Moscow Open'},
+  );
+  const adminPage = await openApp(club.admin, '/manage');
+  await getButton(adminPage, 'Create tournament').click();
+  await fillTournamentForm(adminPage, {
+    title: 'Heads-up',
+    capacity: '2',
+    buyIn: '1 500',
+  });
+  await getButton(adminPage, 'Publish').click();
+  await expect(getButton(adminPage, /Heads-up/)).toBeVisible();
+
+  const page = await openApp(await createUser(server));
+  await expect(getButton(page, /Moscow Open/)).toBeVisible();
+  await getButton(page, 'City').click();
+  await page.getByRole('radio', {name: /^Казань/}).click();
+  await expect(getButton(page, /Heads-up.*1,500.*0 of 2/)).toBeVisible();
+  await expect(getButton(page, /Moscow Open/)).toBeHidden();
+});
+
+test('acceptance 3: a third player gets "Tournament full" and the count stays 2', async ({
+  server,
+  openApp,
+}) => {
+  const {tournament} = await createFullTournament(server);
+  const page = await openApp(
+    await createUser(server),
+    `/tournaments/${tournament.id}`,
+  );
+  await getButton(page, 'Register').click();
+  await expect(page.getByText('Tournament full')).toBeVisible();
+  await expect(page.getByRole('main').getByText('2 of 2')).toBeVisible();
+});
+
+test('a player registers in two taps, shows the pass in one, and loses it on cancelling', async ({
+  server,
+  openApp,
+}) => {
+  await createTournament(server, await createClub(server));
+  const page = await openApp(await createUser(server));
+  await getButton(page, /Вечерний дипстек/).click();
+  await getButton(page, 'Register').click();
+  await expect(getButton(page, 'Show QR')).toBeVisible();
+
+  await page.goBack();
+  await getButton(page, /Your tournament/).click();
+  await expect(page.getByRole('img', {name: 'QR pass'})).toBeInViewport({
+    ratio: 1,
+  });
+
+  await getButton(page, 'Tournament details').click();
+  await getButton(page, 'Cancel registration').click();
+  await getButton(page.getByRole('dialog'), 'Cancel registration').click();
+  await expect(getButton(page, 'Register')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /Registration open.*0 of 50/)).toBeVisible();
+  await expect(getButton(page, /Your tournament/)).toBeHidden();
+});
+
+test('a waiting player gets the freed seat and a pass while on another screen', async ({
+  server,
+  openApp,
+}) => {
+  const {tournament, players} = await createFullTournament(server);
+  const page = await openApp(
+    await createUser(server),
+    `/tournaments/${tournament.id}`,
+  );
+  await getButton(page, 'Join the waiting list').click();
+  await expect(
+    page.getByText('You are number 1 on the waiting list'),
+  ).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /Full/)).toBeVisible();
+
+  await players[0].call('cancelRegistration', {params: tournament});
+  await expect(getButton(page, /Your tournament/)).toBeVisible();
+});
+
+test('an admin publishes a series and cancels its later half', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  const page = await openApp(club.admin, '/manage/tournament');
+  const listStarts = async () =>
+    (await club.admin.call('listTournaments')).items.map(({startAt}) =>
+      Date.parse(startAt),
+    );
+  await fillTournamentForm(page, {
+    title: 'Weekly turbo',
+    capacity: '27',
+    buyIn: '0',
+  });
+  await page.getByRole('switch', {name: 'Repeat weekly'}).click();
+  await expect(page.getByText(/^4 tournaments/)).toBeVisible();
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Series published')).toBeVisible();
+  const starts = await listStarts();
+  expect(starts.map(start => (start - starts[0]) / DAY_MS)).toEqual([
+    0, 7, 14, 21,
+  ]);
+
+  await getButton(page, 'More actions').nth(2).click();
+  await getButton(page, 'Cancel tournament').click();
+  await page.getByRole('switch', {name: 'Also cancel all that follow'}).click();
+  await getButton(page, 'Cancel tournaments').click();
+  await expect(getButton(page, /Weekly turbo/)).toHaveCount(2);
+  expect(await listStarts()).toEqual(starts.slice(0, 2));
+});
+
+test('a rejected edit keeps what was typed', async ({server, openApp}) => {
+  const {club, tournament} = await createFullTournament(server, 3);
+  const page = await openApp(club.admin, `/tournaments/${tournament.id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Edit').click();
+  await fillTournamentForm(page, {
+    title: 'Renamed',
+    capacity: '2',
+    buyIn: '700',
+  });
+  await getButton(page, 'Save').click();
+  const capacityField = page.getByRole('textbox', {name: 'Capacity'});
+  await expect(capacityField).toHaveAccessibleDescription(
+    /registered players \(3\)/,
+  );
+  await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue(
+    'Renamed',
+  );
+
+  await capacityField.fill('4');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', {name: 'Renamed'})).toBeVisible();
+  await expect(page.getByRole('main').getByText('3 of 4')).toBeVisible();
+});
+
+test('a filter sheet opens at the bottom of the screen, and Reset clears its filter', async ({
+  server,
+  openApp,
+}) => {
+  await createTournament(server, await createClub(server));
+  const page = await openApp(await createUser(server));
+  await getButton(page, 'Buy-in').click();
+  const applyButton = getButton(page.getByRole('dialog'), 'Apply');
+  await expect(applyButton).toBeInViewport({ratio: 1});
+  expect((await applyButton.boundingBox()).y).toBeGreaterThan(
+    page.viewportSize().height - 120,
+  );
+
+  await page.getByRole('textbox', {name: 'From, ₽'}).fill('2 000');
+  await applyButton.click();
+  await expect(page.getByText('No tournaments match')).toBeVisible();
+  await getButton(page.getByRole('main'), 'Reset').click();
+  await expect(getButton(page, /Вечерний дипстек/)).toBeVisible();
+});
