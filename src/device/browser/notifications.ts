@@ -1,4 +1,7 @@
 import type {LocalNotification, Notifications} from '../types/notifications';
+import {isAnyTabVisible} from './tabVisibility';
+
+const ICON_URL = '/icons/icon-192.png';
 
 const pressListeners = new Set<(tournamentId: string) => void>();
 /** Notifications shown without a service worker, by id; the browser cannot list them. */
@@ -34,7 +37,11 @@ function showPageNotification({
   tournamentId,
 }: LocalNotification): boolean {
   try {
-    const notification = new Notification(title, {body, tag: id});
+    const notification = new Notification(title, {
+      body,
+      icon: ICON_URL,
+      tag: id,
+    });
     notification.addEventListener('click', () => {
       window.focus();
       notification.close();
@@ -58,7 +65,8 @@ export const notifications: Notifications = {
   },
 
   async show(notification) {
-    if (!(await hasPermission())) {
+    // A visible tab shows the same alert as a toast.
+    if (!(await hasPermission()) || (await isAnyTabVisible())) {
       return false;
     }
     const registration = await getActiveRegistration();
@@ -68,6 +76,7 @@ export const notifications: Notifications = {
     const {id, title, body, tournamentId} = notification;
     await registration.showNotification(title, {
       body,
+      icon: ICON_URL,
       tag: id,
       data: {tournamentId},
     });

@@ -15,7 +15,7 @@ export interface Notifications {
   /** Never prompts. */
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  /** Resolves to false when the system does not allow notifications. */
+  /** Resolves to false when the system does not allow it, or while a tab of the web app is visible. */
   show(notification: LocalNotification): Promise<boolean>;
   /** Resolves to true only when it will fire on time with the app closed. */
   schedule(notification: LocalNotification, fireAt: Date): Promise<boolean>;

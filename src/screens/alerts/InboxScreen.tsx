@@ -1,6 +1,7 @@
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PermissionNotice} from '../../components/alerts/PermissionNotice';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
@@ -11,7 +12,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {formatDayHeading} from '../../utils/format';
 import {toDeviceTime} from '../../utils/toDeviceTime';
 import {AlertCard} from './components/AlertCard';
-import {PermissionNotice} from './components/PermissionNotice';
 import {useNewAlertIds} from './hooks/useNewAlertIds';
 
 export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {

@@ -44,7 +44,7 @@ export function AlertCard({
   const icon = ICON_BY_KIND[alert.kind] ?? ICON_BY_KIND.start;
   return (
     <Card onPress={onPress} className="flex-row gap-3">
-      <IconWell {...icon} />
+      <View><IconWell {...icon} />{isNew && <View role="img" aria-label={t('alerts.new')} className="absolute -right-0.5 -top-0.5 h-4 w-4 rounded-full border-2 border-surface bg-violet" />}</View>
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
           <Text variant="bodyStrong" className="flex-1">
@@ -53,10 +53,6 @@ export function AlertCard({
           <Text variant="caption" tone="secondary" isTabular>
             {toDeviceTime(alert.createdAt).time}
           </Text>
-          {isNew && (
-            <View
-              role="img"
-              aria-label={t('alerts.new')}
               className="h-2.5 w-2.5 rounded-full bg-violet"
             />
           )}

@@ -8,7 +8,7 @@ import {ListGroup} from '../../../components/ListGroup';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useUpdateAlertToggle} from '../../../hooks/useAccount';
-import {PermissionNotice} from '../../alerts/components/PermissionNotice';
+import {PermissionNotice} from '../../../components/alerts/PermissionNotice';
 
 const TOGGLE_ICONS = {
   notifyStart: Timer1,

@@ -1,13 +1,13 @@
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
-import {showToast} from '../../../components/Toast';
-import {useDevice} from '../../../device/DeviceContext';
+import {Notice} from '../Notice';
+import {showToast} from '../Toast';
+import {useDevice} from '../../device/DeviceContext';
 import {
   usePermissionStatus,
   useRequestPermission,
-} from '../../../hooks/useAlertPermission';
+} from '../../hooks/useAlertPermission';
 
 export function PermissionNotice(): ReactElement | null {
   const {t} = useTranslation();
