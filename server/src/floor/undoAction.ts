@@ -10,7 +10,7 @@ import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
 import {publishTournamentChange} from '../live/publishTournamentChange';
-// TODO(floor): import {restoreClock} from '../live/restoreClock';
+import {restoreClock} from '../live/restoreClock';
 import {admitPlayer} from '../registrations/admitPlayer';
 import {releaseRegistration} from '../registrations/releaseRegistration';
 import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
@@ -72,7 +72,11 @@ async function revertEntry(
     throw new ApiError(undoData ? 'undo_superseded' : 'undo_unavailable');
   }
   if ('previousClock' in undoData) {
-    // TODO(floor): await restoreClock(transaction, floor.tournament.id, undoData.previousClock);
+    await restoreClock(
+      transaction,
+      floor.tournament.id,
+      undoData.previousClock,
+    );
     return floor;
   }
   const after = revertAction(floor, {
