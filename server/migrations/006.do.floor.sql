@@ -44,3 +44,9 @@ create table walk_in_codes (
   expires_at timestamptz(3) not null
 );
 create index on walk_in_codes (expires_at);
+
+create table walk_in_code_failures (
+  club_id uuid primary key references clubs,
+  window_start timestamptz(3) not null,
+  failure_count integer not null
+);

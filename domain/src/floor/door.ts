@@ -2,7 +2,10 @@ import {ApiError, type ErrorCode} from '../api/errors';
 import {HOUR_MS} from '../common/duration';
 import type {RegistrationState} from '../registrations/schemas';
 import type {Tournament} from '../tournaments/schemas';
-import {hasLateRegistrationEnded} from '../tournaments/status';
+import {
+  hasLateRegistrationEnded,
+  type TournamentTiming,
+} from '../tournaments/status';
 import {syncFinalTableStatus} from './finalTable';
 import {listFreePlaces, shiftPlaces} from './places';
 import {
@@ -12,7 +15,7 @@ import {
   startTournament,
   updatePlayer,
 } from './roster';
-import type {Floor} from './schemas';
+import type {Floor, FloorPlayer, PassSummary} from './schemas';
 import {NO_SEAT} from './seats';
 
 const CHECK_IN_LEAD_MS = 2 * HOUR_MS;
@@ -25,7 +28,7 @@ export function getCheckInOpensAt({
 
 /** The first reason that stops a check-in, in the order that the scanner reports them. */
 export function findCheckInError(
-  tournament: Tournament,
+  tournament: TournamentTiming,
   state: RegistrationState,
   now: Date,
 ): ErrorCode | null {
@@ -45,6 +48,24 @@ export function findCheckInError(
     tournament.status === 'finished' ||
     hasLateRegistrationEnded(tournament, now);
   return isClosed ? 'check_in_closed' : null;
+}
+
+export function summarizePass(
+  {
+    id,
+    title,
+    startAt,
+    timeZone,
+  }: Pick<Tournament, 'id' | 'title' | 'startAt' | 'timeZone'>,
+  player: FloorPlayer,
+): PassSummary {
+  return {
+    ...player,
+    tournamentId: id,
+    tournamentTitle: title,
+    startAt,
+    timeZone,
+  };
 }
 
 /** Checks a player in, without a seat. The field grows, so everyone who is out drops one place. */

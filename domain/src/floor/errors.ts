@@ -25,6 +25,11 @@ export const floorErrors = {
     en: 'The code is wrong or has expired',
     ru: 'Код неверный или устарел',
   },
+  walk_in_codes_limited: {
+    status: 429,
+    en: 'Too many wrong codes. Try again in 10 minutes',
+    ru: 'Слишком много неверных кодов. Повторите через 10 минут',
+  },
   walk_in_player_required: {
     status: 400,
     en: 'Give either a code or a player',

@@ -43,14 +43,9 @@ export function drawFinalTable(floor: Floor, pickIndex: PickIndex): Floor {
   );
 }
 
-export function isFinalTableDrawn({
-  tournament,
-  players,
-  seating,
-}: Floor): boolean {
+export function isFinalTableDrawn({tournament, seating}: Floor): boolean {
   return (
     tournament.status === 'final_table' &&
-    players.filter(isInPlay).every(player => player.finalTable) &&
     (seating === null || seating.openTables.length === 1)
   );
 }

@@ -23,18 +23,14 @@ export const walkInCodeSchema = z
     params: {errorCode: 'walk_in_code_malformed'},
   });
 
-const seatFields = {
-  tableNumber: z.int().nullable(),
-  seatNumber: z.int().nullable(),
-};
-
 const floorPlayerSchema = personSchema.extend({
   state: registrationStateSchema,
   checkedInAt: instantSchema.nullable(),
   finalTable: z.boolean(),
   place: z.int().nullable(),
   reentryCount: z.int(),
-  ...seatFields,
+  tableNumber: z.int().nullable(),
+  seatNumber: z.int().nullable(),
 });
 export type FloorPlayer = z.infer<typeof floorPlayerSchema>;
 
@@ -53,14 +49,11 @@ export const floorSchema = z.object({
 export type Floor = z.infer<typeof floorSchema>;
 
 /** What the scanner shows. A rejected pass of the admin's own club carries it as the error's details. */
-export const passSummarySchema = personSchema.extend({
-  state: registrationStateSchema,
-  checkedInAt: instantSchema.nullable(),
+export const passSummarySchema = floorPlayerSchema.extend({
   tournamentId: idSchema,
   tournamentTitle: z.string(),
   startAt: instantSchema,
   timeZone: z.string(),
-  ...seatFields,
 });
 export type PassSummary = z.infer<typeof passSummarySchema>;
 

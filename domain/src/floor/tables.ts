@@ -60,7 +60,18 @@ export function breakTable(
   );
 }
 
-export interface TableAdvice {
+/** True when one table fewer can hold everyone in play. */
+export function canBreakTable({players, seating}: Floor): boolean {
+  if (!seating || seating.openTables.length === 1) {
+    return false;
+  }
+  return (
+    players.filter(isInPlay).length <=
+    (seating.openTables.length - 1) * seating.tableSize
+  );
+}
+
+interface TableAdvice {
   /** Staff pick the player, because the next big blind is the one who moves. */
   balance: {from: Table; to: Table} | null;
   /** The emptiest table, once the others can hold its players. */
@@ -78,14 +89,10 @@ export function getTableAdvice(floor: Floor): TableAdvice {
   if (!fullest || !emptiest || fullest === emptiest) {
     return {balance: null, tableToBreak: null};
   }
-  const otherFreeSeatCount = tables
-    .slice(0, -1)
-    .flatMap(table => table.freeSeats).length;
   const isUnbalanced =
     fullest.players.length - emptiest.players.length >= MIN_IMBALANCE;
   return {
     balance: isUnbalanced ? {from: fullest, to: emptiest} : null,
-    tableToBreak:
-      emptiest.players.length <= otherFreeSeatCount ? emptiest : null,
+    tableToBreak: canBreakTable(floor) ? emptiest : null,
   };
 }

@@ -1,16 +1,20 @@
 import {ApiError} from '@finalka/domain/api/errors';
-import {addToField, findCheckInError} from '@finalka/domain/floor/door';
-import {findPlayer} from '@finalka/domain/floor/roster';
 import {
-  passSummarySchema,
-  type ActionResult,
-  type PassSummary,
+  addToField,
+  findCheckInError,
+  summarizePass,
+} from '@finalka/domain/floor/door';
+import {findPlayer} from '@finalka/domain/floor/roster';
+import type {
+  ActionResult,
+  FloorPlayer,
+  PassSummary,
 } from '@finalka/domain/floor/schemas';
 import {drawMissingSeats} from '@finalka/domain/floor/seats';
-import {selectPersonColumns} from '../account/personColumns';
 import type {ServerContext} from '../context';
 import {requireRow} from '../database/rows';
 import type {RouteRequest} from '../http/handlers';
+import {selectPlayerColumns} from './floorStore';
 import {
   commitAction,
   pickRandomIndex,
@@ -22,6 +26,7 @@ const TOKEN_PATTERN = /^[!-~]{32}$/;
 
 interface CheckInOptions {
   kind?: 'check_in' | 'walk_in';
+  /** Names the holder of a cancelled registration, who is not on the floor. */
   pass?: PassSummary;
   waitlistSequenceNumber?: number;
 }
@@ -31,10 +36,8 @@ export function checkInPlayer(
   userId: string,
   {kind = 'check_in', pass, waitlistSequenceNumber}: CheckInOptions = {},
 ): Promise<ActionResult> {
-  const {
-    floor,
-    transaction: {now},
-  } = action;
+  const {floor} = action;
+  const {now} = action.transaction;
   const player = findPlayer(floor, userId);
   const errorCode = findCheckInError(
     floor.tournament,
@@ -44,7 +47,7 @@ export function checkInPlayer(
   if (errorCode) {
     throw new ApiError(
       errorCode,
-      pass && passSummarySchema.parse({...pass, ...player}),
+      player ? summarizePass(floor.tournament, player) : pass,
     );
   }
   const after = drawMissingSeats(
@@ -68,15 +71,15 @@ export async function checkInByToken(
     throw new ApiError('pass_unknown');
   }
   const rows = await sql<(PassSummary & {clubId: string})[]>`
-    select ${selectPersonColumns(sql, language)}, state, checked_in_at, table_number, seat_number,
+    select ${selectPlayerColumns(sql, language)},
       tournament_id, title as tournament_title, start_at, tournaments.club_id, time_zone
     from registrations
     join users on users.id = registrations.user_id
     join tournaments on tournaments.id = registrations.tournament_id
     join cities on cities.id = tournaments.city_id
     where token = ${body.token}`;
-  const pass = requireRow(rows, 'pass_unknown');
-  if (pass.clubId !== actor.clubId) {
+  const {clubId, ...pass} = requireRow(rows, 'pass_unknown');
+  if (clubId !== actor.clubId) {
     throw new ApiError('pass_wrong_club');
   }
   const {player} = await runFloorAction(

@@ -7,9 +7,19 @@ import {isDeepStrictEqual} from 'node:util';
 import {selectPersonColumns} from '../account/personColumns';
 import {createAlerts} from '../alerts/createAlerts';
 import {publishChatAccess} from '../chat/publishChatAccess';
-import type {Queryable} from '../database/connect';
+import type {Queryable, SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
 import {syncAchievements} from '../players/syncAchievements';
+
+/** The columns of `FloorPlayer`, for a query that joins `registrations` and `users`. */
+export function selectPlayerColumns(
+  sql: Queryable,
+  language: Language,
+): SqlFragment {
+  return sql`
+    ${selectPersonColumns(sql, language)},
+    state, checked_in_at, final_table, place, reentry_count, table_number, seat_number`;
+}
 
 export async function loadFloor(
   sql: Queryable,
@@ -18,8 +28,7 @@ export async function loadFloor(
 ): Promise<Floor> {
   const [players, [seating = null]] = await Promise.all([
     sql<FloorPlayer[]>`
-      select ${selectPersonColumns(sql, language)},
-        state, checked_in_at, final_table, place, reentry_count, table_number, seat_number
+      select ${selectPlayerColumns(sql, language)}
       from registrations
       join users on users.id = registrations.user_id
       where tournament_id = ${tournament.id} and state <> 'cancelled'

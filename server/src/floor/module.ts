@@ -24,7 +24,7 @@ import {
 } from './runFloorAction';
 import {undoAction} from './undoAction';
 import {listWalkInCandidates} from './walkInCandidates';
-import {issueWalkInCode} from './walkInCodes';
+import {issueWalkInCode, limitWalkInCodeGuesses} from './walkInCodes';
 
 export const floorModule: ServerModule<typeof floorRoutes> = {
   routes: {
@@ -54,10 +54,15 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
       issueWalkInCode(context, actor.userId),
     listWalkInCandidates: ({sql}, request) =>
       listWalkInCandidates(sql, request),
-    admitWalkIn: (context, request) =>
-      runFloorAction(context, request, action =>
-        admitWalkIn(action, request.body),
-      ),
+    async admitWalkIn(context, request) {
+      const {actor, body} = request;
+      if (body.code) {
+        await limitWalkInCodeGuesses(context, actor.clubId, body.code);
+      }
+      return runFloorAction(context, request, action =>
+        admitWalkIn(action, body),
+      );
+    },
     releaseAbsentPlayer: (context, request) =>
       runFloorAction(context, request, action =>
         releaseAbsentPlayer(action, request.body.userId),

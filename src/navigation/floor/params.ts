@@ -1,4 +1,5 @@
 export type FloorParamList = {
   Scanner: {tournamentId?: string} | undefined;
   LiveControl: {tournamentId: string};
+  FloorLog: {tournamentId: string};
 };

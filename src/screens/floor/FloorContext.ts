@@ -1,0 +1,33 @@
+import type {Floor} from '@finalka/domain/floor/schemas';
+import type {FloorActions, FloorCommand} from '../../hooks/useFloorActions';
+import {createRequiredContext} from '../../utils/createRequiredContext';
+
+export type FloorSheet =
+  | {
+      name:
+        | 'menu'
+        | 'byName'
+        | 'byCode'
+        | 'newcomer'
+        | 'lateRegistration'
+        | 'tables'
+        | 'finalTable'
+        | 'balance'
+        | 'finish';
+    }
+  | {name: 'player' | 'move'; userId: string}
+  /** Breaks `tableNumber`, or draws the final table when it is null. `userIds` are the players who will move. */
+  | {name: 'reseat'; tableNumber: number | null; userIds: string[]};
+
+interface FloorContextValue extends FloorActions {
+  floor: Floor;
+  /** The one open sheet. */
+  sheet: FloorSheet | null;
+  openSheet: (sheet: FloorSheet) => void;
+  closeSheet: () => void;
+  /** Closes the sheet at once. A failure shows as a toast. */
+  closeAndRun: (command: FloorCommand) => void;
+}
+
+export const [FloorContext, useFloorContext] =
+  createRequiredContext<FloorContextValue>('FloorContext');

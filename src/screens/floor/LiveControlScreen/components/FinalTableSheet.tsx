@@ -1,0 +1,94 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../../components/Button';
+import {CheckMark} from '../../../../components/Checkbox';
+import {ListRow} from '../../../../components/ListRow';
+import {ListSheet} from '../../../../components/ListSheet';
+import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
+import {Text} from '../../../../components/Text';
+import {useFloorContext} from '../../FloorContext';
+import {describePlayer} from '../../floorText';
+import {listGroupPlayers} from '../../rosterGroups';
+
+export function FinalTableSheet(): ReactElement {
+  const {t} = useTranslation();
+  const {floor, sheet, closeSheet, runCommand, pendingCommands} =
+    useFloorContext();
+  const isOpen = sheet?.name === 'finalTable';
+  const [editedIds, setEditedIds] = useState<string[] | null>(null);
+  const playersInPlay = isOpen ? listGroupPlayers(floor, 'inPlay') : [];
+  const players = isOpen
+    ? [...playersInPlay, ...listGroupPlayers(floor, 'out')]
+    : [];
+  const userIds = players
+    .filter(player => editedIds?.includes(player.userId) ?? player.finalTable)
+    .map(player => player.userId);
+
+  function handleClose(): void {
+    setEditedIds(null);
+    closeSheet();
+  }
+
+  function togglePlayer(userId: string): void {
+    setEditedIds(
+      userIds.includes(userId)
+        ? userIds.filter(id => id !== userId)
+        : [...userIds, userId],
+    );
+  }
+
+  async function saveFinalists(): Promise<void> {
+    if (await runCommand({name: 'setFinalTable', userIds})) {
+      handleClose();
+    }
+  }
+
+  return (
+    <ListSheet
+      isOpen={isOpen}
+      onClose={handleClose}
+      title={t('floor.finalTable.title')}
+      header={
+        <View>
+          <Text variant="small" tone="secondary">
+            {t('floor.finalTable.alertHint')}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="smallStrong">
+              {t('floor.finalTable.marked', {playerCount: userIds.length})}
+            </Text>
+            <Button
+              label={t('floor.finalTable.markInPlay')}
+              variant="tonal"
+              size="small"
+              onPress={() =>
+                setEditedIds(playersInPlay.map(player => player.userId))
+              }
+            />
+          </View>
+        </View>
+      }
+      items={players}
+      getKey={player => player.userId}
+      renderItem={player => (
+        <ListRow
+          role="checkbox"
+          aria-checked={userIds.includes(player.userId)}
+          leading={<PersonAvatar person={player} size={40} />}
+          title={player.displayName}
+          subtitle={describePlayer({...player, finalTable: false})}
+          trailing={<CheckMark isChecked={userIds.includes(player.userId)} />}
+          onPress={() => togglePlayer(player.userId)}
+        />
+      )}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={pendingCommands.length > 0}
+          onPress={saveFinalists}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import {isReentryOpen} from '@finalka/domain/floor/places';
+import type {FloorPlayer} from '@finalka/domain/floor/schemas';
+import {listTables, type Table} from '@finalka/domain/floor/seats';
+import Category from 'iconsax-react-nativejs/dist/esm/Category';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip, ChipRow} from '../../../../components/Chip';
+import {QueryList} from '../../../../components/QueryList';
+import {SearchField} from '../../../../components/SearchField';
+import type {ApiQuery} from '../../../../hooks/useApi';
+import {useServerNow} from '../../../../hooks/useServerNow';
+import {useFloorContext} from '../../FloorContext';
+import {
+  getRosterGroup,
+  ROSTER_GROUPS,
+  type RosterGroup,
+} from '../../rosterGroups';
+import {useStableRows, type RosterFilter} from '../hooks/useStableRows';
+import {EmptyRoster} from './EmptyRoster';
+import {RosterRow} from './RosterRow';
+import {TableCard} from './TableCard';
+import {NoTables, TableTools} from './TableList';
+
+interface RosterListProps {
+  query: ApiQuery<'getFloor'>;
+  header?: ReactNode;
+  /** A narrow window has no column for the tables, so they share this list. */
+  includesTables?: boolean;
+}
+
+export function RosterList({
+  query,
+  header,
+  includesTables = false,
+}: RosterListProps): ReactElement {
+  const {t} = useTranslation();
+  const {floor, runCommand, pendingCommands, openSheet} = useFloorContext();
+  const now = useServerNow();
+  const countGroup = (group: RosterGroup): number =>
+    floor.players.filter(player => getRosterGroup(player) === group).length;
+  const [filter, setFilter] = useState<RosterFilter>(() => ({
+    group: ROSTER_GROUPS.find(group => countGroup(group) > 0) ?? 'inPlay',
+    searchText: '',
+  }));
+  const [showsTables, setShowsTables] = useState(false);
+  const players = useStableRows(floor, filter);
+  const tables = useMemo(
+    () => (showsTables ? listTables(floor) : null),
+    [floor, showsTables],
+  );
+
+  function selectGroup(group: RosterGroup): void {
+    setShowsTables(false);
+    setFilter({...filter, group});
+  }
+
+  function renderItem(item: FloorPlayer | Table): ReactElement {
+    return 'userId' in item ? (
+      <RosterRow
+        player={item}
+        listGroup={filter.group}
+        isReentryOpen={isReentryOpen(floor.tournament, now)}
+        isPending={pendingCommands.some(({userId}) => userId === item.userId)}
+        runCommand={runCommand}
+        openSheet={openSheet}
+      />
+    ) : (
+      <TableCard table={item} />
+    );
+  }
+
+  return (
+    <QueryList<FloorPlayer | Table>
+      query={query}
+      items={tables ?? players}
+      isGrouped={!showsTables}
+      getKey={item =>
+        'userId' in item ? item.userId : String(item.tableNumber)
+      }
+      getItemType={item => ('userId' in item ? 'player' : 'table')}
+      renderItem={renderItem}
+      onRefresh={async () => setFilter({...filter})}
+      header={
+        <>
+          {header}
+          <ChipRow>
+            {ROSTER_GROUPS.map(group => (
+              <Chip
+                key={group}
+                label={`${t(`floor.groups.${group}`)} ${countGroup(group)}`}
+                isSelected={!showsTables && group === filter.group}
+                onPress={() => selectGroup(group)}
+              />
+            ))}
+          </ChipRow>
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <SearchField
+                label={t('floor.search')}
+                value={filter.searchText}
+                onChangeText={searchText => {
+                  setShowsTables(false);
+                  setFilter({...filter, searchText});
+                }}
+              />
+            </View>
+            {includesTables && (
+              <Chip
+                label={t('floor.tables.title')}
+                icon={Category}
+                isSelected={showsTables}
+                onPress={() => setShowsTables(!showsTables)}
+              />
+            )}
+          </View>
+          {showsTables && <TableTools />}
+        </>
+      }
+      empty={
+        showsTables ? (
+          <NoTables />
+        ) : (
+          <EmptyRoster filter={filter} onSelectGroup={selectGroup} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import type {FloorPlayer} from '@finalka/domain/floor/schemas';
+import {t} from 'i18next';
+import {memo, type ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {Button} from '../../../../components/Button';
+import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
+import {Tag} from '../../../../components/Tag';
+import {Text} from '../../../../components/Text';
+import type {RunCommand} from '../../../../hooks/useFloorActions';
+import {formatPlace} from '../../../../utils/format';
+import type {FloorSheet} from '../../FloorContext';
+import {describePlayer} from '../../floorText';
+import {getRosterGroup, type RosterGroup} from '../../rosterGroups';
+
+const QUICK_ACTIONS = {
+  inPlay: {name: 'eliminatePlayer', labelKey: 'floor.player.out'},
+  out: {name: 'reenterPlayer', labelKey: 'floor.player.reentry'},
+  absent: {name: 'checkInByName', labelKey: 'floor.player.checkIn'},
+} as const;
+
+interface RosterRowProps {
+  player: FloorPlayer;
+  /** The group that the list shows, which the player may have just left. */
+  listGroup: RosterGroup;
+  isReentryOpen: boolean;
+  isPending: boolean;
+  runCommand: RunCommand;
+  openSheet: (sheet: FloorSheet) => void;
+}
+
+function StatusTag({player}: {player: FloorPlayer}): ReactElement {
+  if (player.state === 'cancelled') {
+    return <Tag label={t('floor.player.removed')} />;
+  }
+  if (player.place !== null) {
+    return <Tag label={formatPlace(player.place)} tone="violet" />;
+  }
+  return getRosterGroup(player) === 'inPlay' ? (
+    <Tag label={t('floor.groups.inPlay')} tone="lime" />
+  ) : (
+    <Tag label={t('floor.player.expected')} />
+  );
+}
+
+// A row shows only its own list's action, so a double tap cannot start a different one.
+function RowAction({
+  player,
+  listGroup,
+  isReentryOpen,
+  isPending,
+  runCommand,
+}: RosterRowProps): ReactElement {
+  const isListed =
+    player.state !== 'cancelled' && getRosterGroup(player) === listGroup;
+  if (!isListed || (listGroup === 'out' && !isReentryOpen)) {
+    return <StatusTag player={player} />;
+  }
+  const {name, labelKey} = QUICK_ACTIONS[listGroup];
+  return (
+    <Button
+      label={t(labelKey)}
+      aria-label={`${t(labelKey)}: ${player.displayName}`}
+      variant="subtle"
+      size="medium"
+      disabled={isPending}
+      onPress={() => runCommand({name, userId: player.userId})}
+    />
+  );
+}
+
+/** Both texts keep to one line, so a change of state never changes the row's height. */
+export const RosterRow = memo(function RosterRow(
+  props: RosterRowProps,
+): ReactElement {
+  const {player, openSheet} = props;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Pressable
+        role="button"
+        className="flex-1 flex-row items-center gap-3 py-2.5 active:opacity-70"
+        onPress={() => openSheet({name: 'player', userId: player.userId})}>
+        <PersonAvatar person={player} size={40} />
+        <View className="flex-1">
+          <Text variant="smallStrong" numberOfLines={1}>
+            {player.displayName}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {describePlayer(player)}
+          </Text>
+        </View>
+      </Pressable>
+      <RowAction {...props} />
+    </View>
+  );
+});

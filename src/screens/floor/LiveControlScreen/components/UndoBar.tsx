@@ -1,0 +1,75 @@
+import type {ActionResult} from '@finalka/domain/floor/schemas';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../../components/Button';
+import {Spinner} from '../../../../components/Spinner';
+import {Text} from '../../../../components/Text';
+import {useUndoFloorAction} from '../../../../hooks/useFloor';
+import {useServerNow} from '../../../../hooks/useServerNow';
+import {useFloorContext} from '../../FloorContext';
+import {describeAction, describeDoor} from '../../floorText';
+
+/**
+ * This device's latest action, never another admin's. The bar keeps its size when there is nothing to undo,
+ * so it cannot appear under a finger.
+ */
+export function UndoBar({
+  lastResult,
+}: {
+  lastResult: ActionResult | null;
+}): ReactElement {
+  const {t} = useTranslation();
+  const now = useServerNow();
+  const {
+    floor: {tournament},
+    pendingCommands,
+  } = useFloorContext();
+  const undo = useUndoFloorAction();
+  const entry = lastResult?.entry;
+  const isUndone =
+    undo.isSuccess && undo.variables.params.entryId === entry?.id;
+  const isSaving = pendingCommands.length > 0;
+  const canUndo = entry && !isUndone && !isSaving;
+
+  function getMessage(): string {
+    if (isSaving) {
+      return t('floor.saving');
+    }
+    if (!entry) {
+      return describeDoor(tournament, now);
+    }
+    const action = describeAction(
+      {...entry, playerName: lastResult.player?.displayName ?? null},
+      tournament.timeZone,
+    );
+    return isUndone ? t('floor.undone', {action}) : action;
+  }
+
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 rounded-2xl border border-card-line bg-raised px-4">
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="small"
+        tone={canUndo ? 'primary' : 'secondary'}
+        numberOfLines={2}
+        className="flex-1">
+        {getMessage()}
+      </Text>
+      {isSaving && <Spinner />}
+      {canUndo && (
+        <Button
+          label={t('common.undo')}
+          variant="text"
+          size="small"
+          className="-mr-3.5"
+          isLoading={undo.isPending}
+          onPress={() =>
+            undo.mutate({params: {id: tournament.id, entryId: entry.id}})
+          }
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import {findCheckInError} from '@finalka/domain/floor/door';
+import {useNavigation} from '@react-navigation/native';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {OptionSheet} from '../../../components/OptionSheet';
+import {QueryView} from '../../../components/QueryView';
+import {Screen} from '../../../components/Screen';
+import {useApiQuery} from '../../../hooks/useApi';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useServerNow} from '../../../hooks/useServerNow';
+import type {ScreenProps} from '../../../navigation/types';
+import {formatZonedTime} from '../floorText';
+import {CameraPanel} from './components/CameraPanel';
+import {DoorTools} from './components/DoorTools';
+import {ScanResult} from './components/ScanResult';
+import {useScanner} from './hooks/useScanner';
+
+interface ClubScannerProps {
+  clubId: string;
+  requestedTournamentId: string | undefined;
+}
+
+function ClubScanner({
+  clubId,
+  requestedTournamentId,
+}: ClubScannerProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Scanner'>['navigation']>();
+  const now = useServerNow();
+  const [isChoosingTournament, setIsChoosingTournament] = useState(false);
+  const schedule =
+    useApiQuery('listTournaments', {query: {clubId}}).data?.items ?? [];
+  const doorTournaments = schedule.filter(
+    candidate =>
+      candidate.id === requestedTournamentId ||
+      findCheckInError(candidate, 'registered', now) === null,
+  );
+  const tournament =
+    doorTournaments.find(({id}) => id === requestedTournamentId) ??
+    doorTournaments[0];
+  const {scan, handleFrame, verifyCode, showAccepted, scanNext} =
+    useScanner(tournament);
+
+  return (
+    <Screen
+      title={t('floor.scan.title')}
+      footer={
+        <View className="flex-row gap-2">
+          {scan.status === 'rejected' && scan.error.isRetryable && (
+            <Button
+              label={t('kit.retry')}
+              variant="inverse"
+              onPress={() => verifyCode(scan.text)}
+            />
+          )}
+          <Button
+            label={t('floor.scan.next')}
+            className="flex-1"
+            disabled={scan.status === 'idle' || scan.status === 'checking'}
+            onPress={scanNext}
+          />
+        </View>
+      }>
+      <CameraPanel scanStatus={scan.status} onScan={handleFrame} />
+      <ScanResult scan={scan} />
+      {tournament && (
+        <DoorTools
+          tournamentId={tournament.id}
+          onAdmitted={showAccepted}
+          onChooseTournament={
+            doorTournaments.length > 1
+              ? () => setIsChoosingTournament(true)
+              : undefined
+          }
+        />
+      )}
+      <OptionSheet
+        isOpen={isChoosingTournament}
+        onClose={() => setIsChoosingTournament(false)}
+        title={t('floor.door.chooseTournament')}
+        options={doorTournaments.map(({id, title, startAt, timeZone}) => ({
+          value: id,
+          label: title,
+          hint: formatZonedTime(startAt, timeZone),
+        }))}
+        value={tournament?.id}
+        onChange={tournamentId => navigation.setParams({tournamentId})}
+      />
+    </Screen>
+  );
+}
+
+export function ScannerScreen({route}: ScreenProps<'Scanner'>): ReactElement {
+  const {t} = useTranslation();
+  const userQuery = useCurrentUser();
+  const clubId = userQuery.data?.clubId;
+  if (clubId) {
+    return (
+      <ClubScanner
+        clubId={clubId}
+        requestedTournamentId={route.params?.tournamentId}
+      />
+    );
+  }
+  return (
+    <Screen title={t('floor.scan.title')}>
+      <QueryView query={userQuery}>
+        {() => (
+          <EmptyState
+            icon={Lock}
+            title={t('floor.scan.staffOnly')}
+            hint={t('floor.scan.staffOnlyHint')}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {summarizePass} from '@finalka/domain/floor/door';
+import {
+  walkInCodeSchema,
+  type PassSummary,
+} from '@finalka/domain/floor/schemas';
+import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
+import {useRef, useState} from 'react';
+import {useDevice} from '../../../../device/DeviceContext';
+import type {RequestError} from '../../../../services/ApiClient';
+import {createIdempotentSender} from '../../../../services/createIdempotentSender';
+import {useServerClient} from '../../../../services/ServerClient';
+import {createScanGate} from '../createScanGate';
+
+export type ScanState =
+  | {status: 'idle' | 'checking'}
+  | {status: 'accepted'; pass: PassSummary | null}
+  | {status: 'rejected'; error: RequestError; text: string};
+
+interface Scanner {
+  scan: ScanState;
+  handleFrame: (text: string) => void;
+  verifyCode: (text: string) => void;
+  showAccepted: (pass: PassSummary | null) => void;
+  scanNext: () => void;
+}
+
+/** Any pass of the club is accepted. `tournament` is the one that a scanned walk-in code enters. */
+export function useScanner(tournament: TournamentSummary | undefined): Scanner {
+  const {api} = useServerClient();
+  const {vibrate} = useDevice();
+  const [gate] = useState(createScanGate);
+  const [sendOnce] = useState(createIdempotentSender);
+  const [scan, setScan] = useState<ScanState>({status: 'idle'});
+  // Frames arrive faster than the screen renders, so state would be stale here.
+  const isCheckingRef = useRef(false);
+
+  async function sendCode(
+    text: string,
+    scanId: string,
+  ): Promise<PassSummary | null> {
+    if (!tournament || !walkInCodeSchema.safeParse(text).success) {
+      return api.call('checkIn', {body: {token: text, scanId}});
+    }
+    const {player} = await api.call('admitWalkIn', {
+      params: {id: tournament.id},
+      body: {code: text, actionId: scanId},
+    });
+    return player && summarizePass(tournament, player);
+  }
+
+  function showAccepted(pass: PassSummary | null): void {
+    vibrate('success');
+    setScan({status: 'accepted', pass});
+  }
+
+  function verifyCode(text: string): void {
+    isCheckingRef.current = true;
+    setScan({status: 'checking'});
+    sendOnce(text, scanId => sendCode(text, scanId))
+      .then(showAccepted, (error: RequestError) => {
+        vibrate('error');
+        setScan({status: 'rejected', error, text});
+      })
+      .finally(() => {
+        isCheckingRef.current = false;
+      });
+  }
+
+  return {
+    scan,
+    verifyCode,
+    showAccepted,
+    handleFrame(text) {
+      if (gate.acceptFrame(text, Date.now(), isCheckingRef.current)) {
+        verifyCode(text);
+      }
+    },
+    scanNext() {
+      gate.reset();
+      setScan({status: 'idle'});
+    },
+  };
+}

@@ -1,0 +1,152 @@
+import type {Person} from '@finalka/domain/common/person';
+import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {ListRow} from '../../../components/ListRow';
+import {ListSheet} from '../../../components/ListSheet';
+import {QueryView} from '../../../components/QueryView';
+import {PersonAvatar} from '../../../components/shared/PersonAvatar';
+import {Text} from '../../../components/Text';
+import {useWalkInCandidates} from '../../../hooks/useFloor';
+import {useFloorContext} from '../FloorContext';
+import {listGroupPlayers} from '../rosterGroups';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface Arrival extends Person {
+  isRegistered: boolean;
+  note: string;
+}
+
+export function ByNameSheet(): ReactElement {
+  const {t} = useTranslation();
+  const {floor, sheet, openSheet, closeSheet, runCommand, pendingCommands} =
+    useFloorContext();
+  const {id, registeredCount, capacity} = floor.tournament;
+  const isOpen = sheet?.name === 'byName';
+  const [searchText, setSearchText] = useState('');
+  const candidatesQuery = useWalkInCandidates(id, isOpen ? searchText : null);
+  const registeredPlayers = isOpen
+    ? listGroupPlayers(floor, 'absent', searchText)
+    : [];
+  const candidates =
+    candidatesQuery.data?.pages.flatMap(page => page.items) ?? [];
+  const arrivals: Arrival[] = [
+    ...registeredPlayers.map(player => ({
+      ...player,
+      isRegistered: true,
+      note: t('floor.door.registered'),
+    })),
+    ...candidates.map(({waitlistPosition, ...person}) => ({
+      ...person,
+      isRegistered: false,
+      note: waitlistPosition
+        ? t('floor.door.waiting', {position: waitlistPosition})
+        : t('floor.door.pastPlayer'),
+    })),
+  ];
+
+  function handleClose(): void {
+    setSearchText('');
+    closeSheet();
+  }
+
+  async function admitArrival({userId, isRegistered}: Arrival): Promise<void> {
+    if (
+      await runCommand({
+        name: isRegistered ? 'checkInByName' : 'admitWalkIn',
+        userId,
+      })
+    ) {
+      handleClose();
+    }
+  }
+
+  function renderArrival(arrival: Arrival): ReactElement {
+    const label = t(
+      arrival.isRegistered ? 'floor.player.checkIn' : 'floor.door.add',
+    );
+    return (
+      <ListRow
+        leading={<PersonAvatar person={arrival} size={40} />}
+        title={arrival.displayName}
+        subtitle={arrival.note}
+        action={
+          <Button
+            label={label}
+            aria-label={`${label}: ${arrival.displayName}`}
+            variant="subtle"
+            size="medium"
+            isLoading={pendingCommands.some(
+              ({userId}) => userId === arrival.userId,
+            )}
+            onPress={() => admitArrival(arrival)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <ListSheet
+      isOpen={isOpen}
+      onClose={handleClose}
+      title={t('floor.door.title')}
+      search={{
+        label: t('floor.search'),
+        value: searchText,
+        onChangeText: setSearchText,
+        maxLength: MAX_SEARCH_LENGTH,
+      }}
+      header={
+        <Text
+          variant="caption"
+          tone={registeredCount < capacity ? 'secondary' : 'warning'}>
+          {t(
+            registeredCount < capacity
+              ? 'floor.door.seatsTaken'
+              : 'floor.door.full',
+            {registeredCount, capacity},
+          )}
+        </Text>
+      }
+      items={arrivals}
+      getKey={arrival => `${arrival.userId}:${arrival.isRegistered}`}
+      renderItem={renderArrival}
+      empty={
+        <QueryView query={candidatesQuery}>
+          {() => (
+            <EmptyState
+              icon={UserSearch}
+              title={t('floor.nobodyFound')}
+              hint={t('floor.door.nobodyHint')}
+            />
+          )}
+        </QueryView>
+      }
+      onEndReached={() =>
+        candidatesQuery.hasNextPage &&
+        candidatesQuery.fetchNextPage({cancelRefetch: false})
+      }
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            label={t('floor.door.byCode')}
+            variant="tonal"
+            className="flex-1"
+            onPress={() => openSheet({name: 'byCode'})}
+          />
+          <Button
+            label={t('floor.door.newcomer')}
+            variant="tonal"
+            className="flex-1"
+            onPress={() => openSheet({name: 'newcomer'})}
+          />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import {eliminatePlayer} from '@finalka/domain/floor/places';
+import {findPlayer, isInPlay} from '@finalka/domain/floor/roster';
+import type {ActionResult, Floor} from '@finalka/domain/floor/schemas';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useFloorActions,
+  type FloorCommand,
+} from '../../../hooks/useFloorActions';
+import {FloorContext, type FloorSheet} from '../FloorContext';
+import {ByCodeSheet} from './ByCodeSheet';
+import {ByNameSheet} from './ByNameSheet';
+import {NewcomerSheet} from './NewcomerSheet';
+
+/** A one-tap elimination shows at once. Other commands wait for the server, which may draw a seat or reject them. */
+function previewCommand(floor: Floor, command: FloorCommand): Floor {
+  if (command.name !== 'eliminatePlayer' || command.place) {
+    return floor;
+  }
+  const player = findPlayer(floor, command.userId);
+  return player && isInPlay(player) ? eliminatePlayer(floor, command) : floor;
+}
+
+interface FloorProviderProps {
+  floor: Floor;
+  onResult: (result: ActionResult) => void;
+  children: ReactNode;
+}
+
+/** Gives its children the floor and its commands, and hosts the sheets that admit a player without a pass. */
+export function FloorProvider({
+  floor,
+  onResult,
+  children,
+}: FloorProviderProps): ReactElement {
+  const {runCommand, pendingCommands} = useFloorActions(
+    floor.tournament.id,
+    onResult,
+  );
+  const [sheet, setSheet] = useState<FloorSheet | null>(null);
+  const shownFloor = useMemo(
+    () => pendingCommands.reduce(previewCommand, floor),
+    [floor, pendingCommands],
+  );
+
+  function closeAndRun(command: FloorCommand): void {
+    setSheet(null);
+    void runCommand(command);
+  }
+
+  return (
+    <FloorContext
+      value={{
+        floor: shownFloor,
+        runCommand,
+        pendingCommands,
+        sheet,
+        openSheet: setSheet,
+        closeSheet: () => setSheet(null),
+        closeAndRun,
+      }}>
+      {children}
+      <ByNameSheet />
+      <ByCodeSheet />
+      <NewcomerSheet />
+    </FloorContext>
+  );
+}

@@ -1,0 +1,103 @@
+import {getCheckInOpensAt} from '@finalka/domain/floor/door';
+import {isCheckedIn} from '@finalka/domain/floor/roster';
+import type {FloorPlayer, LogEntry} from '@finalka/domain/floor/schemas';
+import type {Seat} from '@finalka/domain/floor/seats';
+import type {Tournament} from '@finalka/domain/tournaments/schemas';
+import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
+import {t} from 'i18next';
+import {
+  formatClubDate,
+  formatClubTime,
+  formatPlace,
+  formatZoneIfDifferent,
+} from '../../utils/format';
+
+export function joinDetails(
+  parts: (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatSeat({
+  tableNumber,
+  seatNumber,
+}: Partial<Seat>): string | undefined {
+  return tableNumber && seatNumber
+    ? t('floor.seat', {tableNumber, seatNumber})
+    : undefined;
+}
+
+export function formatZonedTime(
+  instant: Date | string,
+  timeZone: string,
+): string {
+  return `${formatClubTime(instant, timeZone)} ${formatZoneIfDifferent(instant, timeZone) ?? ''}`.trim();
+}
+
+export function describeAction(
+  {
+    kind,
+    playerName,
+    details,
+  }: Pick<LogEntry, 'kind' | 'playerName' | 'details'>,
+  timeZone: string,
+): string {
+  const {place, lateRegEndAt, tableCount, tableSize, tableNumber, playerCount} =
+    details;
+  if (kind === 'tables' && tableCount === 0) {
+    return t('floor.log.tablesOff');
+  }
+  const summary = t(`floor.log.kinds.${kind}`, {
+    name: playerName,
+    place: place && formatPlace(place),
+    time: lateRegEndAt && formatZonedTime(lateRegEndAt, timeZone),
+    tableCount,
+    tableSize,
+    tableNumber,
+    playerCount,
+  });
+  return joinDetails([summary, formatSeat(details)]);
+}
+
+export function describePlayer(player: FloorPlayer): string {
+  if (!isCheckedIn(player)) {
+    return t(
+      player.state === 'cancelled'
+        ? 'floor.player.released'
+        : 'floor.player.notCheckedIn',
+    );
+  }
+  return joinDetails([
+    player.place === null
+      ? (formatSeat(player) ?? t('floor.groups.inPlay'))
+      : t('floor.player.outInPlace', {place: formatPlace(player.place)}),
+    player.finalTable && t('floor.player.finalist'),
+    player.reentryCount > 0 &&
+      t('floor.player.reentryCount', {count: player.reentryCount}),
+  ]);
+}
+
+export function describeDoor(tournament: Tournament, now: Date): string {
+  const {lateRegEndAt, timeZone} = tournament;
+  if (now < getCheckInOpensAt(tournament)) {
+    return describeDoorOpening(tournament);
+  }
+  const time = formatZonedTime(lateRegEndAt, timeZone);
+  return t(
+    hasLateRegistrationEnded(tournament, now)
+      ? 'floor.late.closedAt'
+      : 'floor.late.openUntil',
+    {time},
+  );
+}
+
+export function describeDoorOpening({
+  startAt,
+  timeZone,
+}: Pick<Tournament, 'startAt' | 'timeZone'>): string {
+  const opensAt = getCheckInOpensAt({startAt});
+  return t('floor.scan.opensAt', {
+    date: formatClubDate(opensAt, timeZone),
+    time: formatZonedTime(opensAt, timeZone),
+  });
+}
