@@ -1,7 +1,9 @@
 export type ClubParamList = {
-  ClubDetail: {clubId: string};
+  ClubDetail: {clubId: string; tab?: string};
   WriteReview: {clubId: string};
-  ClubForm: {clubId?: string} | undefined;
+  /** Edits the club `clubId`, corrects the request `requestId`, or makes a new request. */
+  ClubForm: {clubId?: string; requestId?: string} | undefined;
   ClubRequests: undefined;
-  ClubsQueue: undefined;
+  ClubsQueue: {status?: string} | undefined;
+  ClubModeration: {clubId: string};
 };

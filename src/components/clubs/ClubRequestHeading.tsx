@@ -1,0 +1,37 @@
+import type {ClubRequest, ClubStatus} from '@finalka/domain/clubs/schemas';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Tint} from '../../constants/themeTones';
+import {formatClubDate} from '../../utils/format';
+import {Avatar} from '../Avatar';
+import {Tag} from '../Tag';
+import {Text} from '../Text';
+
+const STATUS_TONES: Record<ClubStatus, Tint> = {
+  pending: 'violet',
+  verified: 'success',
+  rejected: 'error',
+  suspended: 'warning',
+};
+
+export function ClubRequestHeading({club}: {club: ClubRequest}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={club.name} size={56} hasRing={club.status === 'verified'} />
+      <View className="flex-1 gap-1">
+        <Text variant="bodyStrong">{club.name}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Tag
+            label={t(`clubs.status.${club.status}`)}
+            tone={STATUS_TONES[club.status]}
+          />
+          <Text variant="caption" tone="secondary" className="shrink">
+            {`${club.city} · ${formatClubDate(club.createdAt, club.timeZone)}`}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}

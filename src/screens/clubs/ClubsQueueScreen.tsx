@@ -1,0 +1,76 @@
+import {CLUB_STATUSES} from '@finalka/domain/clubs/schemas';
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Chip, ChipRow} from '../../components/Chip';
+import {ClubRequestHeading} from '../../components/clubs/ClubRequestHeading';
+import {EmptyState} from '../../components/EmptyState';
+import {ChevronRight, Plus} from '../../components/glyphs';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {useModeratedClubs} from '../../hooks/useClubModeration';
+import type {ScreenProps} from '../../navigation/types';
+
+export function ClubsQueueScreen({
+  route,
+  navigation,
+}: ScreenProps<'ClubsQueue'>): ReactElement {
+  const {t} = useTranslation();
+  const selectedStatus =
+    CLUB_STATUSES.find(status => status === route.params?.status) ?? 'pending';
+  const clubsQuery = useModeratedClubs(selectedStatus);
+
+  return (
+    <Screen
+      title={t('clubs.queue.title')}
+      body="fixed"
+      headerRight={
+        <IconButton
+          variant="outline"
+          icon={Plus}
+          label={t('clubs.requests.add')}
+          onPress={() => navigation.navigate('ClubForm')}
+        />
+      }>
+      <PagedList
+        query={clubsQuery}
+        getKey={club => club.id}
+        header={
+          <ChipRow>
+            {CLUB_STATUSES.map(status => (
+              <Chip
+                key={status}
+                label={t(`clubs.queue.filter.${status}`)}
+                isSelected={status === selectedStatus}
+                onPress={() => navigation.setParams({status})}
+              />
+            ))}
+          </ChipRow>
+        }
+        renderItem={club => (
+          <Card
+            className="flex-row items-center gap-2"
+            onPress={() =>
+              navigation.navigate('ClubModeration', {clubId: club.id})
+            }>
+            <View className="flex-1">
+              <ClubRequestHeading club={club} />
+            </View>
+            <Icon icon={ChevronRight} size={18} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon={Buildings2}
+            title={t(`clubs.queue.empty.${selectedStatus}`)}
+            hint={t('clubs.queue.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type {Club} from '@finalka/domain/clubs/schemas';
+
+export function formatClubAddress({city, addressText}: Club): string {
+  return addressText.includes(`${city},`)
+    ? addressText
+    : `${city}, ${addressText}`;
+}
