@@ -51,7 +51,9 @@ create table standings (
   season_id uuid not null,
   user_id uuid not null,
   user_created_at timestamptz(3) not null,
-  -- The home city; null for a deleted player.
+  -- Copies from `users`, so that a page needs no join. Null for a deleted player.
+  display_name text,
+  photo_id uuid,
   city_id integer,
   points integer not null,
   played integer not null,
@@ -63,6 +65,26 @@ create table standings (
 );
 create index on standings (season_id, sort_key);
 create index on standings (city_id, season_id, sort_key);
+
+create function lock_standings() returns void language sql
+return pg_advisory_xact_lock(hashtext('standings'));
+
+create function copy_profile_to_standings() returns trigger language plpgsql as $$
+begin
+  perform lock_standings();
+  update standings set display_name = new.display_name, photo_id = new.photo_id
+  where user_id = new.id;
+  return null;
+end $$;
+
+-- Deferred to the commit, so that the lock is taken after every tournament lock.
+create constraint trigger copy_profile_to_standings after update on users
+  deferrable initially deferred for each row
+  when (
+    old.display_name is not null
+    and (old.display_name, old.photo_id) is distinct from (new.display_name, new.photo_id)
+  )
+  execute function copy_profile_to_standings();
 
 create table club_standings (
   season_id uuid not null,

@@ -1,6 +1,11 @@
 import type {RouteName} from '@finalka/domain/api/routes';
 import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import type {StandingsPage} from '@finalka/domain/rating/schemas';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import {useServerClient} from '../services/ServerClient';
 import {
   useApiMutation,
@@ -11,6 +16,7 @@ import {
 } from './useApi';
 
 const CLUB_LEADER_COUNT = 20;
+const MAX_REFETCHED_PAGE_COUNT = 5;
 
 /** Every route whose response follows from results. */
 export const RATING_ROUTES: readonly RouteName[] = [
@@ -29,7 +35,7 @@ const SEASON_ROUTES: readonly RouteName[] = [
   ...RATING_ROUTES,
 ];
 
-export interface LeaderboardScope {
+interface LeaderboardScope {
   seasonId: string;
   cityId: number | undefined;
   aroundUserId: string | undefined;
@@ -61,6 +67,10 @@ export function useSeasonSummary(
   );
 }
 
+function isLongScroll(data: InfiniteData<unknown> | undefined): boolean {
+  return (data?.pages.length ?? 0) > MAX_REFETCHED_PAGE_COUNT;
+}
+
 /** Pages in both directions, since the first page can be in the middle of the leaderboard. */
 export function useStandings({
   seasonId,
@@ -83,7 +93,28 @@ export function useStandings({
     getPreviousPageParam: page => page.previousCursor,
     // Returning to a scope starts from one fresh page instead of refetching a long scroll.
     gcTime: 0,
+    // A refetch requests every loaded page in turn, so a long scroll waits for `useRestartStandings`.
+    staleTime: query => (isLongScroll(query.state.data) ? 'static' : 0),
   });
+}
+
+/** Returns a function that cuts a long scroll back to its first page and reads that page again. */
+export function useRestartStandings(): () => void {
+  const queryClient = useQueryClient();
+  return () => {
+    const entries = queryClient.getQueriesData<InfiniteData<StandingsPage>>({
+      queryKey: ['listStandings'],
+    });
+    for (const [queryKey, data] of entries) {
+      if (data && isLongScroll(data)) {
+        queryClient.setQueryData(queryKey, {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        });
+        queryClient.invalidateQueries({queryKey});
+      }
+    }
+  };
 }
 
 export function useClubLeaders(clubId: string): ApiQuery<'listClubLeaders'> {

@@ -10,14 +10,14 @@ import {listHistory} from './history';
 const RECENT_WIN_COUNT = 3;
 
 export async function findLatestStanding(
-  {sql, clock}: ServerContext,
+  context: ServerContext,
   userId: string,
   language: Language,
 ): Promise<Pick<PlayerCard, 'season' | 'standing'>> {
-  const season = await findLatestSeason(sql, clock.now());
+  const season = await findLatestSeason(context.sql, context.clock.now());
   const standing =
     season &&
-    (await findStanding(sql, {
+    (await findStanding(context, {
       seasonId: season.id,
       userId,
       language,

@@ -5,5 +5,5 @@ import type {Transaction} from '../database/transaction';
  * all seasons, because statistics and badges span them. Take it after every tournament lock.
  */
 export async function lockStandings({sql}: Transaction): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('standings'))`;
+  await sql`select lock_standings()`;
 }

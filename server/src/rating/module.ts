@@ -23,16 +23,16 @@ export const ratingModule: ServerModule<typeof ratingRoutes> = {
       runTransaction(context, transaction =>
         updateSeason(transaction, actor.userId, params.id, body),
       ),
-    async listStandings({sql, clock}, {params, query, language}) {
-      const page = await listStandings(sql, params.id, query, language);
+    async listStandings(context, {params, query, language}) {
+      const page = await listStandings(context, params.id, query, language);
       if (page.items.length === 0) {
         // Tells an unknown season from an empty one, at no cost to the usual call.
-        await getSeason(sql, params.id, clock.now());
+        await getSeason(context.sql, params.id, context.clock.now());
       }
       return page;
     },
-    async getMyStanding({sql}, {actor, params, query, language}) {
-      const standing = await findStanding(sql, {
+    async getMyStanding(context, {actor, params, query, language}) {
+      const standing = await findStanding(context, {
         seasonId: params.id,
         userId: actor.userId,
         language,
@@ -45,8 +45,8 @@ export const ratingModule: ServerModule<typeof ratingRoutes> = {
         ? standing
         : {...standing, cityRank: null};
     },
-    getSeasonSummary: ({sql}, {actor, params, language}) =>
-      getSeasonSummary(sql, params.id, actor.userId, language),
+    getSeasonSummary: (context, {actor, params, language}) =>
+      getSeasonSummary(context, params.id, actor.userId, language),
     listClubLeaders: (context, {params, query, language}) =>
       listClubLeaders(context, params.id, query, language),
   },

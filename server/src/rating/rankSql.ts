@@ -1,5 +1,5 @@
 // SQL text that derives ranks from the rank index. Arguments are aliases and expressions
-// written in the source, never request data; the statements are assembled once, at start-up.
+// written in the source, never request data.
 
 export type RankScope = 'national' | 'city';
 
@@ -59,11 +59,16 @@ export function selectRank(row: string, scope: RankScope): string {
 export function selectConsecutiveRank(scope: RankScope): string {
   return `row_number() over (order by page.sort_key) - 1 + (
     select ${selectRank('first_row', scope)}
-    from page as first_row where first_row.previous_sort_key is null
+    from (select * from page order by sort_key limit 1) as first_row
   )`;
 }
 
-/** National ranks for a `page` of one city. Each row sums only the counts since the previous row. */
+export const PAGE_WITH_PREVIOUS_ROWS = `(
+  select *, lag(points) over by_rank as previous_points, lag(sort_key) over by_rank as previous_sort_key
+  from page window by_rank as (order by sort_key)
+) as page`;
+
+/** National ranks for one city's `PAGE_WITH_PREVIOUS_ROWS`. Each row sums only the counts since the previous row. */
 export function selectScatteredRank(): string {
   const segmentsSincePreviousRow = `${matchEarlierSegments('page', 'national')}
     and last_sort_key >= coalesce(page.previous_sort_key, '')`;

@@ -1,18 +1,19 @@
 import type {Language} from '@finalka/domain/common/language';
 import {TOP_RANK_LIMIT} from '@finalka/domain/players/achievements';
 import type {SeasonSummary} from '@finalka/domain/rating/schemas';
-import type {Queryable} from '../database/connect';
+import type {ServerContext} from '../context';
 import {requireRow} from '../database/rows';
 import {findStanding} from './standings';
 
 export async function getSeasonSummary(
-  sql: Queryable,
+  context: ServerContext,
   seasonId: string,
   userId: string,
   language: Language,
 ): Promise<SeasonSummary> {
+  const {sql} = context;
   const [standing, cutoffRows, chart] = await Promise.all([
-    findStanding(sql, {seasonId, userId, language, includesCityRank: true}),
+    findStanding(context, {seasonId, userId, language, includesCityRank: true}),
     sql<{cutoffPoints: number}[]>`
       select coalesce((
         select points from standings where season_id = seasons.id

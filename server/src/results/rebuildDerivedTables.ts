@@ -22,6 +22,8 @@ export async function rebuildStandings(
 ): Promise<void> {
   const {sql} = transaction;
   await lockStandings(transaction);
+  // With the default 4 MB, grouping a national season's results spills to disk.
+  await sql`set local work_mem = '128MB'`;
   for (const table of SEASON_TABLES) {
     await sql`delete from ${sql(table)} where ${condition}`;
   }

@@ -18,14 +18,14 @@ export async function writePoints(
       calculatePoints(placement).total,
     ]),
   );
+  const points = sql`(points_by_placement -> (player_count || ':' || place || ':' || final_table))::integer`;
   await sql`
-    update registrations
-    set points = (
-      (select ${JSON.stringify(pointsByPlacement)}::text::jsonb) -> (player_count || ':' || place || ':' || final_table)
-    )::integer
-    from results
+    with lookup as materialized (select ${JSON.stringify(pointsByPlacement)}::text::jsonb as points_by_placement)
+    update registrations set points = ${points}
+    from results, lookup
     where results.tournament_id = registrations.tournament_id
-      and results.tournament_id = any(${tournamentIds}::uuid[]) and place is not null`;
+      and results.tournament_id = any(${tournamentIds}::uuid[])
+      and points is distinct from ${points}`;
 }
 
 /**

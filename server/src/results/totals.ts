@@ -39,21 +39,26 @@ export async function addToStandings(
 ): Promise<void> {
   await sql`
     with deltas as (
-      select deltas.*, users.created_at, users.city_id
+      select deltas.*, created_at, display_name, photo_id, city_id
       from (${deltas}) as deltas join users on users.id = deltas.user_id
       where season_id is not null
     ), updated_club_standings as (
       insert into club_standings as totals (season_id, club_id, user_id, user_created_at, points, played, wins)
       select season_id, club_id, user_id, created_at, sum(points), sum(played), sum(wins)
-      from deltas group by season_id, club_id, user_id, created_at
+      from deltas group by user_id, season_id, club_id, created_at
+      order by user_id
       on conflict (user_id, season_id, club_id) do update set
         points = totals.points + excluded.points,
         played = totals.played + excluded.played,
         wins = totals.wins + excluded.wins
     )
-    insert into standings as totals (season_id, user_id, user_created_at, city_id, points, played, wins, final_tables)
-    select season_id, user_id, created_at, city_id, sum(points), sum(played), sum(wins), sum(final_tables)
-    from deltas group by season_id, user_id, created_at, city_id
+    insert into standings as totals (
+      season_id, user_id, user_created_at, display_name, photo_id, city_id, points, played, wins, final_tables
+    )
+    select season_id, user_id, created_at, display_name, photo_id, city_id,
+      sum(points), sum(played), sum(wins), sum(final_tables)
+    from deltas group by user_id, season_id, created_at, display_name, photo_id, city_id
+    order by season_id, sum(points) desc
     on conflict (user_id, season_id) do update set
       points = totals.points + excluded.points,
       played = totals.played + excluded.played,

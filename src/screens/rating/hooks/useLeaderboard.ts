@@ -10,7 +10,7 @@ import {
 } from 'react';
 import type {ApiPagedQuery} from '../../../hooks/useApi';
 import {useOwnUserId} from '../../../hooks/usePlayers';
-import {useStandings} from '../../../hooks/useRating';
+import {useRestartStandings, useStandings} from '../../../hooks/useRating';
 
 const PODIUM_SIZE = 3;
 const FAR_FROM_TOP_ROW_COUNT = 10;
@@ -56,6 +56,7 @@ export function useLeaderboard(
   const ownUserId = useOwnUserId();
   const [aroundUserId, setAroundUserId] = useState<string>();
   const query = useStandings({seasonId, cityId, aroundUserId});
+  const restartStandings = useRestartStandings();
   const {podium, rows} = useMemo(
     () => splitPodium(query.data?.pages),
     [query.data],
@@ -96,6 +97,9 @@ export function useLeaderboard(
     trackVisibleRows({viewableItems}) {
       setIsOwnRowVisible(viewableItems.some(({key}) => key === ownUserId));
       setIsScrolledFar((viewableItems[0]?.index ?? 0) > FAR_FROM_TOP_ROW_COUNT);
+      if (viewableItems[0]?.index === 0 && !query.hasPreviousPage) {
+        restartStandings();
+      }
     },
     showOwnRow() {
       if (!scrollToPlayer(ownUserId)) {
