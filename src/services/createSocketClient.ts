@@ -1,36 +1,36 @@
 import {SOCKET_PATH} from '@finalka/domain/api/definitions';
 import type {ClientFrame, ServerFrame} from '@finalka/domain/socket/frames';
-import ReconnectingWebSocket from 'partysocket/ws';
+import ReconnectingWebSocket, {type Options} from 'partysocket/ws';
 import {getSession} from '../store/sessionStore';
 import {createEmitter} from '../utils/createEmitter';
 import {getLanguage} from '../utils/i18n';
 import {createHeartbeat} from './createHeartbeat';
 import type {SessionRefresher} from './createSessionRefresher';
+import {polyfillMessageEvent} from './polyfillMessageEvent';
 import type {SocketClient, SocketStatus} from './SocketClient';
+
+const RECONNECTION_OPTIONS: Options = {
+  maxEnqueuedMessages: 0,
+  // The random part spreads the devices out after a server restart.
+  minReconnectionDelay: 500 + Math.random() * 500,
+  reconnectionDelayGrowFactor: 1.6,
+  maxReconnectionDelay: 20_000,
+  connectionTimeout: 10_000,
+};
 
 export function createSocketClient(
   serverUrl: string,
   refreshSession: SessionRefresher,
 ): SocketClient {
+  polyfillMessageEvent();
+  const socketUrl = serverUrl.replace(/^http/, 'ws') + SOCKET_PATH;
   const frames = createEmitter<ServerFrame>();
   const statuses = createEmitter<SocketStatus>();
-  const socket = new ReconnectingWebSocket(
-    serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
-    null,
-    {
-      startClosed: true,
-      maxEnqueuedMessages: 0,
-      // The random part spreads the devices out after a server restart.
-      minReconnectionDelay: 500 + Math.random() * 500,
-      reconnectionDelayGrowFactor: 1.6,
-      maxReconnectionDelay: 20_000,
-      connectionTimeout: 10_000,
-    },
-  );
   const heartbeat = createHeartbeat(
     () => writeFrame({type: 'ping'}),
-    () => socket.reconnect(),
+    () => openSocket('reconnecting'),
   );
+  let socket: ReconnectingWebSocket | null = null;
   let status: SocketStatus = 'connecting';
   let pendingAccessToken: string | undefined;
 
@@ -41,11 +41,11 @@ export function createSocketClient(
     }
   }
 
-  function writeFrame(frame: ClientFrame): void {
-    socket.send(JSON.stringify(frame));
+  function writeFrame(frame: ClientFrame): boolean {
+    return socket?.send(JSON.stringify(frame)) ?? false;
   }
 
-  function authenticate(): void {
+  function authenticateSocket(): void {
     pendingAccessToken = getSession()?.accessToken;
     if (pendingAccessToken) {
       writeFrame({
@@ -53,33 +53,28 @@ export function createSocketClient(
         accessToken: pendingAccessToken,
         language: getLanguage(),
       });
-    } else {
+    } else if (socket?.readyState === ReconnectingWebSocket.OPEN) {
       setStatus('open');
     }
-  }
-
-  // After a failure here, the next pong starts another attempt.
-  async function refreshAndAuthenticate(
-    rejectedAccessToken: string,
-  ): Promise<void> {
-    await refreshSession(rejectedAccessToken);
-    authenticate();
   }
 
   function handleFrame(frame: ServerFrame): void {
     if (frame.type === 'pong') {
       heartbeat.handlePong(frame.serverTime);
+      // Retries an authentication that failed on this connection.
       if (status !== 'open' && !pendingAccessToken) {
-        authenticate();
+        authenticateSocket();
       }
     } else if (frame.type === 'authenticated') {
       pendingAccessToken = undefined;
       setStatus('open');
     } else if (frame.type === 'error' && pendingAccessToken) {
       if (frame.code === 'unauthorized') {
-        refreshAndAuthenticate(pendingAccessToken).catch(() =>
+        refreshSession(pendingAccessToken).then(authenticateSocket, () =>
           setStatus('reconnecting'),
         );
+      } else {
+        setStatus('reconnecting');
       }
       pendingAccessToken = undefined;
     } else {
@@ -87,36 +82,43 @@ export function createSocketClient(
     }
   }
 
-  socket.onopen = () => {
-    heartbeat.sendPing();
-    authenticate();
-  };
-  socket.onmessage = event => handleFrame(JSON.parse(event.data));
-  socket.onclose = () => {
+  function closeSocket(nextStatus: SocketStatus): void {
+    if (socket) {
+      socket.onclose = null;
+      socket.close();
+    }
+    socket = null;
     heartbeat.stop();
-    setStatus('reconnecting');
-  };
+    setStatus(nextStatus);
+  }
+
+  // partysocket's own `reconnect` does not interrupt a running backoff delay; a new instance does.
+  function openSocket(initialStatus: SocketStatus): void {
+    closeSocket(initialStatus);
+    socket = new ReconnectingWebSocket(socketUrl, null, RECONNECTION_OPTIONS);
+    socket.onopen = () => {
+      heartbeat.sendPing();
+      authenticateSocket();
+    };
+    socket.onmessage = event => handleFrame(JSON.parse(event.data));
+    socket.onclose = () => {
+      heartbeat.stop();
+      setStatus('reconnecting');
+    };
+  }
 
   return {
-    connect() {
-      socket.reconnect();
-      setStatus('connecting');
-    },
-    disconnect: () => socket.close(),
+    connect: () => openSocket('connecting'),
+    disconnect: () => closeSocket('connecting'),
     checkConnection() {
-      if (socket.readyState === socket.OPEN) {
+      if (socket?.readyState === ReconnectingWebSocket.OPEN) {
         heartbeat.sendPing();
       } else if (status === 'reconnecting') {
-        socket.reconnect();
+        openSocket('reconnecting');
       }
     },
     getStatus: () => status,
-    send(frame) {
-      if (status === 'open') {
-        writeFrame(frame);
-      }
-      return status === 'open';
-    },
+    send: frame => status === 'open' && writeFrame(frame),
     onFrame: frames.subscribe,
     onStatusChange: statuses.subscribe,
   };

@@ -3,16 +3,8 @@ import {setMessageHidden} from '../chat/setMessageHidden';
 import type {Queryable} from '../database/connect';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
+import {setReviewHidden} from '../reviews/setReviewHidden';
 import {logModeratorAction} from './logModeratorAction';
-
-// TODO(chat): use reviews/setReviewHidden, which also updates the club's rating.
-async function setReviewHidden(
-  {sql}: Transaction,
-  reviewId: string,
-  hidden: boolean,
-): Promise<void> {
-  await sql`update reviews set hidden = ${hidden} where id = ${reviewId}`;
-}
 
 interface Content {
   authorId: string;

@@ -147,6 +147,36 @@ describe('hiding', () => {
   });
 });
 
+describe('reviews', () => {
+  async function createReportedReview() {
+    const [club, author] = await Promise.all([
+      createClub(server),
+      createUser(server),
+    ]);
+    const params = {id: club.id};
+    const review = await author.call('saveReview', {
+      params,
+      body: {stars: 1, text: 'A reported review'},
+    });
+    const content = {kind: 'review', contentId: review.id};
+    await club.admin.call('reportContent', {body: content});
+    return {params, author, content};
+  }
+
+  test("hiding a reported review takes it out of the club's rating", async () => {
+    const {params, content} = await createReportedReview();
+    assert.equal((await findReportCase(content)).stars, 1);
+    await setHidden(content, true);
+    assert.equal((await moderator.call('getClub', {params})).reviewCount, 0);
+  });
+
+  test('a deleted review leaves the queue', async () => {
+    const {params, author, content} = await createReportedReview();
+    await author.call('deleteReview', {params});
+    assert.equal(await findReportCase(content), undefined);
+  });
+});
+
 describe('bans', () => {
   test('a ban stops an open socket from sending until it is lifted', async () => {
     const club = await createClub(server);

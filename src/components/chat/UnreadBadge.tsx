@@ -1,6 +1,19 @@
+import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useUnreadCountText} from '../../hooks/useChat';
+import {Tag} from '../Tag';
 
-// TODO(chat): not implemented.
-export function UnreadBadge(_props: {clubId: string}): ReactElement | null {
-  return null;
+export function UnreadBadge({clubId}: {clubId: string}): ReactElement | null {
+  const {t} = useTranslation();
+  const countText = useUnreadCountText(clubId);
+  if (countText === null) {
+    return null;
+  }
+  return (
+    <View accessible role="img" aria-label={t('chat.unread', {countText})}>
+      <Tag icon={Messages2} tone="violet" label={countText} />
+    </View>
+  );
 }
