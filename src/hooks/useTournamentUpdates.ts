@@ -2,8 +2,8 @@ import type {RouteName} from '@finalka/domain/api/routes';
 import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {scheduleRouteRefetch} from '../services/scheduleRouteRefetch';
 import {useServerClient} from '../services/ServerClient';
-import {invalidateRoutes} from './useApi';
 import {useSocketFrame, useSocketStatus} from './useSocket';
 
 // Several components of one screen can watch the same tournament.
@@ -38,9 +38,14 @@ export function useTournamentUpdates(
     };
   }, [socket, tournamentId, isWatching]);
 
-  function refreshQueries(frame: {tournamentId: string}): void {
+  function refreshQueries(frame: {
+    tournamentId: string;
+    isUrgent?: boolean;
+  }): void {
     if (isWatching && frame.tournamentId === tournamentId) {
-      invalidateRoutes(queryClient, routeNames);
+      routeNames.forEach(routeName =>
+        scheduleRouteRefetch(queryClient, routeName, frame.isUrgent),
+      );
     }
   }
   useSocketFrame('watching', refreshQueries);

@@ -1,9 +1,163 @@
+import {calculateAverageStack} from '@finalka/domain/live/averageStack';
+import type {
+  LiveState,
+  OwnEntry,
+  TournamentClock,
+} from '@finalka/domain/live/schemas';
+import {MIN_RATED_PLAYER_COUNT} from '@finalka/domain/rating/points';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
+import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
+import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import Layer from 'iconsax-react-nativejs/dist/esm/Layer';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useClockReading, useLiveState} from '../../hooks/useClock';
+import {useServerNow} from '../../hooks/useServerNow';
+import {formatInteger, formatPlace} from '../../utils/format';
+import {QueryView} from '../QueryView';
+import {SectionHeader} from '../SectionHeader';
+import {Skeleton} from '../Skeleton';
+import {StatGrid, StatTile} from '../StatTile';
+import {Text} from '../Text';
+import {ClockFace} from './ClockFace';
+import {formatDuration} from './formatClock';
+import {StructureRow} from './StructureRow';
 
-// TODO(live): not implemented.
-export function LiveSummary(_props: {
+function NextBreakTile({clock}: {clock: TournamentClock}): ReactElement | null {
+  const {t} = useTranslation();
+  const {nextBreakInMs} = useClockReading(clock);
+  if (nextBreakInMs === null) {
+    return null;
+  }
+  return (
+    <StatTile
+      icon={Coffee}
+      value={formatDuration(nextBreakInMs)}
+      label={t('live.nextBreak')}
+    />
+  );
+}
+
+function OwnTiles({entry}: {entry: OwnEntry}): ReactElement {
+  const {t} = useTranslation();
+  const {tableNumber, seatNumber, place, securedPoints} = entry;
+  return (
+    <>
+      {tableNumber !== null && (
+        <StatTile
+          icon={Location}
+          value={t('live.summary.seat', {tableNumber, seatNumber})}
+          label={t('live.summary.ownSeat')}
+        />
+      )}
+      {place !== null && (
+        <StatTile
+          icon={Flag}
+          value={formatPlace(place)}
+          label={t('live.summary.ownResult')}
+        />
+      )}
+      <StatTile
+        icon={Cup}
+        value={t('live.points', {count: securedPoints})}
+        label={t('live.summary.secured')}
+      />
+    </>
+  );
+}
+
+function PointsNote({
+  tournament,
+  playerCount,
+}: {
+  tournament: Tournament;
+  playerCount: number;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const isFieldFinal = hasLateRegistrationEnded(tournament, useServerNow());
+  const isRated = playerCount >= MIN_RATED_PLAYER_COUNT;
+  if (isRated && isFieldFinal) {
+    return null;
+  }
+  return (
+    <Text variant="caption" tone="secondary">
+      {isRated
+        ? t('live.summary.provisional')
+        : t('live.summary.unrated', {min: MIN_RATED_PLAYER_COUNT})}
+    </Text>
+  );
+}
+
+function LiveSection({
+  tournament,
+  state,
+}: {
+  tournament: Tournament;
+  state: LiveState;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {clock, ownEntry, playerCount, remainingPlayerCount} = state;
+  const averageStack = calculateAverageStack(state);
+  return (
+    <View className="gap-3">
+      <SectionHeader title={t('live.summary.title')} />
+      {clock && <ClockFace clock={clock} />}
+      <StatGrid>
+        {ownEntry && <OwnTiles entry={ownEntry} />}
+        <StatTile
+          icon={People}
+          value={t('common.countOfTotal', {
+            value: remainingPlayerCount,
+            total: playerCount,
+          })}
+          label={t('live.playersLeft')}
+        />
+        {averageStack !== null && (
+          <StatTile
+            icon={Layer}
+            value={formatInteger(averageStack)}
+            label={t('live.averageStack')}
+          />
+        )}
+        {clock && <NextBreakTile clock={clock} />}
+      </StatGrid>
+      {ownEntry && (
+        <PointsNote tournament={tournament} playerCount={playerCount} />
+      )}
+    </View>
+  );
+}
+
+/** Before play it shows the structure alone, or nothing for a tournament without the clock. */
+export function LiveSummary({
+  tournament,
+}: {
   tournament: Tournament;
 }): ReactElement | null {
-  return null;
+  const query = useLiveState(tournament.id);
+  const isInProgress =
+    tournament.status === 'running' || tournament.status === 'final_table';
+  if (!isInProgress && !query.data) {
+    return null;
+  }
+  return (
+    <QueryView
+      query={query}
+      skeleton={<Skeleton className="h-28 rounded-3xl" />}>
+      {state => (
+        <>
+          {(state.playerCount > 0 ||
+            Boolean(state.clock?.anchor.runningSince)) && (
+            <LiveSection tournament={tournament} state={state} />
+          )}
+          {state.clock && <StructureRow clock={state.clock} />}
+        </>
+      )}
+    </QueryView>
+  );
 }

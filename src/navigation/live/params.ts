@@ -1,4 +1,5 @@
 export type LiveParamList = {
   TvBoard: {token: string};
-  ClubAnalytics: {clubId: string};
+  ClockStructure: {tournamentId: string};
+  ClubAnalytics: {clubId: string; unit?: string};
 };

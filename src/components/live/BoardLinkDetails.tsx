@@ -1,0 +1,105 @@
+import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
+import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
+import {useRevokeBoardLink} from '../../hooks/useBoard';
+import {useClientConfig} from '../../hooks/useSystem';
+import {useServerClient} from '../../services/ServerClient';
+import {Button} from '../Button';
+import {ConfirmSheet} from '../ConfirmSheet';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {showToast} from '../Toast';
+import {QrCode} from '../tournaments/QrCode';
+
+interface BoardLinkDetailsProps {
+  tournamentId: string;
+  token: string;
+  onOpenBoard: () => void;
+}
+
+export function BoardLinkDetails({
+  tournamentId,
+  token,
+  onOpenBoard,
+}: BoardLinkDetailsProps): ReactElement {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const {serverUrl} = useServerClient();
+  const revokeLink = useRevokeBoardLink();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const url = `${useClientConfig().data?.publicUrl ?? serverUrl}/tv/${token}`;
+
+  const showCopiedToast = (): void =>
+    showToast({tone: 'success', message: t('common.copied')});
+  const showFailureToast = (): void =>
+    showToast({tone: 'error', message: t('live.link.shareFailed')});
+
+  function copyLink(): void {
+    sharing.copyText(url).then(showCopiedToast, showFailureToast);
+  }
+
+  function shareLink(): void {
+    sharing
+      .shareLink({title: t('live.link.title'), url})
+      .then(
+        outcome => outcome === 'copied' && showCopiedToast(),
+        showFailureToast,
+      );
+  }
+
+  function confirmRevocation(): void {
+    setIsConfirming(false);
+    revokeLink.mutate({params: {id: tournamentId}});
+  }
+
+  return (
+    <>
+      <View className="items-center gap-3">
+        <QrCode value={url} label={t('live.link.qr')} size={184} />
+        <Text selectable variant="bodyStrong" className="w-full text-center">
+          {url}
+        </Text>
+        <Text variant="small" tone="secondary" className="text-center">
+          {t('live.link.hint')}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Button
+          label={t('live.link.open')}
+          className="flex-1"
+          onPress={onOpenBoard}
+        />
+        <IconButton
+          icon={Copy}
+          label={t('live.link.copy')}
+          variant="outline"
+          onPress={copyLink}
+        />
+        <IconButton
+          icon={ExportCurve}
+          label={t('live.link.share')}
+          variant="outline"
+          onPress={shareLink}
+        />
+      </View>
+      <Button
+        label={t('live.link.revoke')}
+        variant="danger"
+        isLoading={revokeLink.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('live.link.revokeTitle')}
+        message={t('live.link.revokeMessage')}
+        confirmLabel={t('live.link.revoke')}
+        isDestructive
+        onConfirm={confirmRevocation}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

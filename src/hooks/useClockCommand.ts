@@ -1,0 +1,30 @@
+import type {ClockCommand} from '@finalka/domain/live/schemas';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import {useState} from 'react';
+import {createIdempotentSender} from '../services/createIdempotentSender';
+import {useServerClient} from '../services/ServerClient';
+import {invalidateRoutes, showErrorToast} from './useApi';
+import {CLOCK_ROUTES} from './useClock';
+
+export function useClockCommand(
+  tournamentId: string,
+): UseMutationResult<void, Error, ClockCommand> {
+  const {api} = useServerClient();
+  const queryClient = useQueryClient();
+  const [sendOnce] = useState(createIdempotentSender);
+  return useMutation<void, Error, ClockCommand>({
+    mutationFn: command =>
+      sendOnce(command, actionId =>
+        api.call('controlClock', {
+          params: {id: tournamentId},
+          body: {command, actionId},
+        }),
+      ),
+    onError: showErrorToast,
+    onSettled: () => invalidateRoutes(queryClient, CLOCK_ROUTES),
+  });
+}
