@@ -56,8 +56,8 @@ test('a delivered alert never names an outdated start', () => {
 
 test('nothing invites a player to a cancelled tournament', () => {
   assertForAlertLists('cancelled', alerts =>
-    selectDeliverableAlerts(alerts, NOW).every(
-      ({kind}) => kind === 'cancelled' || kind === 'result_corrected',
+    selectDeliverableAlerts(alerts, NOW).every(({kind}) =>
+      ['cancelled', 'released', 'result_corrected'].includes(kind),
     ),
   );
 });

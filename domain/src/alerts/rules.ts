@@ -57,6 +57,8 @@ function isAlertCurrent(alert: AlertState, now: Date): boolean {
       return isParticipating && canStillArrive;
     case 'cancelled':
       return canStillArrive;
+    case 'released':
+      return alert.registrationState === 'cancelled' && canStillArrive;
     case 'final_table':
       return isParticipating && alert.isAtFinalTable && isRecent;
     case 'walk_in':

@@ -11,6 +11,7 @@ export const alertKindSchema = z.enum([
   'final_table',
   'promoted',
   'walk_in',
+  'released',
   'seat_change',
   'result_corrected',
 ]);

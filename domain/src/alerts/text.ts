@@ -79,6 +79,16 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
       body: 'Клуб {club} записал вас на турнир {tournament} и отметил на входе.',
     },
   },
+  released: {
+    en: {
+      title: 'Seat released',
+      body: '{club} released your seat in {tournament}. Your pass is no longer valid.',
+    },
+    ru: {
+      title: 'Клуб отменил запись',
+      body: 'Клуб {club} освободил ваше место в турнире {tournament}. Пропуск больше не действует.',
+    },
+  },
   seat_change: {
     en: {
       title: 'New seat',

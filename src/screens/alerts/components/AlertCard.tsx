@@ -6,6 +6,7 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
+import TicketExpired from 'iconsax-react-nativejs/dist/esm/TicketExpired';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,6 +25,7 @@ const ICON_BY_KIND: Record<AlertKind, {icon: Glyph; tone: Tint}> = {
   final_table: {icon: Cup, tone: 'lime'},
   promoted: {icon: Ticket, tone: 'success'},
   walk_in: {icon: TickCircle, tone: 'success'},
+  released: {icon: TicketExpired, tone: 'error'},
   seat_change: {icon: ArrowSwapHorizontal, tone: 'violet'},
   result_corrected: {icon: Ranking, tone: 'neutral'},
 };
@@ -44,7 +46,16 @@ export function AlertCard({
   const icon = ICON_BY_KIND[alert.kind] ?? ICON_BY_KIND.start;
   return (
     <Card onPress={onPress} className="flex-row gap-3">
-      <View><IconWell {...icon} />{isNew && <View role="img" aria-label={t('alerts.new')} className="absolute -right-0.5 -top-0.5 h-4 w-4 rounded-full border-2 border-surface bg-violet" />}</View>
+      <View>
+        <IconWell {...icon} />
+        {isNew && (
+          <View
+            role="img"
+            aria-label={t('alerts.new')}
+            className="absolute -right-0.5 -top-0.5 h-4 w-4 rounded-full border-2 border-surface bg-violet"
+          />
+        )}
+      </View>
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
           <Text variant="bodyStrong" className="flex-1">
@@ -53,9 +64,6 @@ export function AlertCard({
           <Text variant="caption" tone="secondary" isTabular>
             {toDeviceTime(alert.createdAt).time}
           </Text>
-              className="h-2.5 w-2.5 rounded-full bg-violet"
-            />
-          )}
         </View>
         <Text variant="small" tone={isNew ? 'primary' : 'secondary'}>
           {alert.body}
