@@ -26,8 +26,8 @@ export function HistoryRow({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const place = t('common.countOfTotal', {
-    value: formatOrdinal(entry.place),
+  const place = t('players.history.placeOfTotal', {
+    place: formatOrdinal(entry.place),
     total: entry.playerCount,
   });
   const lines = [
