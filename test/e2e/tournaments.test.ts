@@ -191,3 +191,30 @@ test('a filter sheet opens at the bottom of the screen, and Reset clears its fil
   await getButton(page.getByRole('main'), 'Reset').click();
   await expect(getButton(page, /Вечерний дипстек/)).toBeVisible();
 });
+
+test('moving the start of a duplicate moves its late registration, past midnight too', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server, {cityId: CITY_IDS.vladivostok});
+  const source = await createTournament(server, club, {
+    startAt: '2090-03-01T19:00:00+10:00',
+    lateRegEndAt: '2090-03-01T21:00:00+10:00',
+  });
+  const page = await openApp(
+    club.admin,
+    `/manage/tournament?copyOfId=${source.id}`,
+  );
+  await getButton(page, 'Start: 19:00').click();
+  await getButton(page.getByRole('group', {name: 'Hours'}), '23').click();
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Late reg. ends: 01:00')).toBeVisible();
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Tournament published')).toBeVisible();
+
+  expect((await club.admin.call('listTournaments')).items[1]).toMatchObject({
+    title: source.title,
+    startAt: '2090-03-08T13:00:00.000Z',
+    lateRegEndAt: '2090-03-08T15:00:00.000Z',
+  });
+});

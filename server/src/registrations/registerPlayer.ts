@@ -21,10 +21,7 @@ export async function registerPlayer(
     tournamentId,
     userId,
     now,
-    // The lock on the user makes a concurrent account deletion see this seat and free it.
-    condition: sql`
-      status = any(${OPEN_REGISTRATION_STATUSES}::text[]) and late_reg_end_at > ${now}
-      and exists (select from users where id = ${userId} and deleted_at is null for share)`,
+    condition: sql`status = any(${OPEN_REGISTRATION_STATUSES}::text[]) and late_reg_end_at > ${now}`,
   });
   if (reserved) {
     return reserved;

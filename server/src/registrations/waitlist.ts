@@ -24,11 +24,6 @@ export async function joinWaitlist(
   userId: string,
 ): Promise<WaitlistPosition> {
   const {sql, now} = transaction;
-  // The lock makes a concurrent account deletion see this entry and remove it.
-  requireRow(
-    await sql`select id from users where id = ${userId} and deleted_at is null for share`,
-    'unauthorized',
-  );
   const tournament = await lockTournament(transaction, tournamentId);
   const registration = await findRegistration(sql, tournamentId, userId);
   if (holdsSeat(registration?.state)) {

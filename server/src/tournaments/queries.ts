@@ -16,15 +16,22 @@ export function selectTournaments(sql: Queryable): SqlFragment {
     join cities on cities.id = tournaments.city_id`;
 }
 
+// The lock precedes the joins, which would drop a row whose city_id changed during the wait.
+function lockTournaments(
+  sql: Queryable,
+  condition: SqlFragment,
+): Promise<Tournament[]> {
+  return sql<Tournament[]>`
+    with tournaments as (select * from tournaments where ${condition} order by id for no key update)
+    ${selectTournaments(sql)}`;
+}
+
 /** Every change to a tournament or its roster takes this row lock first. */
 export async function lockTournament(
   {sql}: Transaction,
   tournamentId: string,
 ): Promise<Tournament> {
-  const rows = await sql<Tournament[]>`
-    ${selectTournaments(sql)}
-    where tournaments.id = ${tournamentId}
-    for no key update of tournaments`;
+  const rows = await lockTournaments(sql, sql`id = ${tournamentId}`);
   return requireRow(rows, 'tournament_not_found');
 }
 
@@ -33,11 +40,10 @@ export function lockActiveTournaments(
   {sql}: Transaction,
   condition: SqlFragment,
 ): Promise<Tournament[]> {
-  return sql<Tournament[]>`
-    ${selectTournaments(sql)}
-    where tournaments.status not in ('finished', 'cancelled') and ${condition}
-    order by tournaments.id
-    for no key update of tournaments`;
+  return lockTournaments(
+    sql,
+    sql`status not in ('finished', 'cancelled') and ${condition}`,
+  );
 }
 
 /** Locks a tournament and, with the scope `following`, the later unfinished ones of its series. */

@@ -2,6 +2,7 @@ import {DAY_MS, HOUR_MS} from '@finalka/domain/common/duration';
 import {
   idSchema,
   instantSchema,
+  MAX_PAGE_SIZE,
   type Page,
   type PageQuery,
 } from '@finalka/domain/common/schemas';
@@ -82,13 +83,18 @@ export async function listSchedule(
   {sql, clock}: ServerContext,
   query: ScheduleQuery,
 ): Promise<Page<TournamentSummary>> {
+  // The constant inner limit lets PostgreSQL reuse a generic plan. With a parameter alone it plans every call.
   const rows = await sql<TournamentSummary[]>`
-    select ${selectSummaryColumns(sql)}
-    from tournaments
-    join clubs on clubs.id = tournaments.club_id
-    join cities on cities.id = tournaments.city_id
-    where ${matchSchedule(sql, clock.now())} and ${buildFilters(sql, query)}
-    order by tournaments.start_at, tournaments.id
+    select * from (
+      select ${selectSummaryColumns(sql)}
+      from tournaments
+      join clubs on clubs.id = tournaments.club_id
+      join cities on cities.id = tournaments.city_id
+      where ${matchSchedule(sql, clock.now())} and ${buildFilters(sql, query)}
+      order by tournaments.start_at, tournaments.id
+      limit ${sql.unsafe(String(MAX_PAGE_SIZE + 1))}
+    ) as page
+    order by start_at, id
     limit ${query.limit + 1}`;
   return buildPage(rows, query.limit, getSortKey);
 }

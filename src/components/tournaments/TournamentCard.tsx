@@ -41,7 +41,7 @@ export function TournamentCard({
         onPress={() =>
           navigation.navigate('TournamentDetail', {tournamentId: id})
         }>
-        <View className="flex-row gap-3">
+        <View className="flex-row gap-2.5">
           <View>
             <Text variant="title3">{formatClubTime(startAt, timeZone)}</Text>
             {zoneName !== null && (
@@ -51,30 +51,24 @@ export function TournamentCard({
             )}
           </View>
           <View className="flex-1">
-            <View className="flex-row gap-2">
-              <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
-                {title}
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            {hasClubName && (
+              <Text variant="caption" tone="secondary">
+                {joinDetails(clubName, city)}
               </Text>
-              <Text variant="smallStrong" className="leading-6">
-                {formatBuyIn(buyIn)}
+            )}
+          </View>
+          <View className="items-end">
+            <Text variant="smallStrong" className="leading-6">
+              {formatBuyIn(buyIn)}
+            </Text>
+            {buyIn > 0 && (
+              <Text variant="caption" tone="secondary">
+                {t('tournaments.atClub')}
               </Text>
-            </View>
-            <View className="flex-row justify-end gap-2">
-              {hasClubName && (
-                <Text
-                  variant="caption"
-                  tone="secondary"
-                  numberOfLines={2}
-                  className="flex-1">
-                  {joinDetails(clubName, city)}
-                </Text>
-              )}
-              {buyIn > 0 && (
-                <Text variant="caption" tone="secondary">
-                  {t('tournaments.atClub')}
-                </Text>
-              )}
-            </View>
+            )}
           </View>
         </View>
         <View className="flex-row flex-wrap items-center gap-2">

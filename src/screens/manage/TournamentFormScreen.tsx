@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useCity} from '../../hooks/useSystem';
+import {useApiQuery} from '../../hooks/useApi';
 import {useTournament} from '../../hooks/useTournaments';
 import type {ScreenProps} from '../../navigation/types';
 import {getServerNow} from '../../store/serverClockStore';
@@ -29,9 +28,11 @@ function FormLoader({
   sourceId,
   isEditing,
 }: FormLoaderProps): ReactElement {
-  // TODO(tournaments): read the time zone from the club.
-  const homeCityId = useCurrentUser().data?.cityId;
-  const clubQuery = useCity(clubId ? homeCityId : null);
+  const clubQuery = useApiQuery(
+    'getClub',
+    {params: {id: clubId}},
+    {isPersisted: true},
+  );
   const sourceQuery = useTournament(sourceId);
   const source = sourceQuery.data;
 

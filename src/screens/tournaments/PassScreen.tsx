@@ -41,7 +41,11 @@ export function PassScreen({
         <PassCard pass={pass} />
       ) : (
         <QueryView
-          query={passesQuery}
+          query={
+            passesQuery.isFetching
+              ? {...passesQuery, data: undefined}
+              : passesQuery
+          }
           skeleton={<Skeleton className="h-96 rounded-3xl" />}>
           {() => (
             <EmptyState

@@ -12,15 +12,14 @@ import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip} from '../../../components/Chip';
 import {Notice} from '../../../components/Notice';
 import {Stepper} from '../../../components/Stepper';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {formatClubDate} from '../../../utils/format';
 import {getLanguage} from '../../../utils/i18n';
 import type {TournamentFormState} from '../tournamentFormValues';
+import {WeekdayPicker} from './WeekdayPicker';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const DEFAULT_WEEK_COUNT = 4;
 
 interface RepeatRuleEditorProps {
@@ -40,27 +39,12 @@ function RepeatRuleEditor({
   const {weekdays} = rule;
   const starts = listSeriesStarts(startAt, rule, timeZone);
 
-  function toggleWeekday(weekday: number): void {
-    onChange({
-      ...rule,
-      weekdays: weekdays.includes(weekday)
-        ? weekdays.filter(selected => selected !== weekday)
-        : [...weekdays, weekday],
-    });
-  }
-
   return (
     <View className="gap-1 pb-2.5">
-      <View className="flex-row flex-wrap gap-x-2">
-        {WEEKDAYS.map(weekday => (
-          <Chip
-            key={weekday}
-            label={t(`manage.repeat.weekdays.${weekday}`)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </View>
+      <WeekdayPicker
+        value={weekdays}
+        onChange={selected => onChange({...rule, weekdays: selected})}
+      />
       <Stepper
         label={t('manage.repeat.weekCount')}
         value={rule.weekCount}

@@ -14,7 +14,7 @@ import {getLanguage} from '../../../utils/i18n';
 import {parseInteger} from '../../../utils/parseNumber';
 import {FilterButtons} from './FilterButtons';
 
-const PRESET_MAXIMUMS = [0, 1000, 2000, 5000];
+const PRESET_MAXIMUMS = [0, 1000, 2000];
 const FIELD_NAMES = ['buyInMin', 'buyInMax'] as const;
 
 const boundSchema = z

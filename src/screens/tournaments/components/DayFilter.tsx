@@ -11,7 +11,7 @@ import {FilterButtons} from './FilterButtons';
 const SUNDAY = 7;
 
 interface DayPreset extends DayRange {
-  name: 'today' | 'tomorrow' | 'weekend' | 'week';
+  name: 'today' | 'tomorrow' | 'weekend';
 }
 
 function listPresets(today: string): DayPreset[] {
@@ -25,7 +25,6 @@ function listPresets(today: string): DayPreset[] {
       from: sunday === today ? today : addDays(sunday, -1),
       to: sunday,
     },
-    {name: 'week', from: today, to: addDays(today, 6)},
   ];
 }
 

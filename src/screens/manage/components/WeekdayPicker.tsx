@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+import {Text} from '../../../components/Text';
+
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+interface WeekdayPickerProps {
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({
+  value,
+  onChange,
+}: WeekdayPickerProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row flex-wrap">
+      {ISO_WEEKDAYS.map(weekday => {
+        const isSelected = value.includes(weekday);
+        return (
+          <Pressable
+            key={weekday}
+            role="button"
+            aria-pressed={isSelected}
+            accessibilityState={{selected: isSelected}}
+            className="h-11 w-11 rounded-full p-0.5 active:opacity-70"
+            onPress={() =>
+              onChange(
+                isSelected
+                  ? value.filter(other => other !== weekday)
+                  : [...value, weekday],
+              )
+            }>
+            <View
+              className={twMerge(
+                'flex-1 items-center justify-center rounded-full border',
+                isSelected ? 'border-inverse bg-inverse' : 'border-primary/15',
+              )}>
+              <Text
+                variant="captionStrong"
+                tone={isSelected ? 'onInverse' : 'primary'}
+                maxFontSizeMultiplier={1.3}>
+                {t(`manage.repeat.weekdays.${weekday}`)}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
