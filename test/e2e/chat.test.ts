@@ -164,6 +164,10 @@ test('a long history opens at its end and pages back to its start', async ({
   );
   await expect(getBubble(page, 'Text 120')).toBeInViewport();
 
+  // An on-screen keyboard takes this much of the window.
+  await page.setViewportSize({width: 390, height: 480});
+  await expect(getBubble(page, 'Text 120')).toBeInViewport();
+
   await page.getByRole('log').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -2000);

@@ -3,6 +3,8 @@ import englishList from 'bad-words-next/lib/en';
 import russianList from 'bad-words-next/lib/ru';
 
 const WORD = /[\p{L}\d]+/gu;
+/** The filter's time is quadratic in a word's length. */
+const MAX_WORD_LENGTH = 40;
 /** Numbers and hands such as A5s, which the list would read as look-alike letters. */
 const POKER_NOTATION = /^(?=\D*\d)(?:[\dbxk]+|[2-9akqjt][\dakqjtshdco]+)$/;
 const RUSSIAN_PREFIXES =
@@ -38,6 +40,7 @@ filter.add({
 function isObscene(word: string): boolean {
   const foldedWord = word.toLowerCase().replaceAll('ё', 'е');
   return (
+    word.length <= MAX_WORD_LENGTH &&
     !POKER_NOTATION.test(foldedWord) &&
     !ORDINARY_WORD.test(foldedWord) &&
     filter.check(foldedWord.replace(RUSSIAN_PREFIXES, ''))

@@ -3,7 +3,7 @@ import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -93,7 +93,7 @@ export function ContentActionList({
         )}
         {isModerator && !isOwn && (
           <ListRow
-            icon={Forbidden2}
+            icon={Slash}
             title={t('moderation.ban.label')}
             isDestructive
             onPress={() => onPrompt('ban')}

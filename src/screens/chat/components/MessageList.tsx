@@ -1,7 +1,7 @@
 import type {ChatMessage} from '@finalka/domain/chat/schemas';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
-import {useState, type ReactElement, type RefObject} from 'react';
+import {useRef, useState, type ReactElement, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type NativeScrollEvent} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -29,12 +29,13 @@ interface MessageListProps {
   onRetry: (message: PendingMessage) => void;
 }
 
-function isScreenAwayFromEnd({
+/** The distance to the end of the list, in list heights. */
+function getDistanceToEnd({
   contentOffset,
   contentSize,
   layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+}: NativeScrollEvent): number {
+  return (contentSize.height - contentOffset.y) / layoutMeasurement.height - 1;
 }
 
 export function MessageList({
@@ -46,11 +47,29 @@ export function MessageList({
   onRetry,
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
+  const isAtEndRef = useRef(true);
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const {hasNextPage, isFetching, fetchNextPage} = historyQuery;
   // Cancelling a running refetch would drop the catch-up.
   const loadEarlierMessages = (): void =>
     void fetchNextPage({cancelRefetch: false});
+
+  const scrollToEnd = (): void =>
+    listRef.current?.scrollToEnd({animated: false});
+
+  function handleScroll(event: NativeScrollEvent): void {
+    const distance = getDistanceToEnd(event);
+    isAtEndRef.current =
+      distance <= SCROLL_ANCHORING.autoscrollToBottomThreshold;
+    setIsAwayFromEnd(distance > 1);
+  }
+
+  // Keeps the latest message in view when the keyboard or the composer takes height.
+  function handleLayout(): void {
+    if (isAtEndRef.current) {
+      scrollToEnd();
+    }
+  }
 
   if (rows.length === 0 && !hasNextPage) {
     return (
@@ -65,6 +84,7 @@ export function MessageList({
   return (
     <View
       role="log"
+      onLayout={handleLayout}
       aria-label={t('chat.messages')}
       className="flex-1 border-t border-line">
       <FlashList
@@ -101,9 +121,7 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={hasNextPage ? loadEarlierMessages : undefined}
         onStartReachedThreshold={1}
-        onScroll={event =>
-          setIsAwayFromEnd(isScreenAwayFromEnd(event.nativeEvent))
-        }
+        onScroll={event => handleScroll(event.nativeEvent)}
         keyboardShouldPersistTaps="handled"
       />
       {isAwayFromEnd && (
@@ -112,7 +130,7 @@ export function MessageList({
           variant="inverse"
           label={t('chat.scrollToLatest')}
           className="absolute bottom-2 right-5"
-          onPress={() => listRef.current?.scrollToEnd({animated: false})}
+          onPress={scrollToEnd}
         />
       )}
     </View>

@@ -9,7 +9,7 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
 import type {ReactElement} from 'react';
@@ -45,7 +45,7 @@ const ACTION_STYLES: Record<ModeratorAction, ActionStyle> = {
   hide_review: {icon: EyeSlash, tone: 'warning', hiddenKind: 'review'},
   restore_review: {icon: Eye, tone: 'lime'},
   dismiss_reports: {icon: Flag, tone: 'neutral'},
-  ban_user: {icon: Forbidden2, tone: 'error'},
+  ban_user: {icon: Slash, tone: 'error'},
   unban_user: {icon: UserTick, tone: 'lime'},
 };
 

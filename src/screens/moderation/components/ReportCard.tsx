@@ -2,13 +2,12 @@ import type {ReportCase} from '@finalka/domain/moderation/schemas';
 import {useNavigation} from '@react-navigation/native';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Tag} from '../../../components/Tag';
@@ -42,17 +41,6 @@ export function ReportCard({
         title={author.displayName}
         subtitle={formatDeviceTime(reportCase.statusChangedAt)}
         leading={<PersonAvatar person={author} size={40} />}
-        trailing={null}
-        action={
-          !author.isBanned && (
-            <IconButton
-              icon={Forbidden2}
-              variant="danger"
-              label={t('moderation.ban.label')}
-              onPress={onBan}
-            />
-          )
-        }
         onPress={() =>
           navigation.navigate('PlayerCard', {userId: author.userId})
         }
@@ -74,11 +62,7 @@ export function ReportCard({
           />
         )}
         {author.isBanned && (
-          <Tag
-            icon={Forbidden2}
-            tone="error"
-            label={t('moderation.users.banned')}
-          />
+          <Tag icon={Slash} tone="error" label={t('moderation.users.banned')} />
         )}
       </View>
       <ReportedContent reportCase={reportCase} />
@@ -102,6 +86,16 @@ export function ReportCard({
           onPress={onToggleHidden}
         />
       </View>
+      {!author.isBanned && (
+        <Button
+          variant="plain"
+          size="small"
+          icon={Slash}
+          label={t('moderation.ban.label')}
+          className="-my-2"
+          onPress={onBan}
+        />
+      )}
     </Card>
   );
 }

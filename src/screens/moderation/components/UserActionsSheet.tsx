@@ -2,7 +2,7 @@ import type {ModeratedUser} from '@finalka/domain/moderation/schemas';
 import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import ProfileCircle from 'iconsax-react-nativejs/dist/esm/ProfileCircle';
 import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
 import {useState, type ReactElement} from 'react';
@@ -87,7 +87,7 @@ export function UserActionsSheet({
             )}
             {!user.isBanned && !user.isModerator && (
               <ListRow
-                icon={Forbidden2}
+                icon={Slash}
                 title={t('moderation.ban.label')}
                 isDestructive
                 onPress={() => closeAndRun(() => setUserToBan(user))}
