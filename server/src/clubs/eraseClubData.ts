@@ -14,6 +14,10 @@ export async function eraseClubData(
   await sql`delete from reviews where user_id = ${userId}`;
   await sql`delete from review_tombstones where user_id = ${userId}`;
   await sql`delete from favourites where user_id = ${userId}`;
+  // The reason for a rejection can name the requester.
+  await sql`
+    update moderator_actions set note = null
+    where action = 'reject_club' and target_id in (select id from clubs where requester_id = ${userId})`;
   await sql`delete from clubs where requester_id = ${userId} and status in ('pending', 'rejected')`;
   await sql`update clubs set requester_id = null where requester_id = ${userId}`;
 }

@@ -54,6 +54,7 @@ export function ClubReviews({club}: {club: ClubDetail}): ReactElement {
             id: selectedReview.id,
             authorId: selectedReview.userId,
             authorName: selectedReview.displayName,
+            isHidden: selectedReview.hidden,
           }
         }
         onClose={() => setSelectedReview(null)}

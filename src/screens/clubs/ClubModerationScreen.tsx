@@ -62,7 +62,9 @@ export function ClubModerationScreen({
               />
               <RouteButton club={club} className="flex-1" />
             </View>
-            {club.requester && <RequesterCard requester={club.requester} />}
+            {club.status !== 'verified' && club.requester && (
+              <RequesterCard requester={club.requester} />
+            )}
           </>
         )}
       </QueryView>

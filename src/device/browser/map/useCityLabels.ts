@@ -7,6 +7,8 @@ import {getMarkerAnchor} from './markerButton';
 import {convertToMapPosition} from './outlineLayer';
 
 export const LABEL_PANE = 'labels';
+const PIN_LABEL_MIN_ZOOM = 9;
+const MAX_PIN_LABEL_LENGTH = 22;
 
 function getMarkerBox(map: LeafletMap, clubMarker: MapMarker): Box {
   const {x, y} = map
@@ -30,6 +32,30 @@ function selectVisibleCities(
     .sort((first, second) => second.population - first.population);
 }
 
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_PIN_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_PIN_LABEL_LENGTH - 1).join('')}…`
+    : label;
+}
+
+/** Inside a city the outline is blank, so a pin is identified by its club's name. */
+function selectNamedPins(
+  map: LeafletMap,
+  markers: MapMarker[],
+): Omit<CityLabel, 'population'>[] {
+  if (map.getZoom() < PIN_LABEL_MIN_ZOOM) {
+    return [];
+  }
+  return markers
+    .filter(({clubCount}) => clubCount === 1)
+    .map(({lat, lng, accessibilityLabel}) => ({
+      lat,
+      lng,
+      name: truncateLabel(accessibilityLabel),
+    }));
+}
+
 export function useCityLabels(
   map: LeafletMap | null,
   cities: readonly CityLabel[],
@@ -41,9 +67,12 @@ export function useCityLabels(
     }
     const layer = layerGroup().addTo(map);
     const drawLabels = (): void => {
-      const candidates = selectVisibleCities(map, cities).map(city => {
-        const {x, y} = map.latLngToContainerPoint(convertToMapPosition(city));
-        return {name: city.name, x, y};
+      const candidates = [
+        ...selectNamedPins(map, markers),
+        ...selectVisibleCities(map, cities),
+      ].map(label => {
+        const {x, y} = map.latLngToContainerPoint(convertToMapPosition(label));
+        return {name: label.name, x, y};
       });
       const markerBoxes = markers.map(clubMarker =>
         getMarkerBox(map, clubMarker),

@@ -8,6 +8,8 @@ import {ClubRatingLine} from '../../../components/clubs/ClubRatingLine';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 
+const MAX_SHORT_NAME_LENGTH = 20;
+
 export function ClubHeading({club}: {club: Club}): ReactElement {
   const {t} = useTranslation();
   return (
@@ -18,7 +20,9 @@ export function ClubHeading({club}: {club: Club}): ReactElement {
           <Text
             role="heading"
             aria-level={2}
-            variant="title1"
+            variant={
+              club.name.length > MAX_SHORT_NAME_LENGTH ? 'title3' : 'title1'
+            }
             className="shrink">
             {club.name}
           </Text>

@@ -65,7 +65,7 @@ export function ClubEditor({
       ) : (
         <Notice message={t('clubs.form.introduction')} />
       )}
-      <View>
+      <View className="gap-1">
         <FormTextField
           control={control}
           name="name"

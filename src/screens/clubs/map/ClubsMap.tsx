@@ -15,6 +15,9 @@ import {MapOverlay} from './MapOverlay';
 import {useCamera} from './useCamera';
 import {useClubMarkers} from './useClubMarkers';
 
+/** Assumed for a club's city that is not among the largest. It sets the zoom at which the name appears. */
+const MIN_CITY_POPULATION = 10_000;
+
 interface ClubsMapProps {
   clubs: ClubSummary[];
   isFiltered: boolean;
@@ -48,18 +51,28 @@ export function ClubsMap({
   const {clusters, markers} = useClubMarkers(clubs, viewport, selectedClubIds);
   const clubCities = useMemo(
     () =>
-      clubs.map(({city, lat, lng}) => ({name: city, lat, lng, population: 0})),
+      clubs.map(({city, lat, lng}) => ({
+        name: city,
+        lat,
+        lng,
+        population: MIN_CITY_POPULATION,
+      })),
     [clubs],
   );
 
   function handleMarkerPress(markerId: string): void {
     const cluster = clusters.find(({id}) => id === markerId);
-    if (cluster?.expansionZoom) {
-      setSelectedClubIds([]);
-      const {center, zoom} = fitCamera(cluster.clubs);
-      setCamera({center, zoom: Math.max(zoom, cluster.expansionZoom)});
-    } else if (cluster) {
+    if (!cluster || !viewport) {
+      return;
+    }
+    const {center, zoom} = fitCamera(cluster.clubs);
+    if (cluster.expansionZoom === null) {
       setSelectedClubIds(cluster.clubs.map(({id}) => id));
+      // Centring keeps the pin clear of its card.
+      setCamera({center, zoom: viewport.zoom});
+    } else {
+      setSelectedClubIds([]);
+      setCamera({center, zoom: Math.max(zoom, cluster.expansionZoom)});
     }
   }
 

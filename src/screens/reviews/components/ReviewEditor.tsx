@@ -26,6 +26,7 @@ import {StarsField} from '../../../components/Stars';
 import {showToast} from '../../../components/Toast';
 import {useDeleteReview, useSaveReview} from '../../../hooks/useReviews';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import type {ScreenProps} from '../../../navigation/types';
 import {formatClubAddress} from '../../../utils/formatClubAddress';
 
 function toReviewFields(review: Review | null): ReviewFields {
@@ -34,7 +35,7 @@ function toReviewFields(review: Review | null): ReviewFields {
 
 export function ReviewEditor({club}: {club: ClubDetail}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'WriteReview'>['navigation']>();
   const {ownReview} = club;
   const {control, formState, handleSubmit, reset} = useSchemaForm(
     reviewFieldsSchema,
@@ -57,7 +58,7 @@ export function ReviewEditor({club}: {club: ClubDetail}): ReactElement {
   function closeEditor(message: string): void {
     setIsConfirmingDeletion(false);
     showToast({tone: 'success', message});
-    navigation.goBack();
+    navigation.popTo('ClubDetail', {clubId: club.id, tab: 'reviews'});
   }
 
   const submitReview = handleSubmit(body =>
@@ -101,7 +102,7 @@ export function ReviewEditor({club}: {club: ClubDetail}): ReactElement {
           message={t('reviews.editor.hiddenNotice')}
         />
       )}
-      <View>
+      <View className="gap-2">
         <Controller
           control={control}
           name="stars"
