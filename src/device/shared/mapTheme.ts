@@ -4,14 +4,14 @@ const {light, dark} = THEME_COLORS;
 
 export const MAP_COLORS = {
   light: {
-    land: light.raised,
+    land: '#eef1e6',
     water: '#d6dcf2',
-    road: light.line,
+    road: '#d3d9c6',
     label: light.secondary,
   },
   dark: {
-    land: dark.raised,
-    water: '#171a2b',
+    land: '#1c1e22',
+    water: '#23264a',
     road: '#3d4048',
     label: dark.secondary,
   },

@@ -13,8 +13,12 @@ import {useTranslation} from 'react-i18next';
 import {MAP_COLORS, MARKER_COLORS} from '../../shared/mapTheme';
 import {createViewport, wrapLongitude} from '../../shared/mapViewport';
 import type {MapViewProps} from '../../types/map';
-import {createLeafletMap, destroyLeafletMap} from './createLeafletMap';
-import {convertToMapPosition, OUTLINE_ATTRIBUTION} from './outlineLayer';
+import {
+  createLeafletMap,
+  destroyLeafletMap,
+  moveCamera,
+} from './createLeafletMap';
+import {OUTLINE_ATTRIBUTION} from './outlineLayer';
 import {useCityLabels} from './useCityLabels';
 import {useMarkers} from './useMarkers';
 
@@ -80,16 +84,18 @@ export function LeafletMapView({
   }, [initialCamera]);
 
   useEffect(() => {
-    const applyCamera = (): void =>
-      void map?.setView(convertToMapPosition(camera.center), camera.zoom);
+    if (!map) {
+      return;
+    }
+    const applyCamera = (): void => moveCamera(map, camera, bottomInset);
     // Leaflet ignores setView during a zoom animation.
     if (isZoomingRef.current) {
-      map?.once('moveend', applyCamera);
+      map.once('moveend', applyCamera);
     } else {
       applyCamera();
     }
-    return () => void map?.off('moveend', applyCamera);
-  }, [map, camera]);
+    return () => void map.off('moveend', applyCamera);
+  }, [map, camera, bottomInset]);
 
   useEffect(() => {
     const zoomControl = control.zoom({

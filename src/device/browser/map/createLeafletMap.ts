@@ -39,6 +39,18 @@ export function createLeafletMap(
   return map.on('unload', () => resizeObserver.disconnect());
 }
 
+/** Centres the camera in the area above `bottomInset`, as the phones' map does. */
+export function moveCamera(
+  map: LeafletMap,
+  {center, zoom}: MapCamera,
+  bottomInset: number,
+): void {
+  const point = map
+    .project(convertToMapPosition(center), zoom)
+    .add([0, bottomInset / 2]);
+  map.setView(map.unproject(point, zoom), zoom);
+}
+
 /** Leaflet ends a zoom animation with a 250 ms timer, which throws if the map is already removed. */
 const REMOVAL_DELAY_MS = 300;
 

@@ -1,11 +1,10 @@
 import type {ModeratedClub} from '@finalka/domain/clubs/schemas';
 import type {Person} from '@finalka/domain/common/person';
-import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
-import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Cross, Plus} from '../../../components/glyphs';
 import {IconButton} from '../../../components/IconButton';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
@@ -49,7 +48,7 @@ export function ClubAdmins({club}: {club: ModeratedClub}): ReactElement {
             leading={<PersonAvatar person={admin} size={40} />}
             action={
               <IconButton
-                icon={UserRemove}
+                icon={Cross}
                 label={t('clubs.admins.removeNamed', {name: admin.displayName})}
                 onPress={() => setAdminToRemove(admin)}
               />
@@ -78,7 +77,7 @@ export function ClubAdmins({club}: {club: ModeratedClub}): ReactElement {
         )}
         {canAssign && (
           <ListRow
-            icon={UserAdd}
+            icon={Plus}
             title={t('clubs.admins.assignById')}
             onPress={() => setIsAssigning(true)}
           />
