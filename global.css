@@ -57,3 +57,7 @@ textarea:focus-visible,
 [tabindex='-1']:focus-visible {
   outline: none;
 }
+
+textarea {
+  field-sizing: content;
+}

@@ -34,7 +34,7 @@ const outputPackage = {
   private: true,
   type: 'module',
   engines,
-  scripts: {start: 'node server/main.js'},
+  scripts: {start: 'node --env-file-if-exists=.env server/main.js'},
   dependencies,
   overrides,
 };

@@ -1,4 +1,5 @@
 import type {ServerContext} from '../../server/src/context';
+import {seedCommunity} from './seedCommunity';
 import {seedHistory} from './seedHistory';
 import {seedPeople} from './seedPeople';
 import {seedSchedule} from './seedSchedule';
@@ -22,6 +23,7 @@ export async function seedDemo(context: ServerContext): Promise<void> {
   const people = await seedPeople(context);
   await seedHistory(context, people.moderator);
   await seedSchedule(context, people);
+  await seedCommunity(context, people);
   await context.sql`update user_achievements set is_celebrated = true`;
   await context.sql`update alerts set is_acknowledged = true, copy_due_at = null`;
   await context.sql`analyze`;

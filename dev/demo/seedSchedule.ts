@@ -4,6 +4,7 @@ import {
   toClubTime,
 } from '@finalka/domain/common/clubTime';
 import {HOUR_MS, MINUTE_MS} from '@finalka/domain/common/duration';
+import {BUILT_IN_PRESETS} from '@finalka/domain/live/presets';
 import type {ServerContext} from '../../server/src/context';
 import {pickItem} from '../pickItem';
 import {callHandler, rewindClock, type DemoUser} from './callHandler';
@@ -135,6 +136,16 @@ export async function seedSchedule(
     params,
     body: {tableCount: 3, tableSize: 9},
   });
+  await callHandler(context, secondClub.admin, 'setClockStructure', {
+    params,
+    body: {structure: BUILT_IN_PRESETS.turbo},
+  });
+  await callHandler(
+    rewindClock(context, 25 * MINUTE_MS),
+    secondClub.admin,
+    'controlClock',
+    {params, body: {command: {type: 'start'}}},
+  );
   for (const player of secondClub.regulars.slice(19, 21)) {
     await callHandler(context, secondClub.admin, 'eliminatePlayer', {
       params,

@@ -41,7 +41,12 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={twMerge(VARIANTS[variant], TONES[tone].className, className)}
+      className={twMerge(
+        'min-w-0',
+        VARIANTS[variant],
+        TONES[tone].className,
+        className,
+      )}
       style={[isTabular && styles.tabularDigits, style]}
       {...props}
     />

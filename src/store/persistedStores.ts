@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../device/types/device';
 import {useAlertStore} from './alertStore';
+import {useChatStore} from './chatStore';
 import {setStoreStorage, type PersistedStore} from './createPersistedStore';
 import {usePassStore} from './passStore';
 import {usePreferenceStore} from './preferenceStore';
@@ -11,6 +12,7 @@ export async function restoreStores(storage: KeyValueStorage): Promise<void> {
   setStoreStorage(storage);
   const stores = [
     useAlertStore,
+    useChatStore,
     usePassStore,
     usePreferenceStore,
     useScheduleFilterStore,
@@ -27,6 +29,7 @@ function resetStore<State>(store: PersistedStore<State>): void {
 /** Erases what belongs to the signed-in person rather than to the device. */
 export function resetUserStores(): void {
   resetStore(useAlertStore);
+  resetStore(useChatStore);
   resetStore(usePassStore);
   resetStore(useScheduleFilterStore);
 }

@@ -13,7 +13,7 @@ import {registerAppLinks} from './appLinks';
 import {sendError} from './errorHandler';
 import {registerHealthRoutes} from './health';
 import {registerJsonBodyParser} from './jsonBody';
-import {registerLoadShedding} from './loadShedding';
+import {registerHeapLimit} from './loadShedding';
 import {registerMetrics} from './metrics';
 import {registerOpenApi} from './openApi';
 import {registerRoutes} from './registerRoutes';
@@ -45,7 +45,7 @@ export async function createApp(
   });
 
   registerRequestLog(app);
-  await registerLoadShedding(app, context.config);
+  await registerHeapLimit(app);
   if (context.config.METRICS_PORT !== undefined) {
     await registerMetrics(app, context);
   }

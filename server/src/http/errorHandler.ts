@@ -2,6 +2,8 @@ import {ApiError, type ErrorCode} from '@finalka/domain/api/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {getRequestLanguage} from './input';
 
+const RETRY_AFTER_SECONDS = 2;
+
 const ERROR_CODE_BY_FASTIFY_CODE: Record<string, ErrorCode> = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'body_too_large',
   FST_ERR_CTP_INVALID_JSON_BODY: 'malformed_json',
@@ -43,6 +45,9 @@ export function sendError(
       {err: error, route: request.routeOptions.url},
       'Request failed',
     );
+  }
+  if (apiError.status === 503) {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
   }
   reply
     .code(apiError.status)

@@ -48,8 +48,8 @@ function describeOperation(
     description: `Access: ${access}`,
     security: access === 'public' ? [] : [{accessToken: []}],
     requestParams: {
-      path: route.params,
-      query: route.query as z.ZodObject | undefined,
+      ...(route.params && {path: route.params}),
+      ...(route.query && {query: route.query as z.ZodObject}),
     },
     requestBody: route.body && {
       content: {'application/json': {schema: route.body}},

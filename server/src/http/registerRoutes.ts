@@ -11,6 +11,7 @@ import type {ServerContext} from '../context';
 import {hasAccess, loadActor} from './access';
 import type {RouteHandlers} from './handlers';
 import {getRequestLanguage, parseInput} from './input';
+import {createConcurrencyLimit} from './loadShedding';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -38,6 +39,10 @@ export function registerRoutes(
     duration: 60,
   });
 
+  const runWithinCapacity = createConcurrencyLimit(
+    context.config.MAX_PENDING_REQUESTS,
+  );
+
   async function authorizeRequest(
     {access = 'signedIn', method}: RouteDefinition,
     request: ApiRequest,
@@ -56,7 +61,7 @@ export function registerRoutes(
         throw new ApiError('rate_limited');
       });
     }
-    const actor = await loadActor(context, caller);
+    const actor = await runWithinCapacity(() => loadActor(context, caller));
     if (!(await hasAccess(context, actor, access, request.params.id))) {
       throw new ApiError(
         access === 'player' ? 'profile_required' : 'forbidden',
@@ -80,7 +85,7 @@ export function registerRoutes(
       async handler(request, reply) {
         const language = getRequestLanguage(request);
         reply.header('cache-control', 'no-store');
-        const result = await handler(context, {
+        const handlerRequest = {
           params:
             route.params &&
             parseInput(route.params, request.params, 'path', language),
@@ -93,7 +98,10 @@ export function registerRoutes(
           actor: request.actor,
           language,
           reply,
-        });
+        };
+        const result = await runWithinCapacity(() =>
+          handler(context, handlerRequest),
+        );
         if (route.response) {
           // Parsing drops every field that the response schema does not list.
           return route.response.parse(result);
