@@ -3,6 +3,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import {getSession} from '../store/sessionStore';
 import {authScreens} from './auth/screens';
 import {STACK_SCREENS} from './screens';
 import type {RootStackParamList} from './types';
@@ -10,20 +11,20 @@ import type {RootStackParamList} from './types';
 export function createLinking(
   serverUrl: string,
 ): LinkingOptions<RootStackParamList> {
-  let openedPath = '/';
+  let pendingPath = '/';
 
   return {
     prefixes: ['finalka://', serverUrl],
     getStateFromPath(path, config) {
-      openedPath = path;
+      pendingPath = getSession()?.hasProfile ? '/' : path;
       return getStateFromPath(path, config);
     },
     // The address keeps the opened link during sign-in and setup, so that a reload does not lose it.
     getPathFromState(state, config) {
       if (state.routes.some(({name}) => name in authScreens)) {
-        return openedPath;
+        return pendingPath;
       }
-      openedPath = '/';
+      pendingPath = '/';
       return getPathFromState(state, config);
     },
     config: {

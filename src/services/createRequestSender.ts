@@ -60,6 +60,10 @@ export function createRequestSender(serverUrl: string): RequestSender {
         Authorization: accessToken && `Bearer ${accessToken}`,
       },
     });
+    // No route returns HTML, but a captive portal does, with status 200.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw createNoConnectionError();
+    }
     return response.status === 204 ? undefined : response.data;
   };
 }

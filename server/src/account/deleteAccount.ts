@@ -7,7 +7,6 @@ import {eraseClubData} from '../clubs/eraseClubData';
 import type {ServerContext} from '../context';
 import {runTransaction, type Transaction} from '../database/transaction';
 import {enqueueJob, type Job} from '../jobs/job';
-import {updateStandingCity} from '../rating/updateStandingCity';
 import {releaseFutureSeats} from '../registrations/releaseFutureSeats';
 import {replacePhoto} from './photos';
 import {getUser, lockAccount} from './queries';
@@ -34,7 +33,10 @@ export const eraseActivityJob: Job<{userId: string}> = {
     runTransaction(context, transaction => eraseActivity(transaction, userId)),
 };
 
-/** Keeps an anonymous `users` row, so that results, standings and the tie-break by `created_at` stay. */
+/**
+ * Keeps an anonymous `users` row, so that results, standings and the tie-break by `created_at` stay.
+ * The standings keep their city as well, or everyone below them would move up in that city's table.
+ */
 export function deleteAccount(
   context: ServerContext,
   userId: string,
@@ -55,7 +57,6 @@ export function deleteAccount(
     await sql`
       update users set display_name = null, city_id = null, club_id = null, deleted_at = ${now}
       where id = ${userId}`;
-    await updateStandingCity(transaction, userId, null);
     await enqueueJob(
       transaction,
       eraseActivityJob,

@@ -1,13 +1,12 @@
+import {SignInScreen} from '../../screens/auth/SignInScreen';
 import {loadLazily} from '../../utils/loadLazily';
 import type {ScreenTable} from '../types';
 import type {AuthParamList} from './params';
 
 export const authScreens: ScreenTable<AuthParamList> = {
   SignIn: {
-    component: loadLazily(
-      () => import('../../screens/auth/SignInScreen'),
-      'SignInScreen',
-    ),
+    // Not loaded lazily: it is a newcomer's first screen, and signing out must work offline.
+    component: SignInScreen,
     path: 'sign-in',
     phase: 'signedOut',
   },

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {IconButton} from '../../../components/IconButton';
 import {PersonAvatar} from '../../../components/shared/PersonAvatar';
@@ -11,16 +11,22 @@ import {Text} from '../../../components/Text';
 import {usePlayerCard} from '../../../hooks/usePlayers';
 import {formatPlace} from '../../../utils/format';
 
+const MIN_REGULAR_WIDTH = 360;
+
 export function ProfileHero({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const rank = usePlayerCard(user.id).data?.standing?.rank;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <HeroCard className="flex-row items-center gap-3">
-      <PersonAvatar person={user} size={64} hasRing />
+      <PersonAvatar person={user} size={isNarrow ? 44 : 64} hasRing />
       <View className="flex-1">
-        <Text role="heading" aria-level={2} variant="title3">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={isNarrow ? 'bodyStrong' : 'title3'}>
           {user.displayName}
         </Text>
         <Text variant="small" tone="secondary">
