@@ -35,6 +35,8 @@ const createServiceWorkerPlugin = () =>
     importScripts: ['/service-worker-events.js'],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
+    // Activation deletes the previous release's files, which an open tab may still load.
+    skipWaiting: false,
     dontCacheBustURLsMatching: /^\/?assets\//,
     // Workbox leaves a larger file out with only a warning, and the app would not start offline.
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
