@@ -23,11 +23,17 @@ import {
 import {startTestServer} from '../../../test/support/testServer';
 import {MODERATOR_CONTACT} from '../../../dev/environment';
 
+const SECOND_MODERATOR_CONTACT = 'chief@finalka.test';
+
 let server;
 let user;
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({
+    environment: {
+      MODERATOR_CONTACTS: `${MODERATOR_CONTACT},${SECOND_MODERATOR_CONTACT}`,
+    },
+  });
 });
 after(() => server.close());
 beforeEach(async () => {
@@ -252,7 +258,10 @@ describe('second contact', () => {
   });
 
   test('makes a moderator when it is in MODERATOR_CONTACTS', async () => {
-    assert.equal((await addContact(MODERATOR_CONTACT)).role, 'moderator');
+    assert.equal(
+      (await addContact(SECOND_MODERATOR_CONTACT)).role,
+      'moderator',
+    );
   });
 
   test('is rejected when another account holds it', async () => {
