@@ -24,10 +24,10 @@ async function lockVenue(
   clubId: string | null,
 ): Promise<Venue> {
   const rows = await sql<Venue[]>`
-    select clubs.id as club_id, clubs.city_id, cities.time_zone
-    from clubs join cities on cities.id = clubs.city_id
-    where clubs.id = ${clubId} and clubs.status = 'verified'
-    for no key update of clubs`;
+    select id as club_id, city_id, (select time_zone from cities where id = clubs.city_id)
+    from clubs
+    where id = ${clubId} and status = 'verified'
+    for no key update`;
   return requireRow(rows, 'forbidden');
 }
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useSchedule} from '../../hooks/useTournaments';
-import {Button} from '../Button';
+import {NextPageButton} from '../clubs/NextPageButton';
 import {EmptyState} from '../EmptyState';
 import {QueryView} from '../QueryView';
 import {ScheduleRow} from './ScheduleRow';
@@ -39,14 +39,7 @@ export function ClubSchedule({clubId}: {clubId: string}): ReactElement {
               hasClubName={false}
             />
           ))}
-          {scheduleQuery.hasNextPage && (
-            <Button
-              variant="tonal"
-              label={t('tournaments.showMore')}
-              isLoading={scheduleQuery.isFetchingNextPage}
-              onPress={() => scheduleQuery.fetchNextPage()}
-            />
-          )}
+          <NextPageButton query={scheduleQuery} />
         </View>
       )}
     </QueryView>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {useApiQuery} from '../../hooks/useApi';
+import {useClub} from '../../hooks/useClubs';
 import {useTournament} from '../../hooks/useTournaments';
 import type {ScreenProps} from '../../navigation/types';
 import {getServerNow} from '../../store/serverClockStore';
@@ -28,11 +28,7 @@ function FormLoader({
   sourceId,
   isEditing,
 }: FormLoaderProps): ReactElement {
-  const clubQuery = useApiQuery(
-    'getClub',
-    {params: {id: clubId}},
-    {isPersisted: true},
-  );
+  const clubQuery = useClub(clubId);
   const sourceQuery = useTournament(sourceId);
   const source = sourceQuery.data;
 

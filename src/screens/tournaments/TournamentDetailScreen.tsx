@@ -5,6 +5,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {joinDetails} from '../../components/tournaments/tournamentText';
 import {invalidateRoutes} from '../../hooks/useApi';
 import {usePass} from '../../hooks/usePasses';
 import {useServerNow} from '../../hooks/useServerNow';
@@ -69,7 +71,12 @@ export function TournamentDetailScreen({
         />
       )}
       {!detail && cachedSummary && (
-        <TournamentFacts tournament={cachedSummary} />
+        <>
+          <Text variant="smallStrong">
+            {joinDetails(cachedSummary.clubName, cachedSummary.city)}
+          </Text>
+          <TournamentFacts tournament={cachedSummary} />
+        </>
       )}
       <QueryView query={detailQuery}>
         {loaded => <TournamentSections tournament={loaded} now={now} />}
