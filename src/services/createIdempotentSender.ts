@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '@finalka/domain/common/duration';
+import {createRequestId} from '../utils/createRequestId';
 import {RequestError} from './ApiClient';
 
 const RETRY_WINDOW_MS = 2 * MINUTE_MS;
@@ -20,7 +21,7 @@ export function createIdempotentSender(): IdempotentSender {
     const key =
       previous && Date.now() < previous.expiresAtMs
         ? previous.key
-        : Date.now().toString(36) + Math.random().toString(36).slice(1);
+        : createRequestId();
     try {
       return await send(key);
     } catch (error) {

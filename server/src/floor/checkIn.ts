@@ -5,11 +5,7 @@ import {
   summarizePass,
 } from '@finalka/domain/floor/door';
 import {findPlayer} from '@finalka/domain/floor/roster';
-import type {
-  ActionResult,
-  FloorPlayer,
-  PassSummary,
-} from '@finalka/domain/floor/schemas';
+import type {ActionResult, PassSummary} from '@finalka/domain/floor/schemas';
 import {drawMissingSeats} from '@finalka/domain/floor/seats';
 import type {ServerContext} from '../context';
 import {requireRow} from '../database/rows';

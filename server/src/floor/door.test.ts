@@ -287,6 +287,18 @@ test('after the start staff seat anyone who waits, and an undo restores their po
   );
 });
 
+test('a player is told when their seat is released, and when that is undone', async () => {
+  const {
+    absentPlayers: [player],
+    runAction,
+    undoEntry,
+  } = await createTestFloor(server, {absentCount: 1});
+  await undoEntry(
+    (await runAction('releaseAbsentPlayer', {userId: player.id})).entry,
+  );
+  assert.deepEqual(await listAlertKinds(player), ['promoted', 'released']);
+});
+
 test("a checked-in player's seat cannot be released", async () => {
   const {players, runAction} = await createTestFloor(server, {playerCount: 1});
   await assert.rejects(

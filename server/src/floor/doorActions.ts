@@ -6,6 +6,7 @@ import {
   isCheckedIn,
 } from '@finalka/domain/floor/roster';
 import type {ActionResult} from '@finalka/domain/floor/schemas';
+import {createAlerts} from '../alerts/createAlerts';
 import {releaseRegistration} from '../registrations/releaseRegistration';
 import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
 import {commitAction, type FloorAction} from './runFloorAction';
@@ -17,17 +18,25 @@ export async function releaseAbsentPlayer(
   const {transaction, floor} = action;
   assertFloorOpen(floor.tournament);
   const player = findPlayer(floor, userId);
-  if (player && isCheckedIn(player)) {
+  if (!player) {
+    return {entry: null, player: null};
+  }
+  if (isCheckedIn(player)) {
     throw new ApiError('already_checked_in');
   }
   await releaseRegistration(transaction, floor.tournament, userId);
+  await createAlerts(transaction, {
+    kind: 'released',
+    tournamentId: floor.tournament.id,
+    userIds: [userId],
+  });
   const {entry} = await commitAction(action, {
     kind: 'release',
     playerId: userId,
     after: floor,
-    hasOwnWrites: player !== undefined,
+    hasOwnWrites: true,
   });
-  return {entry, player: player ? {...player, state: 'cancelled'} : null};
+  return {entry, player: {...player, state: 'cancelled'}};
 }
 
 export async function moveLateRegistrationEnd(

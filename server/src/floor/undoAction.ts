@@ -7,6 +7,7 @@ import type {
 } from '@finalka/domain/floor/schemas';
 import {revertAction} from '@finalka/domain/floor/undo';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
+import {createAlerts} from '../alerts/createAlerts';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
 import {publishTournamentChange} from '../live/publishTournamentChange';
@@ -52,6 +53,11 @@ async function revertOwnWrites(
       throw new ApiError('user_not_found');
     }
     await admitPlayer(transaction, tournament, playerId);
+    await createAlerts(transaction, {
+      kind: 'promoted',
+      tournamentId: tournament.id,
+      userIds: [playerId],
+    });
   }
   if (kind === 'walk_in' && playerId) {
     await releaseRegistration(transaction, tournament, playerId);

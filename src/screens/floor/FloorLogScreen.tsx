@@ -10,8 +10,8 @@ import {PagedList} from '../../components/PagedList';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useApiQuery} from '../../hooks/useApi';
 import {useFloorLog, useUndoFloorAction} from '../../hooks/useFloor';
+import {useTournament} from '../../hooks/useTournaments';
 import type {ScreenProps} from '../../navigation/types';
 import {describeAction, formatZonedTime, joinDetails} from './floorText';
 
@@ -52,8 +52,8 @@ function LogRow({entry, timeZone, onUndo}: LogRowProps): ReactElement {
       </View>
       {entry.canUndo && (
         <Button
-          label={t('common.undo')}
-          aria-label={`${t('common.undo')}: ${description}`}
+          label={t('floor.undo')}
+          aria-label={`${t('floor.undo')}: ${description}`}
           variant="subtle"
           size="small"
           onPress={onUndo}
@@ -120,9 +120,7 @@ function LogList({
 
 export function FloorLogScreen({route}: ScreenProps<'FloorLog'>): ReactElement {
   const {t} = useTranslation();
-  const tournamentQuery = useApiQuery('getTournament', {
-    params: {id: route.params.tournamentId},
-  });
+  const tournamentQuery = useTournament(route.params.tournamentId);
   return (
     <Screen
       title={t('floor.log.title')}

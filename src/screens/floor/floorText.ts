@@ -70,7 +70,7 @@ export function describePlayer(player: FloorPlayer): string {
   return joinDetails([
     player.place === null
       ? (formatSeat(player) ?? t('floor.groups.inPlay'))
-      : t('floor.player.outInPlace', {place: formatPlace(player.place)}),
+      : formatPlace(player.place),
     player.finalTable && t('floor.player.finalist'),
     player.reentryCount > 0 &&
       t('floor.player.reentryCount', {count: player.reentryCount}),

@@ -9,12 +9,13 @@ import {EmptyState} from '../../../components/EmptyState';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
-import {useApiQuery} from '../../../hooks/useApi';
+import type {CameraState} from '../../../device/types/scanner';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useServerNow} from '../../../hooks/useServerNow';
+import {useSchedule} from '../../../hooks/useTournaments';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatZonedTime} from '../floorText';
-import {CameraPanel} from './components/CameraPanel';
+import {CameraPanel, isCameraUnavailable} from './components/CameraPanel';
 import {DoorTools} from './components/DoorTools';
 import {ScanResult} from './components/ScanResult';
 import {useScanner} from './hooks/useScanner';
@@ -32,8 +33,9 @@ function ClubScanner({
   const navigation = useNavigation<ScreenProps<'Scanner'>['navigation']>();
   const now = useServerNow();
   const [isChoosingTournament, setIsChoosingTournament] = useState(false);
-  const schedule =
-    useApiQuery('listTournaments', {query: {clubId}}).data?.items ?? [];
+  const [camera, setCamera] = useState<CameraState>({status: 'starting'});
+  const scheduleQuery = useSchedule({clubId});
+  const schedule = scheduleQuery.data?.pages[0]?.items ?? [];
   const doorTournaments = schedule.filter(
     candidate =>
       candidate.id === requestedTournamentId ||
@@ -42,31 +44,41 @@ function ClubScanner({
   const tournament =
     doorTournaments.find(({id}) => id === requestedTournamentId) ??
     doorTournaments[0];
-  const {scan, handleFrame, verifyCode, showAccepted, scanNext} =
-    useScanner(tournament);
+  const {scan, handleFrame, verifyCode, showAccepted, scanNext} = useScanner(
+    tournament,
+    scheduleQuery.isLoading,
+  );
+  const showsScan = scan.status !== 'idle' || !isCameraUnavailable(camera);
 
   return (
     <Screen
       title={t('floor.scan.title')}
       footer={
-        <View className="flex-row gap-2">
-          {scan.status === 'rejected' && scan.error.isRetryable && (
+        showsScan && (
+          <View className="flex-row gap-2">
+            {scan.status === 'rejected' && scan.error.isRetryable && (
+              <Button
+                label={t('kit.retry')}
+                variant="inverse"
+                onPress={() => verifyCode(scan.text)}
+              />
+            )}
             <Button
-              label={t('kit.retry')}
-              variant="inverse"
-              onPress={() => verifyCode(scan.text)}
+              label={t('floor.scan.next')}
+              className="flex-1"
+              disabled={scan.status === 'idle' || scan.status === 'checking'}
+              onPress={scanNext}
             />
-          )}
-          <Button
-            label={t('floor.scan.next')}
-            className="flex-1"
-            disabled={scan.status === 'idle' || scan.status === 'checking'}
-            onPress={scanNext}
-          />
-        </View>
+          </View>
+        )
       }>
-      <CameraPanel scanStatus={scan.status} onScan={handleFrame} />
-      <ScanResult scan={scan} />
+      <CameraPanel
+        camera={camera}
+        onCameraChange={setCamera}
+        scanStatus={scan.status}
+        onScan={handleFrame}
+      />
+      {showsScan && <ScanResult scan={scan} />}
       {tournament && (
         <DoorTools
           tournamentId={tournament.id}

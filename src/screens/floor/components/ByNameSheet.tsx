@@ -1,6 +1,7 @@
 import type {Person} from '@finalka/domain/common/person';
+import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -12,12 +13,14 @@ import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Text} from '../../../components/Text';
 import {useWalkInCandidates} from '../../../hooks/useFloor';
 import {useFloorContext} from '../FloorContext';
-import {listGroupPlayers} from '../rosterGroups';
+import {useStableRows} from '../hooks/useStableRows';
+import {PlayerStatusTag} from './PlayerStatusTag';
 
 const MAX_SEARCH_LENGTH = 100;
 
 interface Arrival extends Person {
-  isRegistered: boolean;
+  /** Null for a walk-in. */
+  player: FloorPlayer | null;
   note: string;
 }
 
@@ -29,20 +32,23 @@ export function ByNameSheet(): ReactElement {
   const isOpen = sheet?.name === 'byName';
   const [searchText, setSearchText] = useState('');
   const candidatesQuery = useWalkInCandidates(id, isOpen ? searchText : null);
-  const registeredPlayers = isOpen
-    ? listGroupPlayers(floor, 'absent', searchText)
-    : [];
+  // `isOpen` makes a new filter, and so a freshly sorted list, each time the sheet opens.
+  const filter = useMemo(
+    () => ({group: 'absent' as const, searchText, isOpen}),
+    [searchText, isOpen],
+  );
+  const registeredPlayers = useStableRows(floor, filter);
   const candidates =
     candidatesQuery.data?.pages.flatMap(page => page.items) ?? [];
   const arrivals: Arrival[] = [
     ...registeredPlayers.map(player => ({
       ...player,
-      isRegistered: true,
+      player,
       note: t('floor.door.registered'),
     })),
     ...candidates.map(({waitlistPosition, ...person}) => ({
       ...person,
-      isRegistered: false,
+      player: null,
       note: waitlistPosition
         ? t('floor.door.waiting', {position: waitlistPosition})
         : t('floor.door.pastPlayer'),
@@ -54,10 +60,10 @@ export function ByNameSheet(): ReactElement {
     closeSheet();
   }
 
-  async function admitArrival({userId, isRegistered}: Arrival): Promise<void> {
+  async function admitArrival({userId, player}: Arrival): Promise<void> {
     if (
       await runCommand({
-        name: isRegistered ? 'checkInByName' : 'admitWalkIn',
+        name: player ? 'checkInByName' : 'admitWalkIn',
         userId,
       })
     ) {
@@ -66,25 +72,27 @@ export function ByNameSheet(): ReactElement {
   }
 
   function renderArrival(arrival: Arrival): ReactElement {
-    const label = t(
-      arrival.isRegistered ? 'floor.player.checkIn' : 'floor.door.add',
-    );
+    const label = t(arrival.player ? 'floor.player.checkIn' : 'floor.door.add');
     return (
       <ListRow
         leading={<PersonAvatar person={arrival} size={40} />}
         title={arrival.displayName}
         subtitle={arrival.note}
         action={
-          <Button
-            label={label}
-            aria-label={`${label}: ${arrival.displayName}`}
-            variant="subtle"
-            size="medium"
-            isLoading={pendingCommands.some(
-              ({userId}) => userId === arrival.userId,
-            )}
-            onPress={() => admitArrival(arrival)}
-          />
+          arrival.player && arrival.player.state !== 'registered' ? (
+            <PlayerStatusTag player={arrival.player} />
+          ) : (
+            <Button
+              label={label}
+              aria-label={`${label}: ${arrival.displayName}`}
+              variant="subtle"
+              size="medium"
+              isLoading={pendingCommands.some(
+                ({userId}) => userId === arrival.userId,
+              )}
+              onPress={() => admitArrival(arrival)}
+            />
+          )
         }
       />
     );
@@ -114,7 +122,7 @@ export function ByNameSheet(): ReactElement {
         </Text>
       }
       items={arrivals}
-      getKey={arrival => `${arrival.userId}:${arrival.isRegistered}`}
+      getKey={arrival => `${arrival.userId}:${arrival.player !== null}`}
       renderItem={renderArrival}
       empty={
         <QueryView query={candidatesQuery}>

@@ -9,7 +9,7 @@ import {
   ROSTER_GROUPS,
   type RosterGroup,
 } from '../../rosterGroups';
-import type {RosterFilter} from '../hooks/useStableRows';
+import type {RosterFilter} from '../../hooks/useStableRows';
 
 interface EmptyRosterProps {
   filter: RosterFilter;

@@ -16,6 +16,7 @@ import {ListSheet} from '../../../../components/ListSheet';
 import {Notice} from '../../../../components/Notice';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
+import {formatPointsSum} from '../../../../utils/formatPointsSum';
 import {useFloorContext} from '../../FloorContext';
 import {describePlayer, joinDetails} from '../../floorText';
 import {listGroupPlayers} from '../../rosterGroups';
@@ -88,7 +89,7 @@ function ResultRow({
       />
     );
   }
-  const {base, winBonus, finalTableBonus, total} = calculatePoints({
+  const points = calculatePoints({
     place,
     playerCount,
     finalTable,
@@ -97,15 +98,10 @@ function ResultRow({
     <ListRow
       leading={<NumberBadge value={place} />}
       title={displayName}
-      subtitle={joinDetails([
-        total > 0 && t('floor.finish.base', {points: base}),
-        winBonus > 0 && t('floor.finish.winBonus', {points: winBonus}),
-        finalTableBonus > 0 &&
-          t('floor.finish.finalTableBonus', {points: finalTableBonus}),
-      ])}
+      subtitle={formatPointsSum(points)}
       trailing={
-        total > 0 ? (
-          <Tag label={`+${total}`} tone="lime" />
+        points.total > 0 ? (
+          <Tag label={`+${points.total}`} tone="lime" />
         ) : (
           <Tag label={t('floor.finish.noPoints')} />
         )

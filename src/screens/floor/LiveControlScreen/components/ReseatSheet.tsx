@@ -78,7 +78,7 @@ export function ReseatSheet(): ReactElement {
           <View
             key={player.userId}
             className="min-h-7 flex-row items-center gap-2">
-            <Text variant="smallStrong" className="flex-1">
+            <Text variant="smallStrong" className="min-w-0 flex-1">
               {player.displayName}
             </Text>
             {seat && (

@@ -16,7 +16,7 @@ import {
   ROSTER_GROUPS,
   type RosterGroup,
 } from '../../rosterGroups';
-import {useStableRows, type RosterFilter} from '../hooks/useStableRows';
+import {useStableRows, type RosterFilter} from '../../hooks/useStableRows';
 import {EmptyRoster} from './EmptyRoster';
 import {RosterRow} from './RosterRow';
 import {TableCard} from './TableCard';
@@ -43,7 +43,8 @@ export function RosterList({
     group: ROSTER_GROUPS.find(group => countGroup(group) > 0) ?? 'inPlay',
     searchText: '',
   }));
-  const [showsTables, setShowsTables] = useState(false);
+  const [isTablesChipOn, setIsTablesChipOn] = useState(false);
+  const showsTables = includesTables && isTablesChipOn;
   const players = useStableRows(floor, filter);
   const tables = useMemo(
     () => (showsTables ? listTables(floor) : null),
@@ -51,7 +52,7 @@ export function RosterList({
   );
 
   function selectGroup(group: RosterGroup): void {
-    setShowsTables(false);
+    setIsTablesChipOn(false);
     setFilter({...filter, group});
   }
 
@@ -83,7 +84,8 @@ export function RosterList({
       onRefresh={async () => setFilter({...filter})}
       header={
         <>
-          {header}
+          {/* During a search the keyboard leaves no room for both the header and the matches. */}
+          {filter.searchText === '' && header}
           <ChipRow>
             {ROSTER_GROUPS.map(group => (
               <Chip
@@ -100,7 +102,7 @@ export function RosterList({
                 label={t('floor.search')}
                 value={filter.searchText}
                 onChangeText={searchText => {
-                  setShowsTables(false);
+                  setIsTablesChipOn(false);
                   setFilter({...filter, searchText});
                 }}
               />
@@ -110,7 +112,7 @@ export function RosterList({
                 label={t('floor.tables.title')}
                 icon={Category}
                 isSelected={showsTables}
-                onPress={() => setShowsTables(!showsTables)}
+                onPress={() => setIsTablesChipOn(!showsTables)}
               />
             )}
           </View>

@@ -4,10 +4,10 @@ import {memo, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {Button} from '../../../../components/Button';
 import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
-import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
+import {showToast} from '../../../../components/Toast';
 import type {RunCommand} from '../../../../hooks/useFloorActions';
-import {formatPlace} from '../../../../utils/format';
+import {PlayerStatusTag} from '../../components/PlayerStatusTag';
 import type {FloorSheet} from '../../FloorContext';
 import {describePlayer} from '../../floorText';
 import {getRosterGroup, type RosterGroup} from '../../rosterGroups';
@@ -28,20 +28,6 @@ interface RosterRowProps {
   openSheet: (sheet: FloorSheet) => void;
 }
 
-function StatusTag({player}: {player: FloorPlayer}): ReactElement {
-  if (player.state === 'cancelled') {
-    return <Tag label={t('floor.player.removed')} />;
-  }
-  if (player.place !== null) {
-    return <Tag label={formatPlace(player.place)} tone="violet" />;
-  }
-  return getRosterGroup(player) === 'inPlay' ? (
-    <Tag label={t('floor.groups.inPlay')} tone="lime" />
-  ) : (
-    <Tag label={t('floor.player.expected')} />
-  );
-}
-
 // A row shows only its own list's action, so a double tap cannot start a different one.
 function RowAction({
   player,
@@ -49,11 +35,14 @@ function RowAction({
   isReentryOpen,
   isPending,
   runCommand,
-}: RosterRowProps): ReactElement {
+}: RosterRowProps): ReactElement | null {
   const isListed =
     player.state !== 'cancelled' && getRosterGroup(player) === listGroup;
-  if (!isListed || (listGroup === 'out' && !isReentryOpen)) {
-    return <StatusTag player={player} />;
+  if (!isListed) {
+    return <PlayerStatusTag player={player} />;
+  }
+  if (listGroup === 'out' && !isReentryOpen) {
+    return null;
   }
   const {name, labelKey} = QUICK_ACTIONS[listGroup];
   return (
@@ -63,7 +52,11 @@ function RowAction({
       variant="subtle"
       size="medium"
       disabled={isPending}
-      onPress={() => runCommand({name, userId: player.userId})}
+      onPress={() =>
+        runCommand({name, userId: player.userId}, ({message}) =>
+          showToast({tone: 'error', title: player.displayName, message}),
+        )
+      }
     />
   );
 }

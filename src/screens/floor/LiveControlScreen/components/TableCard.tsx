@@ -36,7 +36,7 @@ export function TableCard({table}: {table: Table}): ReactElement {
             className="min-h-11 w-1/2 flex-row items-center gap-2 pr-2 active:opacity-70"
             onPress={() => openSheet({name: 'player', userId})}>
             <NumberBadge value={seatNumber} />
-            <Text variant="small" numberOfLines={2} className="flex-1">
+            <Text variant="small" numberOfLines={2} className="min-w-0 flex-1">
               {displayName}
             </Text>
           </Pressable>

@@ -47,20 +47,20 @@ export function UndoBar({
   }
 
   return (
-    <View className="min-h-12 flex-row items-center gap-2 rounded-2xl border border-card-line bg-raised px-4">
+    <View className="min-h-12 flex-row items-center gap-2 rounded-2xl border border-line bg-raised px-4">
       <Text
         role="status"
         aria-live="polite"
         variant="small"
         tone={canUndo ? 'primary' : 'secondary'}
         numberOfLines={2}
-        className="flex-1">
+        className="min-w-0 flex-1">
         {getMessage()}
       </Text>
       {isSaving && <Spinner />}
       {canUndo && (
         <Button
-          label={t('common.undo')}
+          label={t(entry.kind === 'elimination' ? 'common.undo' : 'floor.undo')}
           variant="text"
           size="small"
           className="-mr-3.5"

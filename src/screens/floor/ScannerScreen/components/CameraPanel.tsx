@@ -26,29 +26,35 @@ const FRAME_CORNERS = [
   'bottom-0 right-0 rounded-br-3xl border-b-4 border-r-4',
 ];
 
+export function isCameraUnavailable({status}: CameraState): boolean {
+  return status === 'denied' || status === 'missing';
+}
+
 interface CameraPanelProps {
+  camera: CameraState;
+  onCameraChange: (camera: CameraState) => void;
   scanStatus: ScanState['status'];
   onScan: (text: string) => void;
 }
 
 export function CameraPanel({
+  camera,
+  onCameraChange,
   scanStatus,
   onScan,
 }: CameraPanelProps): ReactElement {
   const {t} = useTranslation();
   const {QrScanner, KeepAwake, openSettings} = useDevice();
   const isFocused = useIsFocused();
-  const [camera, setCamera] = useState<CameraState>({status: 'starting'});
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
-  const isUnavailable =
-    camera.status === 'denied' || camera.status === 'missing';
+  const isUnavailable = isCameraUnavailable(camera);
   const deniedHint = t(
     openSettings ? 'floor.camera.deniedHint' : 'floor.camera.deniedBrowserHint',
   );
 
   function restartCamera(): void {
-    setCamera({status: 'starting'});
+    onCameraChange({status: 'starting'});
     setAttemptCount(attemptCount + 1);
   }
 
@@ -67,7 +73,7 @@ export function CameraPanel({
             isActive={isFocused}
             isTorchOn={isTorchOn}
             onScan={onScan}
-            onStateChange={setCamera}
+            onStateChange={onCameraChange}
           />
         </View>
         <View className="absolute inset-0 items-center justify-center">
@@ -97,7 +103,7 @@ export function CameraPanel({
           />
         )}
       </View>
-      {isUnavailable && (
+      {isUnavailable && scanStatus === 'idle' && (
         <Card className="grow justify-center py-0">
           <EmptyState
             icon={CameraSlash}

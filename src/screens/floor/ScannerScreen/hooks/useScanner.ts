@@ -24,8 +24,15 @@ interface Scanner {
   scanNext: () => void;
 }
 
+function isWalkInCode(text: string): boolean {
+  return walkInCodeSchema.safeParse(text).success;
+}
+
 /** Any pass of the club is accepted. `tournament` is the one that a scanned walk-in code enters. */
-export function useScanner(tournament: TournamentSummary | undefined): Scanner {
+export function useScanner(
+  tournament: TournamentSummary | undefined,
+  isTournamentLoading: boolean,
+): Scanner {
   const {api} = useServerClient();
   const {vibrate} = useDevice();
   const [gate] = useState(createScanGate);
@@ -38,7 +45,7 @@ export function useScanner(tournament: TournamentSummary | undefined): Scanner {
     text: string,
     scanId: string,
   ): Promise<PassSummary | null> {
-    if (!tournament || !walkInCodeSchema.safeParse(text).success) {
+    if (!tournament || !isWalkInCode(text)) {
       return api.call('checkIn', {body: {token: text, scanId}});
     }
     const {player} = await api.call('admitWalkIn', {
@@ -71,7 +78,9 @@ export function useScanner(tournament: TournamentSummary | undefined): Scanner {
     verifyCode,
     showAccepted,
     handleFrame(text) {
-      if (gate.acceptFrame(text, Date.now(), isCheckingRef.current)) {
+      const isBusy =
+        isCheckingRef.current || (isTournamentLoading && isWalkInCode(text));
+      if (gate.acceptFrame(text, Date.now(), isBusy)) {
         verifyCode(text);
       }
     },

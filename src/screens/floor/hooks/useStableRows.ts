@@ -1,6 +1,6 @@
 import type {Floor, FloorPlayer} from '@finalka/domain/floor/schemas';
 import {useState} from 'react';
-import {listGroupPlayers, type RosterGroup} from '../../rosterGroups';
+import {listGroupPlayers, type RosterGroup} from '../rosterGroups';
 
 export interface RosterFilter {
   group: RosterGroup;
