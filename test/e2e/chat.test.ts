@@ -5,6 +5,8 @@ import {expect, startWebServer, test} from './fixtures';
 
 test.use({serverOptions: {environment: {CHAT_MESSAGES_PER_MINUTE: '200'}}});
 
+const createTexts = count =>
+  Array.from({length: count}, (_, index) => `Text ${index + 1}`);
 const getChatPath = club => `/clubs/${club.id}/chat`;
 const getButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
@@ -156,8 +158,7 @@ test('a long history opens at its end and pages back to its start', async ({
   openApp,
 }) => {
   const club = await createClub(server);
-  const texts = Array.from({length: 120}, (_, index) => `Text ${index + 1}`);
-  await postMessages(server, club, club.admin, texts);
+  await postMessages(server, club, club.admin, createTexts(120));
   const page = await openApp(
     await createChatMember(server, club),
     getChatPath(club),
@@ -177,4 +178,67 @@ test('a long history opens at its end and pages back to its start', async ({
 
   await getButton(page, 'Go to the latest message').click();
   await expect(getBubble(page, 'Text 120')).toBeInViewport();
+});
+
+test('the list follows its end through a burst, and through a gap of several pages', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  await postMessages(server, club, club.admin, ['Welcome']);
+  const page = await openApp(
+    await createChatMember(server, club),
+    getChatPath(club),
+  );
+  await getButton(page, club.admin.displayName).press('Enter');
+  await expect(
+    page.getByRole('heading', {name: club.admin.displayName}),
+  ).toBeVisible();
+  await postMessages(server, club, club.admin, createTexts(120));
+  await page.goBack();
+  await expect(getBubble(page, 'Text 120')).toBeInViewport();
+
+  await postMessages(server, club, club.admin, ['Long '.repeat(150), 'Last']);
+  await expect(getBubble(page, 'Last')).toBeInViewport();
+});
+
+test("the club's unread count clears once its chat is read", async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  await postMessages(server, club, club.admin, ['Text 1', 'Text 2']);
+  const page = await openApp(
+    await createChatMember(server, club),
+    `/clubs/${club.id}`,
+  );
+  await getButton(page, 'Chat · 2').click();
+  await expect(getBubble(page, 'Text 2')).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, 'Chat')).toBeVisible();
+});
+
+test('a moderator finds a player by name and bans them from an open chat', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  const member = await createChatMember(server, club, {
+    displayName: 'Пётр Ёлкин',
+  });
+  const chatPage = await openApp(member, getChatPath(club));
+  const moderatorPage = await openApp(
+    await getModerator(server),
+    '/moderation/users',
+  );
+  await moderatorPage.getByLabel('Name or user id').fill('елкин');
+  await getButton(moderatorPage, /Пётр Ёлкин/).click();
+  await getButton(moderatorPage, 'Ban from posting').click();
+  await getButton(
+    moderatorPage.getByRole('dialog', {name: 'Ban from posting?'}),
+    'Ban from posting',
+  ).click();
+  await expect(
+    chatPage.getByText('A moderator has banned you from posting'),
+  ).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import type {ChatMessage, ClubChat} from '@finalka/domain/chat/schemas';
-import type {FlashListRef} from '@shopify/flash-list';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
-import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import type {UserContent} from '../../../components/moderation/ContentActionList';
@@ -12,7 +11,8 @@ import {useReadMark} from '../../../hooks/useChat';
 import {useChatChannel} from '../../../hooks/useChatChannel';
 import {useChatOutbox} from '../../../hooks/useChatOutbox';
 import {useUserId} from '../../../store/sessionStore';
-import {buildChatRows, type ChatRow} from '../buildChatRows';
+import {buildChatRows} from '../buildChatRows';
+import {useFollowEnd} from '../useFollowEnd';
 import {ChatRulesSheet} from './ChatRulesSheet';
 import {ChatSkeleton} from './ChatSkeleton';
 import {Composer} from './Composer';
@@ -23,7 +23,7 @@ import {ReadOnlyNotice} from './ReadOnlyNotice';
 export function ChatView({chat}: {chat: ClubChat}): ReactElement {
   const {t} = useTranslation();
   const userId = useUserId();
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const followEnd = useFollowEnd();
   const [selectedContent, setSelectedContent] = useState<UserContent | null>(
     null,
   );
@@ -55,9 +55,7 @@ export function ChatView({chat}: {chat: ClubChat}): ReactElement {
 
   function handleSend(text: string): void {
     sendText(text);
-    requestAnimationFrame(() =>
-      listRef.current?.scrollToEnd({animated: false}),
-    );
+    followEnd.scrollToEnd();
   }
 
   return (
@@ -82,7 +80,7 @@ export function ChatView({chat}: {chat: ClubChat}): ReactElement {
       <QueryView query={historyQuery} skeleton={<ChatSkeleton />}>
         {() => (
           <MessageList
-            listRef={listRef}
+            followEnd={followEnd}
             rows={rows}
             timeZone={chat.timeZone}
             historyQuery={historyQuery}

@@ -1,9 +1,9 @@
 import type {ChatMessage} from '@finalka/domain/chat/schemas';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {FlashList} from '@shopify/flash-list';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
-import {useRef, useState, type ReactElement, type RefObject} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type NativeScrollEvent} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {ChevronDown} from '../../../components/glyphs';
@@ -11,17 +11,14 @@ import {IconButton} from '../../../components/IconButton';
 import type {ApiPagedQuery} from '../../../hooks/useApi';
 import type {PendingMessage} from '../../../hooks/useChatOutbox';
 import type {ChatRow} from '../buildChatRows';
+import type {FollowEnd} from '../useFollowEnd';
 import {MessageItem} from './MessageItem';
 import {PendingMessageItem} from './PendingMessageItem';
 
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+const SCROLL_ANCHORING = {startRenderingFromBottom: true};
 
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<ChatRow> | null>;
+  followEnd: FollowEnd;
   rows: ChatRow[];
   timeZone: string;
   historyQuery: ApiPagedQuery<'listMessages'>;
@@ -29,17 +26,8 @@ interface MessageListProps {
   onRetry: (message: PendingMessage) => void;
 }
 
-/** The distance to the end of the list, in list heights. */
-function getDistanceToEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): number {
-  return (contentSize.height - contentOffset.y) / layoutMeasurement.height - 1;
-}
-
 export function MessageList({
-  listRef,
+  followEnd,
   rows,
   timeZone,
   historyQuery,
@@ -47,29 +35,10 @@ export function MessageList({
   onRetry,
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
-  const isAtEndRef = useRef(true);
-  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const {hasNextPage, isFetching, fetchNextPage} = historyQuery;
   // Cancelling a running refetch would drop the catch-up.
   const loadEarlierMessages = (): void =>
     void fetchNextPage({cancelRefetch: false});
-
-  const scrollToEnd = (): void =>
-    listRef.current?.scrollToEnd({animated: false});
-
-  function handleScroll(event: NativeScrollEvent): void {
-    const distance = getDistanceToEnd(event);
-    isAtEndRef.current =
-      distance <= SCROLL_ANCHORING.autoscrollToBottomThreshold;
-    setIsAwayFromEnd(distance > 1);
-  }
-
-  // Keeps the latest message in view when the keyboard or the composer takes height.
-  function handleLayout(): void {
-    if (isAtEndRef.current) {
-      scrollToEnd();
-    }
-  }
 
   if (rows.length === 0 && !hasNextPage) {
     return (
@@ -84,11 +53,11 @@ export function MessageList({
   return (
     <View
       role="log"
-      onLayout={handleLayout}
+      onLayout={followEnd.handleResize}
       aria-label={t('chat.messages')}
       className="flex-1 border-t border-line">
       <FlashList
-        ref={listRef}
+        ref={followEnd.listRef}
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
@@ -121,16 +90,17 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={hasNextPage ? loadEarlierMessages : undefined}
         onStartReachedThreshold={1}
-        onScroll={event => handleScroll(event.nativeEvent)}
+        onScroll={followEnd.handleScroll}
+        onContentSizeChange={followEnd.handleResize}
         keyboardShouldPersistTaps="handled"
       />
-      {isAwayFromEnd && (
+      {followEnd.isFarFromEnd && (
         <IconButton
           icon={ChevronDown}
           variant="inverse"
           label={t('chat.scrollToLatest')}
           className="absolute bottom-2 right-5"
-          onPress={scrollToEnd}
+          onPress={followEnd.scrollToEnd}
         />
       )}
     </View>

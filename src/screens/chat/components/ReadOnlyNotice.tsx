@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
-import {useApiMutation} from '../../../hooks/useApi';
+import {useAddFavourite} from '../../../hooks/useClubs';
 
 export function ReadOnlyNotice({
   clubId,
@@ -15,9 +15,7 @@ export function ReadOnlyNotice({
   error: ErrorBody;
 }): ReactElement {
   const {t} = useTranslation();
-  const addFavourite = useApiMutation('addFavourite', {
-    invalidates: ['getClub'],
-  });
+  const addFavourite = useAddFavourite();
   const canJoin = error.code === 'chat_membership_required';
   return (
     <>

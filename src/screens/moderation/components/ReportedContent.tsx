@@ -44,9 +44,9 @@ export function ReportedContent({
         role="button"
         className="-mb-1.5 min-h-11 flex-row items-center gap-2 px-3 active:opacity-70"
         onPress={() =>
-          navigation.navigate(kind === 'message' ? 'ClubChat' : 'ClubDetail', {
-            clubId,
-          })
+          kind === 'message'
+            ? navigation.navigate('ClubChat', {clubId})
+            : navigation.navigate('ClubDetail', {clubId, tab: 'reviews'})
         }>
         <Text
           variant="captionStrong"

@@ -67,7 +67,9 @@ export function UserActionsSheet({
                   clubName: user.clubName,
                 })}
                 onPress={() =>
-                  closeAndRun(() => navigation.navigate('ClubDetail', {clubId}))
+                  closeAndRun(() =>
+                    navigation.navigate('ClubModeration', {clubId}),
+                  )
                 }
               />
             ) : null}
