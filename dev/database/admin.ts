@@ -7,7 +7,7 @@ const DEFAULT_DATABASE_URL =
 export const ADMIN_DATABASE_URL =
   process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
-async function runAsAdmin<Result>(
+export async function runAsAdmin<Result>(
   work: (sql: Sql) => Promise<Result>,
 ): Promise<Result> {
   const sql = postgres(ADMIN_DATABASE_URL, {
