@@ -85,8 +85,10 @@ test('the board chimes when a level runs out, and ends on the podium', async ({
   await expect(page.getByText('Level 1')).toBeVisible();
   await page.getByRole('button', {name: 'Turn the sound on'}).click();
   await page.evaluate(() => {
-    OscillatorNode.prototype.start = () => {
+    const {start} = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function (startTime) {
       window.hasChimed = true;
+      start.call(this, startTime);
     };
   });
 

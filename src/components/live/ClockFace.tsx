@@ -46,16 +46,16 @@ export function ClockFace({clock, children}: ClockFaceProps): ReactElement {
           <Text variant="captionStrong">{t('live.state.paused')}</Text>
         )}
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap items-center">
         <Text
           role="timer"
           variant="display"
           tone={state === 'running' ? 'primary' : 'secondary'}
           maxFontSizeMultiplier={1.3}
-          className="grow">
+          className="grow tracking-[-2px]">
           {formatCountdown(remainingMs)}
         </Text>
-        {children}
+        <View className="flex-row items-center gap-2">{children}</View>
       </View>
       <Text variant="smallStrong">
         {hasBlinds(level) || !nextBlinds

@@ -39,14 +39,14 @@ export function ClockSteps({
           icon={Previous}
           label={t('live.control.previous')}
           variant="subtle"
-          className="h-12 w-12"
           disabled={levelIndex === 0}
           onPress={() => stepToLevel(levelIndex - 1)}
         />
         <Button
           label={t('live.control.subtractMinute')}
           variant="subtle"
-          className="flex-1 px-1"
+          size="medium"
+          className="grow"
           onPress={() =>
             sendCommand({type: 'adjust', seconds: -ADJUSTMENT_SECONDS})
           }
@@ -54,7 +54,8 @@ export function ClockSteps({
         <Button
           label={t('live.control.addMinute')}
           variant="subtle"
-          className="flex-1 px-1"
+          size="medium"
+          className="grow"
           onPress={() =>
             sendCommand({type: 'adjust', seconds: ADJUSTMENT_SECONDS})
           }
@@ -63,7 +64,6 @@ export function ClockSteps({
           icon={Next}
           label={t('live.control.next')}
           variant="subtle"
-          className="h-12 w-12"
           disabled={levelIndex === levels.length - 1}
           onPress={() => stepToLevel(levelIndex + 1)}
         />

@@ -43,31 +43,28 @@ function NextBreakTile({clock}: {clock: TournamentClock}): ReactElement | null {
   );
 }
 
-function OwnTiles({entry}: {entry: OwnEntry}): ReactElement {
+function PositionTile({entry}: {entry: OwnEntry}): ReactElement | null {
   const {t} = useTranslation();
-  const {tableNumber, seatNumber, place, securedPoints} = entry;
+  const {tableNumber, seatNumber, place} = entry;
+  if (place === null && tableNumber === null) {
+    return null;
+  }
   return (
-    <>
-      {tableNumber !== null && (
+    <StatGrid>
+      {place === null ? (
         <StatTile
           icon={Location}
           value={t('live.summary.seat', {tableNumber, seatNumber})}
           label={t('live.summary.ownSeat')}
         />
-      )}
-      {place !== null && (
+      ) : (
         <StatTile
           icon={Flag}
           value={formatPlace(place)}
           label={t('live.summary.ownResult')}
         />
       )}
-      <StatTile
-        icon={Cup}
-        value={t('live.points', {count: securedPoints})}
-        label={t('live.summary.secured')}
-      />
-    </>
+    </StatGrid>
   );
 }
 
@@ -107,8 +104,15 @@ function LiveSection({
     <View className="gap-3">
       <SectionHeader title={t('live.summary.title')} />
       {clock && <ClockFace clock={clock} />}
+      {ownEntry && <PositionTile entry={ownEntry} />}
       <StatGrid>
-        {ownEntry && <OwnTiles entry={ownEntry} />}
+        {ownEntry && (
+          <StatTile
+            icon={Cup}
+            value={t('live.points', {count: ownEntry.securedPoints})}
+            label={t('live.summary.secured')}
+          />
+        )}
         <StatTile
           icon={People}
           value={t('common.countOfTotal', {

@@ -69,7 +69,8 @@ export function BoardClock({
         role="timer"
         isTabular
         tone={getTimerTone(reading)}
-        size={300}
+        size={320}
+        className="tracking-[-12px]"
         lineHeight={290}>
         {formatCountdown(remainingMs)}
       </BoardText>

@@ -17,7 +17,7 @@ function Fact({label, value}: {label: string; value: string}): ReactElement {
       <BoardText variant="body" tone="secondary" size={32}>
         {label}
       </BoardText>
-      <BoardText size={64} fullSizeLength={8}>
+      <BoardText size={64} lineHeight={76} fullSizeLength={8}>
         {value}
       </BoardText>
     </View>

@@ -30,8 +30,8 @@ function PodiumStep({
       className="max-w-[540px] flex-1 items-center gap-[24px]">
       {entry.place === 1 && <Icon icon={Cup} color="gold" size={160} />}
       <BoardText
-        size={68}
-        fullSizeLength={22}
+        size={72}
+        fullSizeLength={16}
         numberOfLines={2}
         className="w-full text-center">
         {entry.displayName}

@@ -10,7 +10,7 @@ const SIDEBAR_WIDTH = 780;
 // Ten seats fit in a full-height card at the large size, and in a half-height card at the compact one.
 const TEXT_SIZES = {
   large: {size: 44, lineHeight: 60},
-  medium: {size: 32, lineHeight: 56},
+  medium: {size: 30, lineHeight: 56},
   compact: {size: 28, lineHeight: 35},
 };
 
@@ -45,7 +45,9 @@ function TableCard({
         {title}
       </BoardText>
       {seats.map(({seatNumber, displayName}) => (
-        <View key={seatNumber} className="flex-row">
+        <View
+          key={seatNumber}
+          className="max-h-[84px] grow flex-row items-center">
           <View style={{width: font.size * 1.6}}>
             <BoardText variant="body" tone="secondary" {...font}>
               {String(seatNumber)}

@@ -12,7 +12,7 @@ interface BoardTextProps extends ComponentProps<typeof Text> {
 
 export function BoardText({
   size,
-  lineHeight = Math.round(size * 1.2),
+  lineHeight,
   fullSizeLength = Infinity,
   ...props
 }: BoardTextProps): ReactElement {
@@ -22,7 +22,7 @@ export function BoardText({
       variant="headline"
       allowFontScaling={false}
       numberOfLines={1}
-      style={{fontSize, lineHeight}}
+      style={{fontSize, lineHeight: lineHeight ?? Math.round(fontSize * 1.2)}}
       {...props}
     />
   );
