@@ -5,9 +5,11 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'iconsax-react-nativejs',
+  'kdbush',
   'nativewind',
   'react-native',
   'standard-navigation',
+  'supercluster',
 ];
 
 module.exports = {

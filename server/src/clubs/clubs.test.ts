@@ -154,6 +154,20 @@ describe("changing a club's city", () => {
     await updateClub(club, {cityId: CITY_IDS.vladivostok});
     assert.equal((await getTournament(tournament)).cityId, CITY_IDS.kazan);
   });
+
+  test('includes tournaments that are published concurrently', async () => {
+    const club = await createClub(server);
+    const [, ...tournaments] = await Promise.all([
+      updateClub(club, {cityId: CITY_IDS.yekaterinburg}),
+      ...Array.from({length: 4}, () => createTournament(server, club)),
+    ]);
+    for (const tournament of tournaments) {
+      assert.equal(
+        (await getTournament(tournament)).cityId,
+        CITY_IDS.yekaterinburg,
+      );
+    }
+  });
 });
 
 describe('a favourite', () => {

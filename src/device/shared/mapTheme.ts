@@ -8,12 +8,14 @@ export const MAP_COLORS = {
     water: '#d6dcf2',
     road: '#d3d9c6',
     label: light.secondary,
+    control: light.raised,
   },
   dark: {
     land: '#1c1e22',
     water: '#23264a',
     road: '#3d4048',
     label: dark.secondary,
+    control: dark.raised,
   },
 };
 

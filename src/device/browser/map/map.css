@@ -102,7 +102,7 @@
   height: 44px;
   border: 1px solid var(--map-road);
   border-radius: 50%;
-  background: var(--map-land);
+  background: var(--map-control);
   color: var(--map-label);
   font: inherit;
   font-size: 22px;

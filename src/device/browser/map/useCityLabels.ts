@@ -1,3 +1,4 @@
+import {getDistanceKm} from '@finalka/domain/clubs/distance';
 import {divIcon, layerGroup, type Map as LeafletMap, marker} from 'leaflet';
 import {useEffect} from 'react';
 import {MARKER_SIZE} from '../../shared/mapTheme';
@@ -7,6 +8,7 @@ import {getMarkerAnchor} from './markerButton';
 import {convertToMapPosition} from './outlineLayer';
 
 export const LABEL_PANE = 'labels';
+const CITY_RADIUS_KM = 25;
 const PIN_LABEL_MIN_ZOOM = 9;
 const MAX_PIN_LABEL_LENGTH = 22;
 
@@ -17,19 +19,24 @@ function getMarkerBox(map: LeafletMap, clubMarker: MapMarker): Box {
   return {left: x, top: y, right: x + MARKER_SIZE, bottom: y + MARKER_SIZE};
 }
 
+/** A pin's own city comes first, or a larger neighbour's name would be drawn under the pin. */
 function selectVisibleCities(
   map: LeafletMap,
   cities: readonly CityLabel[],
+  pins: MapMarker[],
 ): CityLabel[] {
   const bounds = map.getBounds();
   const minimumPopulation = getMinimumPopulation(map.getZoom());
-  return cities
-    .filter(
-      city =>
-        city.population >= minimumPopulation &&
-        bounds.contains(convertToMapPosition(city)),
-    )
+  const citiesInView = cities
+    .filter(city => bounds.contains(convertToMapPosition(city)))
     .sort((first, second) => second.population - first.population);
+  const citiesWithPin = citiesInView.filter(city =>
+    pins.some(pin => getDistanceKm(pin, city) < CITY_RADIUS_KM),
+  );
+  const largeCities = citiesInView.filter(
+    city => city.population >= minimumPopulation,
+  );
+  return [...new Set([...citiesWithPin, ...largeCities])];
 }
 
 function truncateLabel(label: string): string {
@@ -42,18 +49,16 @@ function truncateLabel(label: string): string {
 /** Inside a city the outline is blank, so a pin is identified by its club's name. */
 function selectNamedPins(
   map: LeafletMap,
-  markers: MapMarker[],
+  pins: MapMarker[],
 ): Omit<CityLabel, 'population'>[] {
   if (map.getZoom() < PIN_LABEL_MIN_ZOOM) {
     return [];
   }
-  return markers
-    .filter(({clubCount}) => clubCount === 1)
-    .map(({lat, lng, accessibilityLabel}) => ({
-      lat,
-      lng,
-      name: truncateLabel(accessibilityLabel),
-    }));
+  return pins.map(({lat, lng, accessibilityLabel}) => ({
+    lat,
+    lng,
+    name: truncateLabel(accessibilityLabel),
+  }));
 }
 
 export function useCityLabels(
@@ -66,10 +71,11 @@ export function useCityLabels(
       return;
     }
     const layer = layerGroup().addTo(map);
+    const pins = markers.filter(({clubCount}) => clubCount === 1);
     const drawLabels = (): void => {
       const candidates = [
-        ...selectNamedPins(map, markers),
-        ...selectVisibleCities(map, cities),
+        ...selectNamedPins(map, pins),
+        ...selectVisibleCities(map, cities, pins),
       ].map(label => {
         const {x, y} = map.latLngToContainerPoint(convertToMapPosition(label));
         return {name: label.name, x, y};
