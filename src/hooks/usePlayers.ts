@@ -11,14 +11,10 @@ import {
 } from './useApi';
 import {RATING_ROUTES} from './useRating';
 import {useSocketFrame} from './useSocket';
-import {useSessionStore} from '../store/sessionStore';
-
-export function useOwnUserId(): string | undefined {
-  return useSessionStore(({session}) => session?.userId);
-}
+import {useUserId} from '../store/sessionStore';
 
 export function usePlayerCard(userId: string): ApiQuery<'getPlayer'> {
-  const isOwnCard = useOwnUserId() === userId;
+  const isOwnCard = useUserId() === userId;
   return useApiQuery(
     'getPlayer',
     {params: {id: userId}},

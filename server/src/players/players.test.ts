@@ -75,6 +75,15 @@ test('first_check_in is earned by the check-in, not by the registration', async 
   assert.equal(await isEarned(player, 'first_check_in'), true);
 });
 
+test('undoing the only check-in withdraws first_check_in', async () => {
+  const tournament = await createTournament(server, club, {
+    startsInMs: HOUR_MS,
+  });
+  await checkInPlayer(club, player, tournament);
+  await player.call('cancelRegistration', {params: {id: tournament.id}});
+  assert.equal(await isEarned(player, 'first_check_in'), false);
+});
+
 test('first_win is earned by first place, also in an unrated game', async () => {
   await insertResult(server, club, [player, rival]);
   assert.deepEqual(

@@ -3,13 +3,13 @@ import type {Queryable, SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
 import {publishRecordChange} from './publishRecordChange';
 
-/** Rows of `user_id, code, progress, target` for every achievement but `top_100`. `condition` filters `user_id`. */
+/** Rows of `user_id, code, progress, target, is_held` for every achievement but `top_100`. `condition` filters `user_id`. */
 export function selectProgress(
   sql: Queryable,
   condition: SqlFragment,
 ): SqlFragment {
   return sql`
-    select user_id, counted.*
+    select user_id, counted.*, counted.code = any(held_codes) as is_held
     from (select id as user_id from users) as players,
     lateral (
       select coalesce(sum(played), 0) as played, coalesce(sum(wins), 0) as wins,
@@ -19,6 +19,10 @@ export function selectProgress(
         ) is not null as has_checked_in
       from player_statistics where user_id = players.user_id
     ) as totals,
+    lateral (
+      select coalesce(array_agg(code), '{}') as held_codes
+      from user_achievements where user_id = players.user_id
+    ) as held,
     lateral (values
       ('first_check_in', has_checked_in::integer, ${ACHIEVEMENTS.first_check_in.target}::integer),
       ('first_win', wins, ${ACHIEVEMENTS.first_win.target}),
@@ -38,9 +42,7 @@ export async function syncCountedAchievements(
     with changes as (
       select user_id, code, progress >= target as is_earned
       from (${selectProgress(sql, condition)}) as counts
-      where (progress >= target) <> (
-        (select true from user_achievements where (user_id, code) = (counts.user_id, counts.code)) is not null
-      )
+      where (progress >= target) <> is_held
     ), awarded as (
       insert into user_achievements (user_id, code, earned_at)
       select user_id, code, ${now} from changes where is_earned

@@ -213,6 +213,22 @@ test('standings follow a profile edit', async () => {
   );
 });
 
+test('players deleted during their first Finish leave no name in the standings', async () => {
+  const players = await insertPlayers(server, 6);
+  const clients = await Promise.all(
+    players.map(player => signIn(server, player)),
+  );
+  await Promise.all([
+    insertResult(server, club, players),
+    ...clients.map(client => client.call('deleteMe')),
+  ]);
+  const {items} = await readPage();
+  assert.deepEqual(
+    items.map(({displayName, cityId}) => [displayName, cityId]),
+    players.map(() => ['Deleted player', null]),
+  );
+});
+
 test('a deleted player keeps their rank, without a name or a city', async () => {
   const players = await insertPlayers(server, 6);
   await insertResult(server, club, players);

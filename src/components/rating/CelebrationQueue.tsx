@@ -6,7 +6,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import {AppState} from 'react-native';
+import {useIsAppActive} from '../../hooks/useAppStatus';
 import {useMarkAchievementCelebrated} from '../../hooks/usePlayers';
 import type {ScreenName} from '../../navigation/types';
 import {CelebrationCard} from './CelebrationCard';
@@ -20,30 +20,19 @@ const UNINTERRUPTED_SCREENS: ScreenName[] = [
 
 function useCanCelebrate(): boolean {
   const navigation = useNavigation();
+  const isAppActive = useIsAppActive();
+  // The celebration is outside every navigator, where useNavigationState is unavailable.
   const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeNavigationListener = navigation.addListener(
-        'state',
-        onChange,
-      );
-      const appStateSubscription = AppState.addEventListener(
-        'change',
-        onChange,
-      );
-      return () => {
-        removeNavigationListener();
-        appStateSubscription.remove();
-      };
-    },
+    (onChange: () => void) => navigation.addListener('state', onChange),
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => {
-    const screenName = navigation.getState()?.routes.at(-1)?.name;
-    return (
-      AppState.currentState === 'active' &&
-      !UNINTERRUPTED_SCREENS.some(name => name === screenName)
-    );
-  });
+  const screenName = useSyncExternalStore(
+    subscribe,
+    () => navigation.getState()?.routes.at(-1)?.name,
+  );
+  return (
+    isAppActive && !UNINTERRUPTED_SCREENS.some(name => name === screenName)
+  );
 }
 
 /** Shows `achievements` one at a time, waiting while a pass or a staff tool is on screen. */

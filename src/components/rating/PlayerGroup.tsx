@@ -1,7 +1,7 @@
 import type {Person} from '@finalka/domain/common/person';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useOwnUserId} from '../../hooks/usePlayers';
+import {useUserId} from '../../store/sessionStore';
 import {ListGroupItem} from '../ListGroup';
 
 interface PlayerGroupProps<Player> {
@@ -14,7 +14,7 @@ export function PlayerGroup<Player extends Person>({
   players,
   renderRow,
 }: PlayerGroupProps<Player>): ReactElement {
-  const ownUserId = useOwnUserId();
+  const ownUserId = useUserId();
   return (
     <View>
       {players.map((player, index) => (

@@ -1,14 +1,15 @@
 import type {HistoryFilter, PlayerCard} from '@finalka/domain/players/schemas';
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import People from 'iconsax-react-nativejs/dist/esm/People';
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useOwnUserId, usePlayerCard} from '../../hooks/usePlayers';
+import {usePlayerCard} from '../../hooks/usePlayers';
+import {useUserId} from '../../store/sessionStore';
 import {formatDecimal, formatInteger} from '../../utils/format';
 import {Card} from '../Card';
 import {ListGroup} from '../ListGroup';
@@ -135,7 +136,7 @@ function WinsSection({
 export function PlayerRecordSections({
   player,
 }: Pick<SectionProps, 'player'>): ReactElement {
-  const isOwn = useOwnUserId() === player.userId;
+  const isOwn = useUserId() === player.userId;
   return (
     <View className="gap-3">
       <StatisticsTiles player={player} isOwn={isOwn} />
@@ -148,6 +149,13 @@ export function PlayerRecordSections({
 
 export function PlayerRecord({userId}: {userId: string}): ReactElement {
   const playerQuery = usePlayerCard(userId);
+  const {refetch} = playerQuery;
+  // Profile stays mounted while other players' results move the rank.
+  useFocusEffect(
+    useCallback(() => {
+      refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
   return (
     <QueryView query={playerQuery}>
       {player => <PlayerRecordSections player={player} />}

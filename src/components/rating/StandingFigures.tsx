@@ -22,7 +22,7 @@ export function StandingFigures({
   return (
     <View className="flex-row flex-wrap gap-x-3">
       {figures.map(({label, value}) => (
-        <View key={label} accessible className="min-w-16 grow">
+        <View key={label} accessible className="grow">
           <Text variant="caption" tone="secondary">
             {label}
           </Text>

@@ -9,7 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import type {ApiPagedQuery} from '../../../hooks/useApi';
-import {useOwnUserId} from '../../../hooks/usePlayers';
+import {useUserId} from '../../../store/sessionStore';
 import {useRestartStandings, useStandings} from '../../../hooks/useRating';
 
 const PODIUM_SIZE = 3;
@@ -53,7 +53,7 @@ export function useLeaderboard(
   seasonId: string,
   cityId: number | undefined,
 ): LeaderboardState {
-  const ownUserId = useOwnUserId();
+  const ownUserId = useUserId();
   const [aroundUserId, setAroundUserId] = useState<string>();
   const query = useStandings({seasonId, cityId, aroundUserId});
   const restartStandings = useRestartStandings();
