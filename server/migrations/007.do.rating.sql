@@ -51,7 +51,8 @@ create table standings (
   season_id uuid not null,
   user_id uuid not null,
   user_created_at timestamptz(3) not null,
-  -- Copies from `users`, so that a page needs no join. Null for a deleted player.
+  -- Copies from `users`, so that a page needs no join.
+  -- Deleting an account clears the name and the photo.
   display_name text,
   photo_id uuid,
   city_id integer,

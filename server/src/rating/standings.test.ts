@@ -224,20 +224,20 @@ test('players deleted during their first Finish leave no name in the standings',
   ]);
   const {items} = await readPage();
   assert.deepEqual(
-    items.map(({displayName, cityId}) => [displayName, cityId]),
-    players.map(() => ['Deleted player', null]),
+    items.map(({displayName}) => displayName),
+    players.map(() => 'Deleted player'),
   );
 });
 
-test('a deleted player keeps their rank, without a name or a city', async () => {
+test('a deleted player keeps both ranks, without a name', async () => {
   const players = await insertPlayers(server, 6);
   await insertResult(server, club, players);
   await (await signIn(server, players[1])).call('deleteMe');
-  const {items} = await readPage();
+  const {items} = await readPage({cityId: CITY_IDS.kazan});
   assert.deepEqual(getIds(items), getIds(players));
   assert.deepEqual(
-    [items[1].displayName, items[1].city, items[1].rank],
-    ['Deleted player', null, 2],
+    [items[1].displayName, items[1].rank, items[1].cityRank],
+    ['Deleted player', 2, 2],
   );
 });
 

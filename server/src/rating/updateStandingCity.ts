@@ -6,7 +6,7 @@ import {updateRankIndex} from './rankIndex';
 export async function updateStandingCity(
   transaction: Transaction,
   userId: string,
-  cityId: number | null,
+  cityId: number,
 ): Promise<void> {
   const {sql} = transaction;
   await lockStandings(transaction);
