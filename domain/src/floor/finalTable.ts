@@ -31,7 +31,9 @@ export function setFinalTable(floor: Floor, userIds: string[]): Floor {
 export function drawFinalTable(floor: Floor, pickIndex: PickIndex): Floor {
   const marked = setFinalTable(
     floor,
-    floor.players.filter(isInPlay).map(player => player.userId),
+    floor.players
+      .filter(player => player.finalTable || isInPlay(player))
+      .map(player => player.userId),
   );
   if (!floor.seating) {
     return marked;

@@ -135,6 +135,15 @@ test('the final-table draw marks everyone in play and seats them at one table', 
   );
 });
 
+test('the final-table draw keeps the mark of a finalist who is already out', () => {
+  const floor = eliminatePlayer(setFinalTable(createSeatedFloor(2, 1), ['3']), {
+    userId: '3',
+  });
+  assert.ok(
+    drawFinalTable(floor, pickFirst).players.every(player => player.finalTable),
+  );
+});
+
 test('a move to a taken seat is rejected with the name of its occupant', () => {
   assert.throws(
     () =>

@@ -80,12 +80,13 @@ function ResultRow({
   const {t} = useTranslation();
   const {openSheet} = useFloorContext();
   const {userId, displayName, place, finalTable} = player;
+  const openPlayerSheet = (): void => openSheet({name: 'player', userId});
   if (place === null) {
     return (
       <ListRow
         title={displayName}
         subtitle={describePlayer(player)}
-        onPress={() => openSheet({name: 'player', userId})}
+        onPress={openPlayerSheet}
       />
     );
   }
@@ -99,6 +100,7 @@ function ResultRow({
       leading={<NumberBadge value={place} />}
       title={displayName}
       subtitle={formatPointsSum(points)}
+      onPress={openPlayerSheet}
       trailing={
         points.total > 0 ? (
           <Tag label={`+${points.total}`} tone="lime" />

@@ -71,7 +71,7 @@ export function OpenFloor({floor, query}: OpenFloorProps): ReactElement {
         }>
         {isWide ? (
           <View className="flex-1 flex-row">
-            <View className="-mr-5 flex-1">
+            <View className="z-10 -mr-5 flex-1">
               <RosterList query={query} />
             </View>
             <View className="flex-1">
