@@ -1,6 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 import {fileURLToPath} from 'node:url';
-import {createAppContext} from '../support/createAppContext';
+import {createAppContext} from '../../dev/createAppContext';
 import {FakeClock} from '../support/FakeClock';
 import {startTestServer} from '../support/testServer';
 

@@ -1,7 +1,7 @@
 import {chromium} from '@playwright/test';
 import sharp from 'sharp';
 import {createLaunchOptions} from '../../dev/chromium';
-import {createAppContext} from '../support/createAppContext';
+import {createAppContext} from '../../dev/createAppContext';
 import {createClub, createUser, registerPlayer} from '../support/factories';
 import {createTestFloor} from '../support/testFloor';
 import {test as base, expect} from './fixtures';

@@ -1,6 +1,22 @@
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+} from '@playwright/test';
+
 const PHONE_VIEWPORT = {width: 390, height: 844};
 
-function createStorageState(serverUrl: string, user) {
+export interface SignedInUser {
+  id: string;
+  displayName: string | null;
+  refreshToken: string;
+  getAccessToken(): string;
+}
+
+function createStorageState(
+  serverUrl: string,
+  user: SignedInUser,
+): BrowserContextOptions['storageState'] {
   const session = {
     userId: user.id,
     hasProfile: user.displayName !== null,
@@ -16,11 +32,11 @@ function createStorageState(serverUrl: string, user) {
 
 /** A new device, signed in as `user` unless it is null. `contextOptions` go to Playwright. */
 export function createAppContext(
-  browser,
+  browser: Browser,
   serverUrl: string,
-  user,
-  contextOptions = {},
-) {
+  user: SignedInUser | null,
+  contextOptions: BrowserContextOptions = {},
+): Promise<BrowserContext> {
   return browser.newContext({
     baseURL: serverUrl,
     viewport: PHONE_VIEWPORT,
