@@ -231,7 +231,7 @@ test('a moderator finds a player by name and bans them from an open chat', async
     await getModerator(server),
     '/moderation/users',
   );
-  await moderatorPage.getByLabel('Name or user id').fill('елкин');
+  await moderatorPage.getByLabel('Name or user ID').fill('елкин');
   await getButton(moderatorPage, /Пётр Ёлкин/).click();
   await getButton(moderatorPage, 'Ban from posting').click();
   await getButton(

@@ -46,7 +46,7 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
     },
     ru: {
       title: 'Турнир отменён',
-      body: '{tournament} {day} в {time} не состоится.',
+      body: 'Турнир {tournament} {day} в {time} не состоится.',
     },
   },
   final_table: {
@@ -105,8 +105,8 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
       body: 'The results of {tournament} on {day} have changed. Check your place and points.',
     },
     ru: {
-      title: 'Итоги изменены',
-      body: 'Итоги турнира {tournament} за {day} изменились. Проверьте своё место и очки.',
+      title: 'Результаты изменены',
+      body: 'Результаты турнира {tournament} за {day} изменились. Проверьте своё место и очки.',
     },
   },
 };

@@ -68,12 +68,12 @@ export const floorErrors = {
   reentry_not_allowed: {
     status: 409,
     en: 'This tournament has no re-entry',
-    ru: 'В этом турнире нет повторного входа',
+    ru: 'В этом турнире нет ре-энтри',
   },
   reentry_closed: {
     status: 409,
     en: 'Re-entry ended with late registration',
-    ru: 'Повторный вход закрылся вместе с поздней регистрацией',
+    ru: 'Поздняя регистрация закончилась, ре-энтри больше нет',
   },
   seating_off: {
     status: 409,
@@ -118,7 +118,7 @@ export const floorErrors = {
   floor_closed: {
     status: 409,
     en: 'The tournament is finished. Change the result with a correction',
-    ru: 'Турнир завершён. Изменить итоги можно через исправление',
+    ru: 'Турнир завершён. Теперь можно только исправить результаты',
   },
   undo_unavailable: {
     status: 409,

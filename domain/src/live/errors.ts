@@ -14,12 +14,12 @@ export const liveErrors = {
   clock_not_set_up: {
     status: 409,
     en: 'Set up the clock first',
-    ru: 'Сначала настройте часы',
+    ru: 'Сначала настройте таймер',
   },
   clock_level_changed: {
     status: 409,
     en: 'The level has already changed. Check the clock',
-    ru: 'Уровень уже сменился. Проверьте часы',
+    ru: 'Уровень уже сменился. Проверьте таймер',
   },
   clock_level_unknown: {
     status: 409,
@@ -34,6 +34,6 @@ export const liveErrors = {
   export_before_finish: {
     status: 409,
     en: 'Results can be exported once the tournament is finished',
-    ru: 'Итоги можно выгрузить после завершения турнира',
+    ru: 'Результаты можно скачать после завершения турнира',
   },
 } satisfies ErrorTable;

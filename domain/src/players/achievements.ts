@@ -12,7 +12,7 @@ interface AchievementDefinition {
 
 export const ACHIEVEMENTS: Record<AchievementCode, AchievementDefinition> = {
   first_check_in: {
-    title: {en: 'First check-in', ru: 'Первый чек-ин'},
+    title: {en: 'First check-in', ru: 'Первый визит'},
     condition: {
       en: 'Check in at a tournament',
       ru: 'Отметьтесь на входе в клуб перед турниром',
@@ -33,7 +33,7 @@ export const ACHIEVEMENTS: Record<AchievementCode, AchievementDefinition> = {
     title: {en: '5 final tables', ru: '5 финальных столов'},
     condition: {
       en: 'Reach the final table 5 times',
-      ru: 'Пять раз выйдите за финальный стол',
+      ru: 'Пять раз попадите за финальный стол',
     },
     target: 5,
   },

@@ -24,7 +24,7 @@ export const tournamentErrors = {
   start_locked: {
     status: 409,
     en: 'The start cannot move after the first elimination',
-    ru: 'После первого выбывания начало перенести нельзя',
+    ru: 'После первого вылета начало перенести нельзя',
   },
   late_registration_before_start: {
     status: 400,

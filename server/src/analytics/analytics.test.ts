@@ -75,7 +75,7 @@ test('the roster is in club time, by name, followed by the waiting list', async 
 
   const csv = await club.admin.call('exportRoster', {params, language: 'ru'});
   assert.deepEqual(csv.toString().split('\r\n'), [
-    '\ufeffИгрок;Статус;Запись (МСК+7);Вход (МСК+7);Стол;Место за столом;Повторные входы;Место',
+    '\ufeffИгрок;Статус;Запись (МСК+7);Вход (МСК+7);Стол;Место за столом;Ре-энтри;Место',
     'Ёж;Есть запись;01.03.2030 19:00;;;;0;',
     '"Як; ""Туз""";Вход отмечен;01.03.2030 19:00;01.03.2030 19:00;;;0;',
     '"\t007";Лист ожидания;;;;;;',

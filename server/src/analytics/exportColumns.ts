@@ -54,7 +54,7 @@ const PLACE: Column = {
   getCell: row => row.place,
 };
 const REENTRIES: Column = {
-  header: {en: 'Re-entries', ru: 'Повторные входы'},
+  header: {en: 'Re-entries', ru: 'Ре-энтри'},
   getCell: row => row.reentryCount,
 };
 
