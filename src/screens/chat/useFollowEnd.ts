@@ -19,7 +19,7 @@ export interface FollowEnd {
 export function useFollowEnd(): FollowEnd {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const isFollowingRef = useRef(true);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({offset: 0, contentHeight: 0});
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   function handleResize(): void {
@@ -45,12 +45,19 @@ export function useFollowEnd(): FollowEnd {
       }
       const distanceToEnd =
         contentSize.height - layoutMeasurement.height - contentOffset.y;
+      // The list also moves by itself, to compensate for rows that it has measured again.
+      const isUserScrollingUp =
+        contentOffset.y < lastScrollRef.current.offset &&
+        contentSize.height === lastScrollRef.current.contentHeight;
       if (distanceToEnd <= END_TOLERANCE) {
         isFollowingRef.current = true;
-      } else if (contentOffset.y < lastOffsetRef.current) {
+      } else if (isUserScrollingUp) {
         isFollowingRef.current = false;
       }
-      lastOffsetRef.current = contentOffset.y;
+      lastScrollRef.current = {
+        offset: contentOffset.y,
+        contentHeight: contentSize.height,
+      };
       setIsFarFromEnd(distanceToEnd > layoutMeasurement.height);
     },
   };
