@@ -1,0 +1,121 @@
+import {fill, press} from '../steps';
+import type {Scene, SceneTable} from '../types';
+import {SCREENS} from './screens';
+
+/** Most demo players are named like «Тимур К.». */
+const PLAYER_NAME = / [А-Я]\./;
+
+function openSheet(screen: Scene, ...labels: (string | RegExp)[]): Scene {
+  return {
+    ...screen,
+    layout: 'phone',
+    steps: [...(screen.steps ?? []), ...labels.map(press)],
+  };
+}
+
+const smallTournamentControl: Scene = {
+  user: 'firstAdmin',
+  path: ids => `/tournaments/${ids.smallTournament}/control`,
+};
+
+export const SHEETS = {
+  citySheet: openSheet(SCREENS.schedule, 'common.city.title'),
+  datesSheet: openSheet(SCREENS.schedule, 'tournaments.filters.dates'),
+  buyInSheet: openSheet(SCREENS.schedule, 'tournaments.buyIn'),
+  cancelRegistrationSheet: openSheet(
+    SCREENS.tournamentRegistered,
+    'tournaments.cancel.action',
+  ),
+  leaveWaitlistSheet: openSheet(
+    SCREENS.tournamentWaiting,
+    'tournaments.waitlist.leave',
+  ),
+  structureSheet: openSheet(SCREENS.tournamentLive, 'live.structure'),
+  clubCitySheet: openSheet(SCREENS.clubs, 'common.city.title'),
+  distanceSheet: openSheet(SCREENS.clubs, 'clubs.catalogue.distance'),
+  deleteReviewSheet: openSheet(SCREENS.reviewForm, 'reviews.editor.delete'),
+  withdrawRequestSheet: openSheet(
+    SCREENS.clubRequests,
+    'clubs.requests.withdraw',
+  ),
+  chatRulesSheet: openSheet(SCREENS.chat, 'chat.rules.title'),
+  messageSheet: openSheet({...SCREENS.chat, user: 'regular'}, /\d\d:\d\d/),
+  reportSheet: openSheet(
+    {...SCREENS.chat, user: 'regular'},
+    /\d\d:\d\d/,
+    'moderation.report.label',
+  ),
+  blockSheet: openSheet(
+    {...SCREENS.chat, user: 'regular'},
+    /\d\d:\d\d/,
+    'moderation.block.label',
+  ),
+  seasonSheet: openSheet(SCREENS.rating, /[а-я] 20\d\d/),
+  walkInCodeSheet: openSheet(SCREENS.profile, 'floor.myCode.title'),
+  languageSheet: openSheet(SCREENS.settings, 'profile.language.title'),
+  themeSheet: openSheet(SCREENS.settings, 'profile.theme.title'),
+  signOutSheet: openSheet(SCREENS.settings, 'profile.signOut.action'),
+  deleteAccountSheet: openSheet(SCREENS.settings, 'profile.deletion.action'),
+  discardSheet: openSheet(
+    {...SCREENS.profileForm, steps: [fill('profile.name.label', 'Южный Лис')]},
+    'kit.back',
+  ),
+
+  tournamentMenuSheet: openSheet(SCREENS.clubTournaments, 'manage.moreActions'),
+  cancelTournamentSheet: openSheet(
+    SCREENS.clubTournaments,
+    'manage.moreActions',
+    'manage.cancel.action',
+  ),
+  datePickerSheet: openSheet(SCREENS.tournamentForm, 'manage.form.date'),
+  timePickerSheet: openSheet(SCREENS.tournamentForm, 'manage.form.start'),
+  byNameSheet: openSheet(SCREENS.scanner, 'floor.door.byName'),
+  byCodeSheet: openSheet(SCREENS.scanner, 'floor.door.byCode'),
+  newcomerSheet: openSheet(SCREENS.scanner, 'floor.door.newcomer'),
+  floorMenuSheet: openSheet(SCREENS.liveControl, 'floor.menu'),
+  playerSheet: openSheet(SCREENS.liveControl, PLAYER_NAME),
+  moveSheet: openSheet(SCREENS.liveControl, PLAYER_NAME, 'floor.player.move'),
+  tablesSheet: openSheet(
+    SCREENS.liveControl,
+    'floor.menu',
+    'floor.tables.formTitle',
+  ),
+  lateRegistrationSheet: openSheet(
+    SCREENS.liveControl,
+    'floor.menu',
+    'floor.late.title',
+  ),
+  finalTableSheet: openSheet(
+    smallTournamentControl,
+    'floor.menu',
+    'floor.finalTable.title',
+  ),
+  finishSheet: openSheet(
+    smallTournamentControl,
+    'floor.menu',
+    'floor.finish.title',
+  ),
+  clockSetupSheet: openSheet(smallTournamentControl, 'live.control.setUp'),
+  clockSheet: openSheet(SCREENS.liveControl, 'live.control.open'),
+  boardLinkSheet: openSheet(SCREENS.liveControl, 'live.link.title'),
+  undoSheet: openSheet(SCREENS.floorLog, 'floor.undo'),
+  levelSheet: openSheet(SCREENS.clockStructure, /\d\s\/\s\d/),
+  savePresetSheet: openSheet(SCREENS.clockStructure, 'live.editor.keep'),
+
+  rejectClubSheet: openSheet(
+    SCREENS.clubRequestModeration,
+    'clubs.moderation.reject',
+  ),
+  suspendClubSheet: openSheet(
+    SCREENS.clubModeration,
+    'clubs.moderation.suspend',
+  ),
+  assignAdminSheet: openSheet(
+    SCREENS.clubModeration,
+    'clubs.admins.assignById',
+  ),
+  userSheet: openSheet(SCREENS.userSearch, PLAYER_NAME),
+  banSheet: openSheet(SCREENS.userSearch, PLAYER_NAME, 'moderation.ban.label'),
+  placeSheet: openSheet(SCREENS.resultCorrection, PLAYER_NAME),
+  voidSheet: openSheet(SCREENS.resultCorrection, 'results.void.open'),
+} satisfies SceneTable;

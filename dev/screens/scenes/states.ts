@@ -1,0 +1,116 @@
+import {fill, goOffline, press, scrollToEnd} from '../steps';
+import type {Scene, SceneTable} from '../types';
+import {SCREENS} from './screens';
+import {SHEETS} from './sheets';
+
+const BASE_SCENES = {...SCREENS, ...SHEETS};
+
+/** Derives a scene called `name.state` from each of `names`. */
+function deriveScenes(
+  state: string,
+  overrides: Partial<Scene>,
+  names: (keyof typeof BASE_SCENES)[],
+): SceneTable {
+  return Object.fromEntries(
+    names.map(name => [
+      `${name}.${state}`,
+      {...BASE_SCENES[name], ...overrides},
+    ]),
+  );
+}
+
+const MAIN_SCREENS = [
+  'schedule',
+  'clubs',
+  'rating',
+  'profile',
+  'tournamentRegistered',
+  'club',
+  'chat',
+  'liveControl',
+] satisfies (keyof typeof SCREENS)[];
+
+export const STATES: SceneTable = {
+  ...deriveScenes('loading', {apiFault: 'pending'}, MAIN_SCREENS),
+  ...deriveScenes('error', {apiFault: 'failing'}, MAIN_SCREENS),
+  ...deriveScenes('offline', {steps: [goOffline]}, [
+    ...MAIN_SCREENS,
+    'pass',
+    'scanner',
+  ]),
+  ...deriveScenes('end', {steps: [scrollToEnd]}, [
+    'clubs',
+    'profile',
+    'tournamentRegistered',
+    'tournamentLive',
+    'tournamentFinished',
+    'settings',
+    'tournamentForm',
+    'clubForm',
+    'analytics',
+  ]),
+  ...deriveScenes('empty', {dataset: 'empty'}, [
+    'schedule',
+    'rating',
+    'profile',
+    'club',
+    'clubLeaders',
+    'chat',
+    'history',
+    'achievements',
+    'inbox',
+    'clubRequests',
+    'blockedUsers',
+    'clubTournaments',
+    'analytics',
+    'clubsQueue',
+    'reports',
+    'moderationLog',
+    'seasons',
+  ]),
+  ...deriveScenes('longest', {dataset: 'longest'}, [
+    ...MAIN_SCREENS,
+    'tournamentLive',
+    'results',
+    'pass',
+    'clubReviews',
+    'clubRequests',
+    'playerCard',
+    'history',
+    'inbox',
+    'clubTournaments',
+    'scanner',
+    'floorLog',
+    'board',
+    'boardFinished',
+    'clubsQueue',
+    'clubModeration',
+    'reports',
+    'seasons',
+    'playerSheet',
+    'tournamentMenuSheet',
+  ]),
+  'clubs.empty': {
+    ...SCREENS.clubs,
+    steps: [fill('clubs.catalogue.search', 'Рояль')],
+  },
+  'signIn.invalid': {
+    ...SCREENS.signIn,
+    steps: [fill('auth.phoneOrEmail.label', '8 900'), press('auth.getCode')],
+  },
+  'profileSetup.invalid': {
+    ...SCREENS.profileSetup,
+    steps: [press('profile.setup.submit')],
+  },
+  'clubForm.invalid': {
+    ...SCREENS.clubForm,
+    steps: [press('clubs.form.submit')],
+  },
+  'scanner.denied': {...SCREENS.scanner, contextOptions: {permissions: []}},
+  'schedule.waiting': {user: 'waitingPlayer', path: '/'},
+  'liveControl.tables': {
+    ...SCREENS.liveControl,
+    layout: 'phone',
+    steps: [press('floor.tables.title')],
+  },
+};

@@ -1,0 +1,147 @@
+import type {Fragment} from 'postgres';
+import type {ServerContext} from '../../server/src/context';
+import {requireRow} from '../../server/src/database/rows';
+import {callHandler, type DemoUser} from '../demo/callHandler';
+import {seedDemo} from '../demo/seedDemo';
+import {TEST_LOGINS} from '../demo/testLogins';
+
+export type SceneUser =
+  | keyof typeof TEST_LOGINS
+  | 'chatAuthor'
+  | 'waitingPlayer'
+  | 'requester'
+  | 'withoutProfile';
+
+export type SceneIds = Record<
+  | `${'open' | 'today' | 'full' | 'live' | 'small' | 'finished' | 'cancelled'}Tournament`
+  | 'club'
+  | 'pendingClub'
+  | 'player'
+  | 'liveBoard'
+  | 'upcomingBoard'
+  | 'finishedBoard',
+  string
+>;
+
+export interface SceneData {
+  users: Record<SceneUser, DemoUser>;
+  ids: SceneIds;
+}
+
+async function findUsers({
+  sql,
+  clock,
+}: ServerContext): Promise<SceneData['users']> {
+  async function findUser(idQuery: Fragment): Promise<DemoUser> {
+    return requireRow(
+      await sql<
+        DemoUser[]
+      >`select id, club_id from users where id = (${idQuery} limit 1)`,
+    );
+  }
+
+  function findLogin(name: keyof typeof TEST_LOGINS): Promise<DemoUser> {
+    return findUser(
+      sql`select user_id from contacts where contact = ${TEST_LOGINS[name].contact}`,
+    );
+  }
+
+  const firstAdmin = await findLogin('firstAdmin');
+  return {
+    firstAdmin,
+    secondAdmin: await findLogin('secondAdmin'),
+    regular: await findLogin('regular'),
+    secondPlayer: await findLogin('secondPlayer'),
+    newcomer: await findLogin('newcomer'),
+    moderator: await findLogin('moderator'),
+    chatAuthor: await findUser(sql`
+      select sender_id from messages join clubs on chat_channel_id = channel_id
+      where clubs.id = ${firstAdmin.clubId} order by sequence`),
+    waitingPlayer: await findUser(sql`select user_id from waitlist_entries`),
+    requester: await findUser(
+      sql`select requester_id from clubs where status = 'pending'`,
+    ),
+    withoutProfile: requireRow(
+      await sql<
+        DemoUser[]
+      >`insert into users (created_at) values (${clock.now()}) returning id, club_id`,
+    ),
+  };
+}
+
+/** Seeds the demo and the states that it lacks: a cancellation, a block and TV boards. */
+export async function seedScenes(context: ServerContext): Promise<SceneData> {
+  const {sql} = context;
+  await seedDemo(context);
+  const users = await findUsers(context);
+  const {firstAdmin, secondAdmin, regular, requester, moderator} = users;
+
+  async function findId(query: Fragment): Promise<string> {
+    return requireRow(await sql<{id: string}[]>`${query} limit 1`).id;
+  }
+
+  async function createBoard(admin: DemoUser, id: string): Promise<string> {
+    const {token} = await callHandler(context, admin, 'createBoardLink', {
+      params: {id},
+    });
+    return token;
+  }
+
+  const club = await findId(
+    sql`select id from clubs where id = ${firstAdmin.clubId}`,
+  );
+  const findClubTournament = (status: string, offset = 0): Promise<string> =>
+    findId(sql`
+      select id from tournaments where club_id = ${club} and status = ${status}
+      order by abs(extract(epoch from start_at - ${context.clock.now()})), registered_count desc
+      offset ${offset}`);
+  const tournamentIds = {
+    todayTournament: await findClubTournament('scheduled'),
+    openTournament: await findClubTournament('scheduled', 1),
+    cancelledTournament: await findClubTournament('scheduled', 4),
+    finishedTournament: await findClubTournament('finished'),
+    smallTournament: await findId(
+      sql`select tournament_id as id from registrations where user_id = ${users.newcomer.id}`,
+    ),
+    liveTournament: await findId(
+      sql`select tournament_id as id from tournament_clocks`,
+    ),
+    fullTournament: await findId(
+      sql`select tournament_id as id from waitlist_entries`,
+    ),
+  };
+
+  const params = {id: tournamentIds.cancelledTournament};
+  await callHandler(context, regular, 'register', {params});
+  await callHandler(context, firstAdmin, 'cancelTournament', {
+    params,
+    body: {},
+  });
+  await sql`update alerts set is_acknowledged = true`;
+
+  const pendingClub = await findId(
+    sql`select id from clubs where status = 'pending'`,
+  );
+  await callHandler(context, requester, 'blockUser', {
+    params: {id: users.waitingPlayer.id},
+  });
+
+  return {
+    users,
+    ids: {
+      ...tournamentIds,
+      club,
+      pendingClub,
+      player: users.secondPlayer.id,
+      liveBoard: await createBoard(secondAdmin, tournamentIds.liveTournament),
+      upcomingBoard: await createBoard(
+        firstAdmin,
+        tournamentIds.todayTournament,
+      ),
+      finishedBoard: await createBoard(
+        firstAdmin,
+        tournamentIds.finishedTournament,
+      ),
+    },
+  };
+}

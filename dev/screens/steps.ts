@@ -1,0 +1,49 @@
+import type {Locator, Page} from '@playwright/test';
+import type {Step} from './types';
+
+const PRESSABLE_ROLES = ['button', 'tab', 'switch', 'radio'] as const;
+const SCROLL_DISTANCE_PX = 100_000;
+
+async function getTopLayer(page: Page): Promise<Locator> {
+  const sheets = page.getByRole('dialog');
+  return (await sheets.count()) > 0 ? sheets.last() : page.locator('body');
+}
+
+/** Matches a name that starts with `text`, with any value in place of each `{{placeholder}}`. */
+function createNamePattern(text: string): RegExp {
+  const literalParts = text
+    .split(/{{.+?}}/)
+    .map(part =>
+      part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s'),
+    );
+  return new RegExp(`^${literalParts.join('.+')}`);
+}
+
+/** Presses the first control that is named by a translation key or by a pattern of demo text. */
+export function press(label: string | RegExp): Step {
+  return async (page, t) => {
+    const name = label instanceof RegExp ? label : createNamePattern(t(label));
+    const layer = await getTopLayer(page);
+    await PRESSABLE_ROLES.map(role => layer.getByRole(role, {name}))
+      .reduce((union, locator) => union.or(locator))
+      .first()
+      .click();
+  };
+}
+
+export function fill(labelKey: string, text: string): Step {
+  return async (page, t) => {
+    const layer = await getTopLayer(page);
+    await layer
+      .getByLabel(t(labelKey))
+      .and(page.locator('input, textarea'))
+      .fill(text);
+  };
+}
+
+export const scrollToEnd: Step = async page => {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, SCROLL_DISTANCE_PX);
+};
+
+export const goOffline: Step = page => page.context().setOffline(true);

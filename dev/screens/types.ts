@@ -1,0 +1,23 @@
+import type {BrowserContextOptions, Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
+import type {SceneIds, SceneUser} from './seedScenes';
+
+export type Dataset = 'demo' | 'longest' | 'empty';
+
+export type Step = (page: Page, t: TFunction) => Promise<unknown>;
+
+export interface Scene {
+  /** Null is a signed-out visitor. */
+  user: SceneUser | null;
+  path: string | ((ids: SceneIds) => string);
+  steps?: Step[];
+  /** The default is `demo`. */
+  dataset?: Dataset;
+  /** Leaves every API request pending, or answers each with status 500. */
+  apiFault?: 'pending' | 'failing';
+  /** The default is `phone`. A `staff` scene is also captured in a wide window. */
+  layout?: 'phone' | 'staff' | 'board';
+  contextOptions?: BrowserContextOptions;
+}
+
+export type SceneTable = Record<string, Scene>;
