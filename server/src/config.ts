@@ -91,8 +91,6 @@ const configSchema = z.object({
 });
 export type Config = z.output<typeof configSchema>;
 
-export class ConfigError extends Error {}
-
 /** Reads the settings from environment variables. A blank variable counts as unset. */
 export function parseConfig(
   environment: Record<string, string | undefined>,
@@ -106,7 +104,7 @@ export function parseConfig(
       const name = String(path[0]);
       return name in variables ? `${name}: ${message}` : `${name}: is not set`;
     });
-    throw new ConfigError(problems.join('\n'));
+    throw new Error(problems.join('\n'));
   }
   return result.data;
 }

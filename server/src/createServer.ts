@@ -10,6 +10,7 @@ import {jobs} from './modules';
 import {loadCityDirectory} from './system/cities';
 
 const DATABASE_CLOSE_TIMEOUT_SECONDS = 5;
+const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 100;
 
 interface ServerOptions {
   /** The built web app. Without it only the API is served. */
@@ -26,6 +27,14 @@ export interface Server {
   close(): Promise<void>;
 }
 
+function throwStartupError(
+  summary: string,
+  cause: NodeJS.ErrnoException,
+): never {
+  // When every address of a host name fails, Node's error has a code but no message.
+  throw new Error(`${summary}: ${cause.message || cause.code}`, {cause});
+}
+
 /** Connects to the database and migrates it. */
 export async function createContext(
   dependencies: ServerDependencies,
@@ -33,7 +42,12 @@ export async function createContext(
   const {config, clock} = dependencies;
   const log = createLogger(config.LOG_LEVEL);
   const sql = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-  await migrateDatabase({sql, config, log});
+  await sql`select`.catch(error =>
+    throwStartupError('Cannot connect to DATABASE_URL', error),
+  );
+  await migrateDatabase({sql, config, log}).catch(error =>
+    throwStartupError('Cannot migrate the database', error),
+  );
   return {
     ...dependencies,
     sql,
@@ -41,6 +55,15 @@ export async function createContext(
     accessTokens: createAccessTokens(config.TOKEN_SECRET, clock),
     cities: await loadCityDirectory(sql),
   };
+}
+
+/** Fastify closes only the connections that are already idle, so a busy keep-alive one would outlast its request. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+  const timer = setInterval(
+    () => app.server.closeIdleConnections(),
+    IDLE_CONNECTION_CLOSE_INTERVAL_MS,
+  );
+  await app.close().finally(() => clearInterval(timer));
 }
 
 export async function createServer(
@@ -57,7 +80,7 @@ export async function createServer(
     listen: () =>
       app.listen({host: context.config.HOST, port: context.config.PORT}),
     async close() {
-      await Promise.all([app.close(), worker?.stop()]);
+      await Promise.all([closeApp(app), worker?.stop()]);
       await context.sql.end({timeout: DATABASE_CLOSE_TIMEOUT_SECONDS});
     },
   };

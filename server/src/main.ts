@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import {systemClock} from './clock';
-import {ConfigError, parseConfig} from './config';
+import {parseConfig} from './config';
 import {createServer} from './createServer';
 import {createSmppSender} from './messaging/createSmppSender';
 import {createSmtpMailer} from './messaging/createSmtpMailer';
@@ -30,11 +30,6 @@ async function startServer(): Promise<void> {
 try {
   await startServer();
 } catch (error) {
-  const {message, code} = error as NodeJS.ErrnoException;
-  const summary =
-    error instanceof ConfigError
-      ? 'Invalid settings'
-      : 'Cannot start: check DATABASE_URL, HOST and PORT';
-  console.error(`${summary}\n${message || code}`);
+  console.error(`Cannot start:\n${(error as Error).message}`);
   process.exit(1);
 }

@@ -1,9 +1,21 @@
+import {routes} from '@finalka/domain/api/routes';
 import {
   FORGED_CURSORS,
   INVALID_JSON_VALUES,
   INVALID_TEXTS,
 } from './invalidValues';
 import {createSampleInput, toJsonSchema, unwrapSchema} from './sampleInput';
+
+/** Moderators' routes come last, because a valid call can suspend the club that the others use. */
+export function listRoutesWithInput() {
+  return Object.entries(routes)
+    .filter(([, route]) => route.params || route.query || route.body)
+    .sort(
+      ([, first], [, second]) =>
+        Number(first.access === 'moderator') -
+        Number(second.access === 'moderator'),
+    );
+}
 
 export function getPermittedUser({access = 'signedIn'}, {users}) {
   if (access === 'moderator') {

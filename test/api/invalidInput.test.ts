@@ -4,7 +4,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {loadDemo} from '../support/demo';
 import {startTestServer} from '../support/testServer';
-import {generateInvalidInputs, getPermittedUser} from './generateInvalidInputs';
+import {
+  generateInvalidInputs,
+  getPermittedUser,
+  listRoutesWithInput,
+} from './generateInvalidInputs';
 
 const server = await startTestServer({
   environment: {WRITES_PER_USER_PER_MINUTE: '100000'},
@@ -12,16 +16,7 @@ const server = await startTestServer({
 after(() => server.close());
 const demo = await loadDemo(server);
 
-// Moderators' routes come last, because a valid call can suspend the club that the others use.
-const routesWithInput = Object.entries(routes)
-  .filter(([, route]) => route.params || route.query || route.body)
-  .sort(
-    ([, first], [, second]) =>
-      Number(first.access === 'moderator') -
-      Number(second.access === 'moderator'),
-  );
-
-for (const [name, route] of routesWithInput) {
+for (const [name, route] of listRoutesWithInput()) {
   test(`${name} rejects invalid input with a reason and never fails on odd input`, async () => {
     const user = getPermittedUser(route, demo);
     await Promise.all(

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 const PHOTO_SIZE_PIXELS = 320;
 const MAX_INPUT_PIXELS = 4096 * 4096;
+const MAX_QUEUED_PHOTO_COUNT = 16;
 const SIGNATURE_BYTE_COUNT = 12;
 // JPEG, PNG, GIF and WebP. No other decoder, such as the one for SVG, ever reads an upload.
 const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s;
@@ -33,6 +34,10 @@ export async function encodePhoto(base64: string): Promise<Buffer> {
   const {width, height} = await image.metadata().catch(rejectPhoto);
   if (width * height > MAX_INPUT_PIXELS) {
     throw new ApiError('photo_too_large');
+  }
+  // A sender who disconnects leaves the upload limit, but the picture stays in this queue.
+  if (runExclusively.pendingCount >= MAX_QUEUED_PHOTO_COUNT) {
+    throw new ApiError('service_unavailable');
   }
   return runExclusively(() =>
     image

@@ -10,6 +10,7 @@ export type Database = Sql;
 export type Queryable = ISql;
 export type SqlFragment = PendingQuery<Row[]>;
 
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 const OID = {int8: 20, date: 1082, timestamptz: 1184, numeric: 1700};
 
 function serializeDate(value: Date | string): string {
@@ -24,7 +25,13 @@ export function connectDatabase(url: string, poolSize: number): Database {
     queue_timeout: 10,
     onnotice: () => undefined,
     transform: {...postgres.camel, json: false},
-    connection: {application_name: 'finalka', TimeZone: 'UTC', jit: 'off'},
+    connection: {
+      application_name: 'finalka',
+      TimeZone: 'UTC',
+      jit: 'off',
+      // Releases the locks of a server whose machine froze or lost its network.
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     types: {
       number: {
         to: OID.int8,

@@ -11,9 +11,9 @@ const ERROR_CODE_BY_FASTIFY_CODE: Record<string, ErrorCode> = {
   FST_UNDER_PRESSURE: 'service_unavailable',
 };
 
-// Socket errors, postgres.js's own codes, and SQLSTATE classes 08, 40, 53 and 57: all worth a retry.
+// Socket errors, postgres.js's own codes, the idle transaction timeout, and SQLSTATE classes 08, 40, 53 and 57: all worth a retry.
 const TRANSIENT_DATABASE_CODE =
-  /^(ECONN|EPIPE|ETIMEDOUT|CONNECT|QUEUE_TIMEOUT|08|40|53|57)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|CONNECT|QUEUE_TIMEOUT|25P03|08|40|53|57)/;
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {

@@ -12,6 +12,7 @@ import {hasAccess, loadActor} from './access';
 import type {RouteHandlers} from './handlers';
 import {getRequestLanguage, parseInput} from './input';
 import {createConcurrencyLimit} from './loadShedding';
+import {createUploadLimit} from './uploadLimit';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -42,6 +43,8 @@ export function registerRoutes(
   const runWithinCapacity = createConcurrencyLimit(
     context.config.MAX_PENDING_REQUESTS,
   );
+
+  const limitUpload = createUploadLimit();
 
   async function authorizeRequest(
     {access = 'signedIn', method}: RouteDefinition,
@@ -82,6 +85,7 @@ export function registerRoutes(
       async onRequest(request) {
         request.actor = await authorizeRequest(route, request);
       },
+      preParsing: route.maxBodyBytes ? limitUpload : undefined,
       async handler(request, reply) {
         const language = getRequestLanguage(request);
         reply.header('cache-control', 'no-store');

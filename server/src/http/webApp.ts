@@ -65,6 +65,7 @@ export async function registerWebApp(
     if (!isRead || NOT_A_SCREEN_PATH.test(request.url)) {
       throw new ApiError('not_found');
     }
-    return reply.sendFile('index.html');
+    // A returned reply is awaited by Fastify and by its WebSocket plugin, which each add 'close' listeners.
+    reply.sendFile('index.html');
   });
 }
