@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const MAX_PAGE_SIZE = 100;
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 
 // With the u flag, the surrogate range matches only unpaired surrogates.
 // eslint-disable-next-line no-control-regex -- the pattern exists to reject control characters

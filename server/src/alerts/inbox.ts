@@ -3,7 +3,7 @@ import type {Language} from '@finalka/domain/common/language';
 import type {Page, PageQuery} from '@finalka/domain/common/schemas';
 import * as z from 'zod';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import {selectAlerts, toAlert, type AlertRow} from './queries';
 
@@ -21,7 +21,7 @@ export async function listAlerts(
     ${selectAlerts(sql)}
     where alerts.user_id = ${userId} and alerts.sequence_number < ${upperBound}
     order by alerts.sequence_number desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   const {items, nextCursor} = buildPage(rows, limit, row => row.sequenceNumber);
   return {items: items.map(row => toAlert(row, language)), nextCursor};
 }

@@ -2,6 +2,7 @@ import type {ErrorCode} from '@finalka/domain/api/errors';
 import {selectIsModerator} from '../account/queries';
 import type {Config} from '../config';
 import type {Queryable, SqlFragment} from '../database/connect';
+import {selectVisitedClubIds} from '../players/selectVisitedClubIds';
 
 interface ChatRights {
   clubId: string;
@@ -27,9 +28,7 @@ export function selectMemberClubIds(
     union all
     select club_id from favourites where user_id = ${userId}
     union all
-    select tournaments.club_id from registrations
-    join tournaments on tournaments.id = registrations.tournament_id
-    where registrations.user_id = ${userId} and registrations.state = 'checked_in'`;
+    ${selectVisitedClubIds(sql, userId)}`;
 }
 
 function getAccessErrorCode({

@@ -3,7 +3,7 @@ import type {Page, PageQuery} from '@finalka/domain/common/schemas';
 import * as z from 'zod';
 import {selectPhotoUrl} from '../account/personColumns';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import type {Actor} from '../http/access';
 
@@ -60,6 +60,6 @@ export async function listMessages(
     ${selectMessages(sql)}
     where channel_id = ${channelId} ${beforeSequence === null ? sql`` : sql`and sequence < ${beforeSequence}`}
     order by sequence desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, message => message.sequence);
 }

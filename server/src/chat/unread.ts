@@ -5,7 +5,7 @@ import {
   type PageQuery,
 } from '@finalka/domain/common/schemas';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {selectMemberClubIds} from './chatAccess';
 
 /** The mark never moves back, and never past the channel's last message. */
@@ -44,6 +44,6 @@ export async function listUnreadChats(
       ${afterClubId ? sql`and clubs.id > ${afterClubId}` : sql``}
     group by clubs.id
     order by clubs.id
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, chat => chat.clubId);
 }

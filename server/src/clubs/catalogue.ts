@@ -7,7 +7,7 @@ import {
 } from '@finalka/domain/common/schemas';
 import * as z from 'zod';
 import type {ServerContext} from '../context';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {
   addRatingSummary,
   matchFutureTournaments,
@@ -53,7 +53,7 @@ export async function listCatalogue(
         ${favouritedByUserId ? sql`and clubs.id in (select club_id from favourites where user_id = ${favouritedByUserId})` : sql``}
         ${sortKey ? sql`and (cities.name, clubs.name, clubs.id) > (${sortKey[0]}, ${sortKey[1]}, ${sortKey[2]})` : sql``}
       order by cities.name, clubs.name, clubs.id
-      limit ${limit + 1}
+      ${limitToPage(sql, limit)}
     ) as page
     left join lateral (
       select id as tournament_id, title, start_at from tournaments

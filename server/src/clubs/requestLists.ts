@@ -7,7 +7,7 @@ import {
 } from '@finalka/domain/common/schemas';
 import * as z from 'zod';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {addRatingSummary, selectClubs, type ClubRow} from './queries';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -30,7 +30,7 @@ export async function listOwnRequests(
     where requester_id = ${userId}
       ${sortKey ? sql`and (created_at, clubs.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by created_at desc, clubs.id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildRequestPage(rows, limit);
 }
 
@@ -44,6 +44,6 @@ export async function listClubsByStatus(
     where status = ${status}
       ${sortKey ? sql`and (created_at, clubs.id) > (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by created_at, clubs.id
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildRequestPage(rows, limit);
 }

@@ -1,6 +1,11 @@
 import {ApiError} from '@finalka/domain/api/errors';
-import type {Page} from '@finalka/domain/common/schemas';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_PAGE_SIZE,
+  type Page,
+} from '@finalka/domain/common/schemas';
 import type * as z from 'zod';
+import type {Queryable, SqlFragment} from './connect';
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
@@ -22,7 +27,17 @@ export function decodeCursor<SortKey>(
   }
 }
 
-/** Builds a page from a query that asked for `limit + 1` rows. */
+/**
+ * A LIMIT clause for more than `limit` rows. It is one of two constants, because PostgreSQL plans
+ * a statement anew on every call when its limit is a parameter.
+ */
+export function limitToPage(sql: Queryable, limit: number): SqlFragment {
+  const pageSize =
+    limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE;
+  return sql.unsafe(`limit ${pageSize + 1}`);
+}
+
+/** Builds a page from a query that asked for more than `limit` rows. */
 export function buildPage<Row>(
   rows: readonly Row[],
   limit: number,

@@ -10,7 +10,7 @@ import type {
 import type {FloorSnapshot} from '@finalka/domain/floor/undo';
 import * as z from 'zod';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
 
@@ -127,6 +127,6 @@ export async function listLogEntries(
     join tournaments on tournaments.id = floor_log.tournament_id
     where tournament_id = ${tournamentId} and floor_log.id < ${beforeId}
     order by floor_log.id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, entry => entry.id);
 }

@@ -10,7 +10,7 @@ import {
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
 
@@ -59,6 +59,6 @@ export async function listBlockedUsers(
     where blocks.user_id = ${userId}
       ${after ? sql`and (blocks.created_at, blocked_user_id) < (${new Date(after[0])}, ${after[1]})` : sql``}
     order by blocks.created_at desc, blocked_user_id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, row => [row.createdAt, row.userId]);
 }

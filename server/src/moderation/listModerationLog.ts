@@ -4,7 +4,7 @@ import type {Page, PageQuery} from '@finalka/domain/common/schemas';
 import type {ModerationLogEntry} from '@finalka/domain/moderation/schemas';
 import * as z from 'zod';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 /** Names and texts are joined on read, so the log keeps nothing of a deleted account. */
 export async function listModerationLog(
@@ -29,6 +29,6 @@ export async function listModerationLog(
     left join tournaments on tournaments.id = actions.target_id
     ${beforeId === null ? sql`` : sql`where actions.id < ${beforeId}`}
     order by actions.id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, entry => entry.id);
 }

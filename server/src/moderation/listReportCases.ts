@@ -12,7 +12,7 @@ import type {
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 const CONTEXT_MESSAGE_COUNT = 2;
 
@@ -63,7 +63,7 @@ export async function listReportCases(
     where cases.status = ${status}
       ${after ? sql`and (cases.status_changed_at, cases.id) ${follows} (${new Date(after[0])}, ${after[1]})` : sql``}
     order by cases.status_changed_at ${direction}, cases.id ${direction}
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   const reportCases = rows.map(
     ({userId, displayName, photoUrl, isBanned, ...reportCase}) => ({
       ...reportCase,

@@ -11,7 +11,7 @@ import {selectPersonColumns} from '../account/personColumns';
 import {selectIsModerator} from '../account/queries';
 import type {ServerContext} from '../context';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 const sortKeySchema = z.tuple([createTextSchema(0, 30), idSchema]);
 
@@ -39,7 +39,7 @@ export async function searchUsers(
       where display_name is not null and ${buildSearchCondition(sql, searchText)}
         ${after ? sql`and (display_name, id) > (${after[0]}, ${after[1]})` : sql``}
       order by display_name, id
-      limit ${limit + 1}
+      ${limitToPage(sql, limit)}
     )
     select ${selectPersonColumns(sql, language)}, cities.name as city,
       ${selectIsModerator(sql, config)} as is_moderator, users.banned_at is not null as is_banned,

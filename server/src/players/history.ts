@@ -10,7 +10,7 @@ import type {
 } from '@finalka/domain/players/schemas';
 import * as z from 'zod';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -37,6 +37,6 @@ export async function listHistory(
     where user_id = ${userId} and place is not null and ${matchesFilter}
       ${lastSortKey ? sql`and (checked_in_at, tournament_id) < (${new Date(lastSortKey[0])}, ${lastSortKey[1]})` : sql``}
     order by checked_in_at desc, tournament_id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, row => [row.checkedInAt, row.tournamentId]);
 }

@@ -3,7 +3,7 @@ import type {PageQuery} from '@finalka/domain/common/schemas';
 import type {ClubLeadersPage, Leader} from '@finalka/domain/rating/schemas';
 import {selectPersonColumns} from '../account/personColumns';
 import type {ServerContext} from '../context';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import {findLatestSeason} from './seasonQueries';
 import {sortKeySchema} from './standings';
@@ -30,7 +30,7 @@ export async function listClubLeaders(
         + (select count(*) from club_standings where ${isInClub} and sort_key <= ${lastSortKey}) as rank
     from (
       select * from club_standings where ${isInClub} and sort_key > ${lastSortKey}
-      order by sort_key limit ${limit + 1}
+      order by sort_key ${limitToPage(sql, limit)}
     ) as page
     join users on users.id = page.user_id
     order by sort_key`;

@@ -6,7 +6,7 @@ import {
 import type {Season} from '@finalka/domain/rating/schemas';
 import {getSeasonDay} from '@finalka/domain/rating/seasons';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 
 function selectSeasons(sql: Queryable, today: string): SqlFragment {
@@ -44,6 +44,6 @@ export async function listSeasons(
   const rows = await sql<Season[]>`
     ${selectSeasons(sql, getSeasonDay(now))}
     where start_date < ${lastStartDate ?? 'infinity'}
-    order by start_date desc limit ${limit + 1}`;
+    order by start_date desc ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, season => season.startDate);
 }

@@ -13,7 +13,7 @@ import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {
   getSortKey,
   matchAfterCursor,
@@ -36,7 +36,7 @@ export async function listParticipants(
     where tournament_id = ${tournamentId} and state in ('registered', 'checked_in')
       ${sortKey ? sql`and (registered_at, user_id) > (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by registered_at, user_id
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, row => [row.registeredAt, row.userId]);
 }
 
@@ -57,7 +57,7 @@ export async function listPasses(
     where user_id = ${userId} and state in ('registered', 'checked_in') and points is null
       and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
     order by tournaments.start_at, tournaments.id
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   const passes = rows.map(row => ({
     ...row,
     id: row.registrationId,

@@ -8,7 +8,7 @@ import type {
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {Queryable} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 
 const placeSchema = z.int32();
@@ -49,7 +49,7 @@ export async function listResults(
   const [rows, [ownResult = null]] = await Promise.all([
     sql<
       PlayerResult[]
-    >`${playerResults} and place > ${lastPlace} order by place limit ${limit + 1}`,
+    >`${playerResults} and place > ${lastPlace} order by place ${limitToPage(sql, limit)}`,
     sql<PlayerResult[]>`${playerResults} and user_id = ${userId}`,
   ]);
   return {...buildPage(rows, limit, row => row.place), summary, ownResult};

@@ -10,8 +10,9 @@ import type {Review} from '@finalka/domain/reviews/schemas';
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import type {Actor} from '../http/access';
+import {selectVisitedClubIds} from '../players/selectVisitedClubIds';
 
 export interface ReviewKey {
   userId: string;
@@ -25,10 +26,8 @@ function selectReviews(sql: Queryable, language: Language): SqlFragment {
     select reviews.id, reviews.club_id, stars, text, hidden, reviews.created_at, edited_at,
       ${selectPersonColumns(sql, language)},
       exists (
-        select from registrations
-        join tournaments on tournaments.id = registrations.tournament_id
-        where registrations.user_id = reviews.user_id and registrations.state = 'checked_in'
-          and tournaments.club_id = reviews.club_id
+        select from (${selectVisitedClubIds(sql, sql`reviews.user_id`)}) as visits
+        where visits.club_id = reviews.club_id
       ) as has_played
     from reviews join users on users.id = reviews.user_id`;
 }
@@ -68,6 +67,6 @@ export async function listReviews(
       and reviews.user_id not in (select blocked_user_id from blocks where blocks.user_id = ${actor.userId})
       ${sortKey ? sql`and (reviews.created_at, reviews.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by reviews.created_at desc, reviews.id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, review => [review.createdAt, review.id]);
 }

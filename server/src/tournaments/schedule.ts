@@ -2,7 +2,6 @@ import {DAY_MS, HOUR_MS} from '@finalka/domain/common/duration';
 import {
   idSchema,
   instantSchema,
-  MAX_PAGE_SIZE,
   type Page,
   type PageQuery,
 } from '@finalka/domain/common/schemas';
@@ -18,7 +17,7 @@ import {
 import * as z from 'zod';
 import type {ServerContext} from '../context';
 import type {Queryable, SqlFragment} from '../database/connect';
-import {buildPage, decodeCursor} from '../database/pagination';
+import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 const MAX_UTC_OFFSET_MS = 12 * HOUR_MS;
 
@@ -83,19 +82,14 @@ export async function listSchedule(
   {sql, clock}: ServerContext,
   query: ScheduleQuery,
 ): Promise<Page<TournamentSummary>> {
-  // The constant inner limit lets PostgreSQL reuse a generic plan. With a parameter alone it plans every call.
   const rows = await sql<TournamentSummary[]>`
-    select * from (
-      select ${selectSummaryColumns(sql)}
-      from tournaments
-      join clubs on clubs.id = tournaments.club_id
-      join cities on cities.id = tournaments.city_id
-      where ${matchSchedule(sql, clock.now())} and ${buildFilters(sql, query)}
-      order by tournaments.start_at, tournaments.id
-      limit ${sql.unsafe(String(MAX_PAGE_SIZE + 1))}
-    ) as page
-    order by start_at, id
-    limit ${query.limit + 1}`;
+    select ${selectSummaryColumns(sql)}
+    from tournaments
+    join clubs on clubs.id = tournaments.club_id
+    join cities on cities.id = tournaments.city_id
+    where ${matchSchedule(sql, clock.now())} and ${buildFilters(sql, query)}
+    order by tournaments.start_at, tournaments.id
+    ${limitToPage(sql, query.limit)}`;
   return buildPage(rows, query.limit, getSortKey);
 }
 
@@ -113,6 +107,6 @@ export async function listPastClubTournaments(
     where tournaments.club_id = ${clubId} and not (${matchSchedule(sql, clock.now())})
       ${sortKey ? sql`and (tournaments.start_at, tournaments.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by tournaments.start_at desc, tournaments.id desc
-    limit ${limit + 1}`;
+    ${limitToPage(sql, limit)}`;
   return buildPage(rows, limit, getSortKey);
 }
