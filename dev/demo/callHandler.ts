@@ -30,6 +30,7 @@ export function callHandler<Name extends RouteName>(
   const actor: Actor = {
     userId: user.id,
     clubId: user.clubId,
+    assignedClubId: user.clubId,
     sessionId: user.id,
     hasProfile: true,
     isModerator: false,

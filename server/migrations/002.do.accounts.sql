@@ -18,6 +18,8 @@ create table users (
   rules_accepted_at timestamptz(3),
   data_consent_at timestamptz(3),
   deleted_at timestamptz(3),
+  -- The home city at deletion, in whose table the anonymous standings stay.
+  former_city_id integer references cities,
   check ((display_name is null) = (city_id is null))
 );
 create index on users (photo_id) where photo_id is not null;

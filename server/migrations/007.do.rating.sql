@@ -8,8 +8,9 @@ create table results (
   finished_at timestamptz(3) not null,
   corrected_at timestamptz(3),
   voided_at timestamptz(3),
+  -- Null again once its author's account is deleted.
   reason text check (char_length(reason) between 1 and 300),
-  check ((reason is null) = (corrected_at is null and voided_at is null))
+  check (reason is null or corrected_at is not null or voided_at is not null)
 );
 
 create index registrations_history on registrations (user_id, checked_in_at, tournament_id)

@@ -5,7 +5,7 @@ import type {TournamentStatus} from '../tournaments/schemas';
 import {isTerminalStatus} from '../tournaments/status';
 import type {AlertKind} from './schemas';
 
-const START_ALERT_LEAD_MS = 30 * MINUTE_MS;
+export const START_ALERT_LEAD_MS = 30 * MINUTE_MS;
 const IN_PLAY_ALERT_LIFETIME_MS = 30 * MINUTE_MS;
 const CORRECTION_ALERT_LIFETIME_MS = 7 * DAY_MS;
 

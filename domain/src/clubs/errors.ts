@@ -26,6 +26,11 @@ export const clubErrors = {
     en: 'Approve or restore the club before assigning an admin',
     ru: 'Чтобы назначить администратора, сначала одобрите или восстановите клуб',
   },
+  club_suspended: {
+    status: 403,
+    en: 'The club is suspended. A tournament that has started can only be played out or cancelled',
+    ru: 'Работа клуба приостановлена. Начатый турнир можно только доиграть или отменить',
+  },
   admin_of_another_club: {
     status: 409,
     en: 'This player is already an admin of another club: {clubName}',

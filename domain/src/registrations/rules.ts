@@ -1,5 +1,9 @@
 import type {ErrorCode} from '../api/errors';
-import type {Tournament, TournamentStatus} from '../tournaments/schemas';
+import type {
+  Tournament,
+  TournamentDetail,
+  TournamentStatus,
+} from '../tournaments/schemas';
 import {
   getTerminalStatusError,
   hasLateRegistrationEnded,
@@ -38,6 +42,18 @@ export function isWaitlistOpen(
   now: Date,
 ): boolean {
   return isRegistrationOpen(tournament, now) && !hasStarted(tournament, now);
+}
+
+/** From the start nobody is promoted, so each player who waits ahead of the caller claims one free seat. */
+export function hasUnclaimedSeat({
+  capacity,
+  registeredCount,
+  waitlistCount,
+  waitlistPosition,
+}: TournamentDetail): boolean {
+  const aheadCount =
+    waitlistPosition === null ? waitlistCount : waitlistPosition - 1;
+  return registeredCount + aheadCount < capacity;
 }
 
 export function getClosedRegistrationError(

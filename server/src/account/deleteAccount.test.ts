@@ -21,6 +21,8 @@ import {
 } from '../../../test/support/ratingFactories';
 import {runDueJobs} from '../../../test/support/runDueJobs';
 import {startTestServer} from '../../../test/support/testServer';
+import {runTransaction} from '../database/transaction';
+import {rebuildDerivedTables} from '../results/rebuildDerivedTables';
 
 const PERSONAL_DATA = {
   name: 'Северный Лис',
@@ -245,4 +247,58 @@ test('a write that was in progress during the deletion is erased by the job', as
   clock.advance(HOUR_MS);
   await runDueJobs(server);
   assert.deepEqual(await findTablesContaining(lateWriter.id), ['users']);
+});
+
+async function correctPlaces(author, tournament, [winner, runnerUp], reason) {
+  const places = [
+    {userId: winner.id, place: 1},
+    {userId: runnerUp.id, place: 2},
+  ];
+  await author.call('correctResults', {
+    params: {id: tournament.id},
+    body: {places, reason},
+  });
+}
+
+test("a recount keeps the deleted player in the city's table", async () => {
+  await runTransaction(server.context, rebuildDerivedTables);
+  const [leader] = await readStandings(rival, season, {cityId: CITY_IDS.kazan});
+  assert.equal(leader.userId, user.id);
+});
+
+test("the person's name is erased from the reasons that others wrote", async () => {
+  const displayName = 'Полярная Сова';
+  const ownClub = await createClub(server);
+  const admin = await createUser(server, {displayName, clubId: ownClub.id});
+  const moderator = await getModerator(server);
+  const tournament = await createFinishedTournament(server, ownClub, [
+    admin,
+    ownClub.admin,
+  ]);
+  const reason = `${displayName} — на втором месте`;
+  await correctPlaces(moderator, tournament, [ownClub.admin, admin], reason);
+  await moderator.call('suspendClub', {
+    params: {id: ownClub.id},
+    body: {reason},
+  });
+  await admin.call('deleteMe');
+  assert.deepEqual(await findTablesContaining(displayName), []);
+});
+
+test('the reasons that the person wrote are erased', async () => {
+  const reason = 'Места перепутаны в протоколе';
+  const otherClub = await createClub(server);
+  const moderator = await getModerator(server);
+  const [first, second] = await createUsers(server, 2);
+  const tournament = await createFinishedTournament(server, otherClub, [
+    first,
+    second,
+  ]);
+  await correctPlaces(moderator, tournament, [second, first], reason);
+  await moderator.call('suspendClub', {
+    params: {id: otherClub.id},
+    body: {reason},
+  });
+  await moderator.call('deleteMe');
+  assert.deepEqual(await findTablesContaining(reason), []);
 });

@@ -7,6 +7,7 @@ import {eraseClubData} from '../clubs/eraseClubData';
 import type {ServerContext} from '../context';
 import {runTransaction, type Transaction} from '../database/transaction';
 import {enqueueJob, type Job} from '../jobs/job';
+import {eraseReasons} from '../moderation/eraseReasons';
 import {releaseFutureSeats} from '../registrations/releaseFutureSeats';
 import {replacePhoto} from './photos';
 import {getUser, lockAccount} from './queries';
@@ -22,6 +23,7 @@ async function eraseActivity(
   await eraseClubData(transaction, userId);
   await releaseFutureSeats(transaction, userId);
   await eraseChatData(transaction, userId);
+  await eraseReasons(transaction, userId);
   await eraseAlertData(transaction, userId);
   await transaction.sql`delete from walk_in_codes where user_id = ${userId}`;
 }
@@ -55,7 +57,8 @@ export function deleteAccount(
     await eraseActivity(transaction, userId);
     await replacePhoto(transaction, userId, null);
     await sql`
-      update users set display_name = null, city_id = null, club_id = null, deleted_at = ${now}
+      update users
+      set display_name = null, city_id = null, former_city_id = city_id, club_id = null, deleted_at = ${now}
       where id = ${userId}`;
     await enqueueJob(
       transaction,

@@ -38,9 +38,9 @@ export async function getUser(
 export async function lockAccount(
   {sql}: Transaction,
   userId: string,
-): Promise<{cityId: number | null}> {
-  const rows = await sql<{cityId: number | null}[]>`
-    select city_id from users where id = ${userId} and deleted_at is null for no key update`;
+): Promise<Pick<User, 'cityId' | 'clubId'>> {
+  const rows = await sql<Pick<User, 'cityId' | 'clubId'>[]>`
+    select city_id, club_id from users where id = ${userId} and deleted_at is null for no key update`;
   return requireRow(rows, 'unauthorized');
 }
 

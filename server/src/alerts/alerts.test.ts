@@ -108,12 +108,27 @@ describe('start alert', () => {
     assert.deepEqual(await listKinds(player), []);
   });
 
-  test('is not sent to a player who registers inside the last 30 minutes', async () => {
+  test('reaches a player who registers inside the last 30 minutes', async () => {
     const {tournament} = await createRegisteredPlayer(server);
     const latePlayer = await createUser(server);
     await runJobsBeforeStart(server, tournament, 20 * MINUTE_MS);
     await registerPlayer(latePlayer, tournament);
+    assert.deepEqual(await listKinds(latePlayer), ['start']);
+  });
+
+  test('is stored once when a registration precedes a late job', async () => {
+    const {player, tournament} = await createRegisteredPlayer(server, {
+      startsInMs: 20 * MINUTE_MS,
+    });
     await runJobsBeforeStart(server, tournament, MINUTE_MS);
+    assert.deepEqual(await listKinds(player), ['start']);
+  });
+
+  test('is not sent to a player who registers after the start', async () => {
+    const {tournament} = await createRegisteredPlayer(server);
+    const latePlayer = await createUser(server);
+    server.clock.set(tournament.startAt);
+    await registerPlayer(latePlayer, tournament);
     assert.deepEqual(await listKinds(latePlayer), []);
   });
 });

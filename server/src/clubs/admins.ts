@@ -2,6 +2,7 @@ import {ApiError} from '@finalka/domain/api/errors';
 import {publishChatAccess} from '../chat/publishChatAccess';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
+import {setContentHidden} from '../moderation/content';
 import {logModeratorAction} from '../moderation/logModeratorAction';
 import {getClub, lockClub} from './queries';
 
@@ -18,6 +19,22 @@ async function lockPlayer(
   const rows = await sql<{clubId: string | null}[]>`
     select club_id from users where id = ${userId} and display_name is not null for no key update`;
   return requireRow(rows, 'user_not_found');
+}
+
+/** An admin's review must not count in their club's rating. Hiding it, unlike deletion, can be reversed. */
+async function hideAdminReview(
+  transaction: Transaction,
+  {moderatorId, clubId, userId}: AdminChange,
+): Promise<void> {
+  const [review] = await transaction.sql<{id: string}[]>`
+    select id from reviews where user_id = ${userId} and club_id = ${clubId}`;
+  if (review) {
+    await setContentHidden(transaction, moderatorId, {
+      kind: 'review',
+      contentId: review.id,
+      hidden: true,
+    });
+  }
 }
 
 export async function assignClubAdmin(
@@ -38,6 +55,7 @@ export async function assignClubAdmin(
     throw new ApiError('admin_of_another_club', {clubName: otherClub.name});
   }
   await sql`update users set club_id = ${clubId} where id = ${userId}`;
+  await hideAdminReview(transaction, {moderatorId, clubId, userId});
   await publishChatAccess(transaction, userId, clubId);
   await logModeratorAction(transaction, {
     moderatorId,

@@ -4,7 +4,8 @@ import type {ModeratorAction} from '@finalka/domain/moderation/schemas';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
 import {logModeratorAction} from '../moderation/logModeratorAction';
-import {cancelFutureClubTournaments} from '../tournaments/cancelTournament';
+import {publishMessages} from '../socket/bus';
+import {suspendClubTournaments} from '../tournaments/cancelTournament';
 import {lockClub} from './queries';
 
 type StatusAction = Extract<ModeratorAction, `${string}_club`>;
@@ -31,17 +32,21 @@ export function changeClubStatus(
 ): Promise<void> {
   const transition = TRANSITIONS[action];
   return runTransaction(context, async transaction => {
-    const {status} = await lockClub(transaction, clubId);
+    const {status, chatChannelId} = await lockClub(transaction, clubId);
     if (status === transition.to) {
       return;
     }
     if (!transition.from.includes(status)) {
       throw new ApiError('club_status_conflict');
     }
-    await transaction.sql`update clubs set status = ${transition.to}, status_reason = ${reason} where id = ${clubId}`;
+    // Precedes the new status, which would reject the changes to late registration.
     if (transition.to === 'suspended') {
-      await cancelFutureClubTournaments(transaction, clubId);
+      await suspendClubTournaments(transaction, clubId);
     }
+    await transaction.sql`update clubs set status = ${transition.to}, status_reason = ${reason} where id = ${clubId}`;
+    await publishMessages(transaction.sql, [
+      {topic: `channel:${chatChannelId}`, accessChange: {clubId}},
+    ]);
     await logModeratorAction(transaction, {
       moderatorId,
       action,

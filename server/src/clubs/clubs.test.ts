@@ -1,6 +1,7 @@
 import {DAY_MS, HOUR_MS} from '@finalka/domain/common/duration';
 import assert from 'node:assert/strict';
 import {after, describe, test} from 'node:test';
+import {createRegisteredPlayer, listKinds} from '../../../test/support/alerts';
 import {
   CITY_IDS,
   createClub,
@@ -128,6 +129,17 @@ describe("changing a club's city", () => {
       },
     );
   });
+
+  for (const [city, expectedKinds] of [
+    ['yekaterinburg', ['time_change']],
+    ['moscow', []],
+  ]) {
+    test(`from Kazan to ${city} creates the alerts [${expectedKinds}]`, async () => {
+      const registered = await createRegisteredPlayer(server);
+      await updateClub(registered.club, {cityId: CITY_IDS[city]});
+      assert.deepEqual(await listKinds(registered.player), expectedKinds);
+    });
+  }
 
   test('assigns the season by the new club time', async () => {
     const season = await moderator.call('createSeason', {

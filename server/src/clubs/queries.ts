@@ -52,3 +52,14 @@ export function assertClubVerified({status}: ClubRow): void {
     throw new ApiError('club_not_found');
   }
 }
+
+/** Call it under a tournament's lock, which orders it against the suspension. */
+export async function assertClubNotSuspended(
+  {sql}: Transaction,
+  clubId: string,
+): Promise<void> {
+  const {status} = await getClub(sql, clubId);
+  if (status === 'suspended') {
+    throw new ApiError('club_suspended');
+  }
+}

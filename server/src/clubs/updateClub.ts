@@ -1,7 +1,11 @@
 import type {Club, ClubFields} from '@finalka/domain/clubs/schemas';
+import {getUtcOffsetMs} from '@finalka/domain/common/clubTime';
+import {hasStarted} from '@finalka/domain/tournaments/status';
+import {createAlerts} from '../alerts/createAlerts';
 import type {Transaction} from '../database/transaction';
 import {publishTournamentChange} from '../live/publishTournamentChange';
 import {findSeasonId} from '../rating/findSeasonId';
+import {listRegisteredUserIds} from '../registrations/queries';
 import {lockActiveTournaments} from '../tournaments/queries';
 import {getClub, lockClub} from './queries';
 
@@ -15,9 +19,19 @@ async function relocateTournaments(
     transaction,
     sql`tournaments.club_id = ${club.id}`,
   );
-  for (const {id, startAt} of tournaments) {
+  for (const {id, startAt, timeZone} of tournaments) {
     const seasonId = await findSeasonId(transaction, startAt, club.timeZone);
     await sql`update tournaments set ${sql({cityId: club.cityId, seasonId, updatedAt: now})} where id = ${id}`;
+    const hasNewClubTime =
+      getUtcOffsetMs(startAt, timeZone) !==
+      getUtcOffsetMs(startAt, club.timeZone);
+    if (hasNewClubTime && !hasStarted({startAt}, now)) {
+      await createAlerts(transaction, {
+        kind: 'time_change',
+        tournamentId: id,
+        userIds: await listRegisteredUserIds(sql, id),
+      });
+    }
     await publishTournamentChange(sql, id);
   }
 }

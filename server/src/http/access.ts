@@ -1,5 +1,4 @@
 import type {Access} from '@finalka/domain/api/definitions';
-import {ApiError} from '@finalka/domain/api/errors';
 import {idSchema} from '@finalka/domain/common/schemas';
 import {selectIsModerator} from '../account/queries';
 import type {Caller} from '../auth/accessTokens';
@@ -12,6 +11,8 @@ export interface Actor extends Caller {
   isModerator: boolean;
   /** The verified club that the actor administers. */
   clubId: string | null;
+  /** Also set while that club is suspended, when its admins can still play out its tournaments. */
+  assignedClubId: string | null;
 }
 
 export async function loadActor(
@@ -20,7 +21,7 @@ export async function loadActor(
 ): Promise<Actor> {
   const rows = await sql<Actor[]>`
     select users.id as user_id, sessions.id as session_id, clubs.id as club_id,
-      users.display_name is not null as has_profile,
+      users.club_id as assigned_club_id, users.display_name is not null as has_profile,
       ${selectIsModerator(sql, config)} as is_moderator
     from sessions
     join users on users.id = sessions.user_id
@@ -34,13 +35,15 @@ async function isTournamentStaff(
   actor: Actor,
   tournamentId: string | null,
 ): Promise<boolean> {
-  if (actor.clubId === null) {
+  if (actor.assignedClubId === null) {
     return false;
   }
   const rows = await sql<
     {clubId: string}[]
   >`select club_id from tournaments where id = ${tournamentId}`;
-  return requireRow(rows, 'tournament_not_found').clubId === actor.clubId;
+  return (
+    requireRow(rows, 'tournament_not_found').clubId === actor.assignedClubId
+  );
 }
 
 /** `pathId` is the route's `:id` segment, not yet validated. */

@@ -11,5 +11,4 @@ export async function eraseModerationData(
     delete from report_cases
     where id in (select case_id from erased)
       and not exists (select from reports where case_id = report_cases.id and reporter_id <> ${userId})`;
-  await sql`update moderator_actions set note = null where moderator_id = ${userId} or target_id = ${userId}`;
 }

@@ -1,6 +1,7 @@
 import {getCancellationError} from '@finalka/domain/registrations/rules';
 import type {Registration} from '@finalka/domain/registrations/schemas';
 import type {Transaction} from '../database/transaction';
+import {discardUndoData} from '../floor/discardUndoData';
 import {assertNoError} from '../tournaments/assertNoError';
 import {lockTournament} from '../tournaments/queries';
 import {getRegistration} from './queries';
@@ -19,5 +20,6 @@ export async function cancelRegistration(
   }
   assertNoError(getCancellationError(tournament, registration, now));
   await releaseRegistration(transaction, tournament, userId);
+  await discardUndoData(transaction, tournamentId, userId);
   return getRegistration(sql, tournamentId, userId);
 }

@@ -1,5 +1,6 @@
 import {getCancellationError} from '@finalka/domain/registrations/rules';
 import type {Transaction} from '../database/transaction';
+import {discardUndoData} from '../floor/discardUndoData';
 import {lockActiveTournaments} from '../tournaments/queries';
 import {findRegistration} from './queries';
 import {releaseRegistration} from './releaseRegistration';
@@ -26,6 +27,7 @@ export async function releaseFutureSeats(
       getCancellationError(tournament, registration, now) !== null;
     if (!isInPlay) {
       await releaseRegistration(transaction, tournament, userId);
+      await discardUndoData(transaction, tournament.id, userId);
     }
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '@finalka/domain/results/corrections';
 import type {Correction, ResultSummary} from '@finalka/domain/results/schemas';
 import {createAlerts} from '../alerts/createAlerts';
+import {assertClubNotSuspended} from '../clubs/queries';
 import type {Transaction} from '../database/transaction';
 import type {Actor} from '../http/access';
 import {publishTournamentChange} from '../live/publishTournamentChange';
@@ -19,9 +20,9 @@ import {writePoints} from './recordResults';
 async function lockResults(
   transaction: Transaction,
   tournamentId: string,
-): Promise<ResultSummary & {placements: Placement[]}> {
+): Promise<ResultSummary & {clubId: string; placements: Placement[]}> {
   const {sql} = transaction;
-  await lockTournament(transaction, tournamentId);
+  const {clubId} = await lockTournament(transaction, tournamentId);
   const summary = await findResultSummary(sql, tournamentId);
   if (!summary) {
     throw new ApiError('results_not_final');
@@ -30,7 +31,7 @@ async function lockResults(
     select user_id, place, final_table from registrations
     where tournament_id = ${tournamentId} and place is not null
     order by place`;
-  return {...summary, placements};
+  return {...summary, clubId, placements};
 }
 
 async function announceCorrection(
@@ -58,8 +59,11 @@ export async function correctResults(
   if (results.voidedAt) {
     throw new ApiError('results_voided');
   }
-  if (!actor.isModerator && !canClubCorrect(results.finishedAt, now)) {
-    throw new ApiError('correction_window_closed');
+  if (!actor.isModerator) {
+    await assertClubNotSuspended(transaction, results.clubId);
+    if (!canClubCorrect(results.finishedAt, now)) {
+      throw new ApiError('correction_window_closed');
+    }
   }
   const {placements, isWinnerMarked} = applyCorrection(results, places);
   const changed = findChangedPlacements(results.placements, placements);

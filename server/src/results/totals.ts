@@ -39,7 +39,7 @@ export async function addToStandings(
 ): Promise<void> {
   await sql`
     with deltas as (
-      select deltas.*, created_at, display_name, photo_id, city_id
+      select deltas.*, created_at, display_name, photo_id, coalesce(city_id, former_city_id) as city_id
       from (${deltas}) as deltas join users on users.id = deltas.user_id
       where season_id is not null
     ), updated_club_standings as (

@@ -233,6 +233,17 @@ describe("a club's rating", () => {
     assert.equal((await getRating(club)).reviewCount, 1);
   });
 
+  test("drops the review of a player who becomes the club's admin", async () => {
+    const club = await createClub(server);
+    const author = await createUser(server);
+    await saveReview(author, club);
+    await moderator.call('assignClubAdmin', {
+      params: {id: club.id},
+      body: {userId: author.id},
+    });
+    assert.equal((await getRating(club)).reviewCount, 0);
+  });
+
   test('drops the review of a deleted account', async () => {
     const {club, author} = await createReviewedClub();
     await author.call('deleteMe');

@@ -15,10 +15,10 @@ export async function saveReview(
 ): Promise<void> {
   const {sql, now} = transaction;
   const {userId} = actor;
-  if (actor.clubId === clubId) {
+  const account = await lockAccount(transaction, userId);
+  if (account.clubId === clubId) {
     throw new ApiError('own_club_review');
   }
-  await lockAccount(transaction, userId);
   await assertCanPost(sql, userId);
   assertClubVerified(await getClub(sql, clubId));
 

@@ -3,12 +3,18 @@ import type {
   SeriesScope,
   Tournament,
 } from '@finalka/domain/tournaments/schemas';
+import {
+  hasLateRegistrationEnded,
+  hasStarted,
+} from '@finalka/domain/tournaments/status';
 import {createAlerts} from '../alerts/createAlerts';
 import type {Transaction} from '../database/transaction';
+import {discardUndoData} from '../floor/discardUndoData';
 import {publishTournamentChange} from '../live/publishTournamentChange';
 import {listRegisteredUserIds} from '../registrations/queries';
 import {clearWaitlist} from '../registrations/waitlist';
 import {lockActiveTournaments, lockSeries} from './queries';
+import {setLateRegistrationEnd} from './setLateRegistrationEnd';
 
 // Registrations stay, so that the door answers a pass with "Tournament cancelled".
 async function cancelLockedTournaments(
@@ -48,14 +54,23 @@ export async function cancelTournament(
   );
 }
 
-export async function cancelFutureClubTournaments(
+/** Cancels a club's future tournaments, and closes entry to those that have started. */
+export async function suspendClubTournaments(
   transaction: Transaction,
   clubId: string,
 ): Promise<void> {
   const {sql, now} = transaction;
   const tournaments = await lockActiveTournaments(
     transaction,
-    sql`tournaments.club_id = ${clubId} and tournaments.start_at > ${now}`,
+    sql`tournaments.club_id = ${clubId}`,
   );
-  await cancelLockedTournaments(transaction, tournaments);
+  for (const tournament of tournaments) {
+    if (!hasStarted(tournament, now)) {
+      await cancelLockedTournaments(transaction, [tournament]);
+    } else if (!hasLateRegistrationEnded(tournament, now)) {
+      await setLateRegistrationEnd(transaction, tournament, now);
+      await discardUndoData(transaction, tournament.id, 'late_registration');
+      await publishTournamentChange(sql, tournament.id);
+    }
+  }
 }

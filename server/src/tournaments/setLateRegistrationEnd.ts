@@ -1,6 +1,7 @@
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import {resolveStatus} from '@finalka/domain/tournaments/status';
 import {getLateRegistrationError} from '@finalka/domain/tournaments/times';
+import {assertClubNotSuspended} from '../clubs/queries';
 import type {Transaction} from '../database/transaction';
 import {assertNoError} from './assertNoError';
 import {scheduleRegistrationClose} from './closeRegistrationJob';
@@ -16,6 +17,7 @@ export async function setLateRegistrationEnd(
     ...tournament,
     lateRegEndAt: new Date(instant).toISOString(),
   };
+  await assertClubNotSuspended(transaction, tournament.clubId);
   assertNoError(getLateRegistrationError(updated));
   await sql`
     update tournaments

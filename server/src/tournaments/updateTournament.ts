@@ -16,7 +16,9 @@ import {
 } from '@finalka/domain/tournaments/times';
 import {createAlerts} from '../alerts/createAlerts';
 import {scheduleStartAlert} from '../alerts/scheduleStartAlert';
+import {assertClubNotSuspended} from '../clubs/queries';
 import type {Transaction} from '../database/transaction';
+import {discardUndoData} from '../floor/discardUndoData';
 import {publishTournamentChange} from '../live/publishTournamentChange';
 import {findSeasonId} from '../rating/findSeasonId';
 import {listRegisteredUserIds} from '../registrations/queries';
@@ -79,6 +81,9 @@ async function applyChanges(
   };
   await sql`update tournaments set ${sql(columns)} where id = ${id}`;
   await scheduleRegistrationClose(transaction, updated);
+  if (hasMoved || updated.lateRegEndAt !== tournament.lateRegEndAt) {
+    await discardUndoData(transaction, id, 'late_registration');
+  }
   if (hasMoved) {
     await scheduleStartAlert(transaction, updated);
     await createAlerts(transaction, {
@@ -103,6 +108,7 @@ export async function updateTournament(
     scope,
   );
   assertNoError(getTerminalStatusError(tournament));
+  await assertClubNotSuspended(transaction, tournament.clubId);
   await applyChanges(transaction, tournament, changes);
   for (const later of following) {
     const offsetMs = getIntervalMs(tournament.startAt, later.startAt);

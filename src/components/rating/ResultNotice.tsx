@@ -11,7 +11,10 @@ export function ResultNotice({
   summary: ResultSummary;
 }): ReactElement {
   const {t} = useTranslation();
-  const reason = t('results.reason', {reason: summary.reason});
+  const reason =
+    summary.reason === null
+      ? t('results.reasonErased')
+      : t('results.reason', {reason: summary.reason});
   if (summary.voidedAt) {
     return (
       <Notice tone="warning" title={t('results.voided')} message={reason} />

@@ -1,4 +1,4 @@
-import {isWaitlistOpen} from '@finalka/domain/registrations/rules';
+import {isRegistrationOpen} from '@finalka/domain/registrations/rules';
 import type {TournamentDetail} from '@finalka/domain/tournaments/schemas';
 import {hasStarted, isTerminalStatus} from '@finalka/domain/tournaments/status';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
@@ -65,7 +65,7 @@ export function TournamentSections({
       {status === 'finished' && <TournamentResults tournament={tournament} />}
       <TournamentFacts
         tournament={tournament}
-        waitlistCount={isWaitlistOpen(tournament, now) ? waitlistCount : 0}
+        waitlistCount={isRegistrationOpen(tournament, now) ? waitlistCount : 0}
       />
       <ClubLinkCard clubId={clubId} />
       {description !== '' && (
