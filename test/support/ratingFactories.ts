@@ -64,7 +64,9 @@ export function insertResult(
       select ${tournament.id}, user_id, md5(gen_random_uuid()::text), 'checked_in', ${startAt}, ${startAt},
         place, place <= ${finalTableSize}
       from unnest(${players.map(player => player.id)}::uuid[]) with ordinality as players (user_id, place)`;
-    await applyResults(transaction, tournament.id);
+    await applyResults(transaction, tournament.id, {
+      isWinnerMarked: finalTableSize > 1,
+    });
     return tournament;
   });
 }

@@ -23,6 +23,10 @@ export async function commitFinish(action: FloorAction): Promise<ActionResult> {
     sql`update tournaments set registered_count = ${playerCount} where id = ${tournament.id}`,
     clearWaitlist(transaction, tournament.id),
   ]);
-  await applyResults(transaction, tournament.id);
+  await applyResults(transaction, tournament.id, {
+    isWinnerMarked: floor.players.some(
+      ({place, finalTable}) => finalTable && (place ?? 1) === 1,
+    ),
+  });
   return result;
 }

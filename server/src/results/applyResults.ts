@@ -60,9 +60,13 @@ export async function changeResults(
 export function applyResults(
   transaction: Transaction,
   tournamentId: string,
+  {isWinnerMarked}: {isWinnerMarked: boolean},
 ): Promise<void> {
   const {sql, now} = transaction;
   return changeResults(transaction, tournamentId, () =>
-    recordResults(sql, sql`tournaments.id = ${tournamentId}`, now),
+    recordResults(sql, sql`tournaments.id = ${tournamentId}`, {
+      finishedAt: now,
+      isWinnerMarked,
+    }),
   );
 }

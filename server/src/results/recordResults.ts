@@ -30,17 +30,18 @@ export async function writePoints(
 
 /**
  * Creates the `results` row and the points of each finished tournament that matches `condition`
- * and has none yet. `finishedAt` defaults to the tournament's last update.
+ * and has none yet. Without `finish`, as after a bulk insert, its values are inferred from the rows.
  */
 export async function recordResults(
   sql: Queryable,
   condition: SqlFragment,
-  finishedAt: Date | null,
+  finish: {finishedAt: Date; isWinnerMarked: boolean} | null,
 ): Promise<void> {
   const rows = await sql<{tournamentId: string}[]>`
     insert into results (tournament_id, player_count, is_winner_marked, finished_at)
-    select tournaments.id, count(place), count(*) filter (where final_table and place > 1) > 0,
-      coalesce(${finishedAt}, tournaments.updated_at)
+    select tournaments.id, count(place),
+      coalesce(${finish?.isWinnerMarked ?? null}, count(*) filter (where final_table and place > 1) > 0),
+      coalesce(${finish?.finishedAt ?? null}, tournaments.updated_at)
     from tournaments left join registrations on registrations.tournament_id = tournaments.id
     where ${condition} and status = 'finished'
     group by tournaments.id

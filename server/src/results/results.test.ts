@@ -12,6 +12,7 @@ import {
   insertPlayers,
   insertResult,
 } from '../../../test/support/ratingFactories';
+import {createTestFloor} from '../../../test/support/testFloor';
 import {startTestServer} from '../../../test/support/testServer';
 
 const reason = 'Places were swapped by mistake';
@@ -86,6 +87,26 @@ test('points, standings, statistics and badges follow a correction', async () =>
     ],
   );
 });
+
+for (const [description, markedIndex, expectedPoints] of [
+  ['a marked winner keeps', 0, 93],
+  ['an unmarked winner loses', 1, 83],
+]) {
+  test(`${description} the final-table bonus when corrected to second place`, async () => {
+    const floor = await createTestFloor(server, {playerCount: 6});
+    const [winner, runnerUp] = floor.players;
+    await floor.runAction('setFinalTable', {
+      userIds: [floor.players[markedIndex].id],
+    });
+    await floor.eliminatePlayers(floor.players.slice(1).reverse());
+    await floor.runAction('finishTournament');
+    const {items} = await floor.runAction('correctResults', {
+      places: toPlaces([runnerUp, winner]),
+      reason,
+    });
+    assert.equal(items[1].points, expectedPoints);
+  });
+}
 
 test('players see that a result was corrected, and why', async () => {
   await swapTopTwo(club.admin);
