@@ -1,18 +1,5 @@
 const {LAYOUT, THEME_COLORS} = require('./src/constants/theme');
-
-const toRgbChannels = hex =>
-  hex
-    .match(/\w\w/g)
-    .map(channel => parseInt(channel, 16))
-    .join(' ');
-
-const toCssVariables = colors =>
-  Object.fromEntries(
-    Object.entries(colors).map(([token, hex]) => [
-      `--color-${token}`,
-      toRgbChannels(hex),
-    ]),
-  );
+const {toCssVariables} = require('./src/utils/toCssVariables');
 
 const tokenColors = Object.fromEntries(
   Object.keys(THEME_COLORS.light).map(token => [

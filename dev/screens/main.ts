@@ -3,6 +3,7 @@ import {chromium, type Browser} from '@playwright/test';
 import {parseArgs} from 'node:util';
 import {createLaunchOptions} from '../chromium';
 import {exitUnlessDatabaseIsReachable} from '../database/admin';
+import {auditScene} from './auditScene';
 import {BROWSER_ARGUMENTS, openScene} from './openScene';
 import {SCREENS} from './scenes/screens';
 import {SHEETS} from './scenes/sheets';
@@ -10,6 +11,7 @@ import {STATES} from './scenes/states';
 import {startSceneServer, type SceneServer} from './startSceneServer';
 import type {Dataset, Scene, SceneTable} from './types';
 import {getScreenshotPath, listVariants, type Variant} from './variants';
+import {writeReadmeStrip} from './writeReadmeStrip';
 
 const SCENES: SceneTable = {...SCREENS, ...SHEETS, ...STATES};
 const WORKER_COUNT = 3;
@@ -26,6 +28,8 @@ const {values: options} = parseArgs({
   options: {
     scene: {type: 'string', default: ''},
     variant: {type: 'string', default: ''},
+    'skip-audit': {type: 'boolean', default: false},
+    readme: {type: 'boolean', default: false},
   },
 });
 
@@ -55,13 +59,16 @@ async function captureVisit(
   server: SceneServer,
   visit: Visit,
 ): Promise<void> {
-  const {page, waitUntilIdle, close} = await openScene(
+  const openedScene = await openScene(
     browser,
     server,
     visit.scene,
     visit.language,
   );
+  const {page, waitUntilIdle, close} = openedScene;
   try {
+    const problems = options['skip-audit'] ? [] : await auditScene(openedScene);
+    problems.forEach(problem => reportFailure(visit, problem));
     for (const {name, colorScheme, viewport} of visit.variants) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({colorScheme});
@@ -93,28 +100,31 @@ async function captureDataset(
   await server.close();
 }
 
-const allVisits = listVisits(
-  new RegExp(options.scene),
-  new RegExp(options.variant),
-);
-if (allVisits.length === 0) {
-  console.error(
-    `Nothing matches --scene "${options.scene}" and --variant "${options.variant}". Variants are named like ru-dark-390. Scenes: ${Object.keys(SCENES).join(', ')}`,
+async function captureScenes(browser: Browser): Promise<void> {
+  const allVisits = listVisits(
+    new RegExp(options.scene),
+    new RegExp(options.variant),
   );
-  process.exit(1);
+  if (allVisits.length === 0) {
+    console.error(
+      `Nothing matches --scene "${options.scene}" and --variant "${options.variant}". Variants are named like ru-dark-390. Scenes: ${Object.keys(SCENES).join(', ')}`,
+    );
+    process.exitCode = 1;
+  }
+  for (const dataset of ['demo', 'longest', 'empty'] as const) {
+    const visits = allVisits.filter(
+      ({scene}) => (scene.dataset ?? 'demo') === dataset,
+    );
+    if (visits.length > 0) {
+      console.log(
+        `Writing ${visits.flatMap(({variants}) => variants).length} screenshots of the ${dataset} dataset to screenshots/`,
+      );
+      await captureDataset(browser, dataset, visits);
+    }
+  }
 }
 
 await exitUnlessDatabaseIsReachable();
 const browser = await chromium.launch(createLaunchOptions(BROWSER_ARGUMENTS));
-for (const dataset of ['demo', 'longest', 'empty'] as const) {
-  const visits = allVisits.filter(
-    ({scene}) => (scene.dataset ?? 'demo') === dataset,
-  );
-  if (visits.length > 0) {
-    console.log(
-      `Writing ${visits.flatMap(({variants}) => variants).length} screenshots of the ${dataset} dataset to screenshots/`,
-    );
-    await captureDataset(browser, dataset, visits);
-  }
-}
+await (options.readme ? writeReadmeStrip(browser) : captureScenes(browser));
 await browser.close();

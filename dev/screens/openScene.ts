@@ -15,6 +15,9 @@ const LOCALES = {ru: 'ru-RU', en: 'en-GB'};
 const KAZAN_CENTRE = {latitude: 55.7887, longitude: 49.1321};
 const TIMEOUT_MS = 20_000;
 const IDLE_INTERVAL_MS = 250;
+/** Chromium's own reports of what this module simulates. The server itself never responds with 502. */
+const SIMULATED_FAULT =
+  /status of 502|ERR_INTERNET_DISCONNECTED|Service Worker registration blocked by Playwright/;
 
 export interface OpenedScene {
   page: Page;
@@ -39,7 +42,10 @@ function collectProblems(page: Page, serverUrl: string): string[] {
   page.on('websocket', socket => checkHost(socket.url()));
   page.on('pageerror', error => problems.push(`Uncaught ${error.stack}`));
   page.on('console', message => {
-    if (['warning', 'error'].includes(message.type())) {
+    if (
+      ['warning', 'error'].includes(message.type()) &&
+      !SIMULATED_FAULT.test(message.text())
+    ) {
       problems.push(`Console: ${message.text()} (${message.location().url})`);
     }
   });
@@ -97,7 +103,7 @@ export async function openScene(
   if (scene.apiFault === 'pending') {
     await page.route('**/api/**', () => undefined);
   } else if (scene.apiFault === 'failing') {
-    await page.route('**/api/**', route => route.fulfill({status: 500}));
+    await page.route('**/api/**', route => route.fulfill({status: 502}));
   }
 
   try {

@@ -13,7 +13,7 @@ export interface Scene {
   steps?: Step[];
   /** The default is `demo`. */
   dataset?: Dataset;
-  /** Leaves every API request pending, or answers each with status 500. */
+  /** Leaves every API request pending, or answers each with status 502. */
   apiFault?: 'pending' | 'failing';
   /** The default is `phone`. A `staff` scene is also captured in a wide window. */
   layout?: 'phone' | 'staff' | 'board';

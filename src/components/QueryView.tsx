@@ -4,6 +4,8 @@ import {QueryFallback, type QueryStatus} from './internal/QueryFallback';
 interface QueryViewProps<Data> {
   query: QueryStatus & {data: Data | undefined};
   skeleton?: ReactNode;
+  /** The query fills one part of a screen, so its error and offline states take one row. */
+  isSection?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -11,10 +13,11 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton,
+  isSection,
   children,
 }: QueryViewProps<Data>): ReactNode {
   return query.data === undefined ? (
-    <QueryFallback query={query} skeleton={skeleton} />
+    <QueryFallback query={query} skeleton={skeleton} isSection={isSection} />
   ) : (
     children(query.data)
   );

@@ -8,6 +8,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {twMerge} from 'tailwind-merge';
 import {Glow} from './Glow';
+import {BottomFade} from './internal/BottomFade';
 import {
   getColumnClass,
   ScreenBody,
@@ -69,9 +70,12 @@ export function Screen({
           isScrolled={isScrolled}
         />
         <ScreenBanner />
-        <ScreenLayoutContext value={layout}>
-          <ScreenBody isWide={isWide} {...body} />
-        </ScreenLayoutContext>
+        <View className="flex-1">
+          <ScreenLayoutContext value={layout}>
+            <ScreenBody isWide={isWide} {...body} />
+          </ScreenLayoutContext>
+          {footer ? <BottomFade height={BOTTOM_MARGIN} /> : null}
+        </View>
         {footer ? (
           <View
             className={twMerge('gap-2 px-5 pt-2', getColumnClass(isWide))}

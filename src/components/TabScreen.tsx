@@ -1,6 +1,8 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {LAYOUT} from '../constants/theme';
+import {BottomFade} from './internal/BottomFade';
 import {ScreenBody, type ScreenBodyProps} from './internal/ScreenBody';
 import {styles} from './internal/styles';
 import {ScreenLayoutContext} from './internal/useScreenScroll';
@@ -48,6 +50,7 @@ export function TabScreen({
       <ScreenLayoutContext value={layout}>
         <ScreenBody {...body} />
       </ScreenLayoutContext>
+      <BottomFade height={paddingBottom - LAYOUT.tabBarHeight / 2} />
     </KeyboardAvoidingView>
   );
 }

@@ -5,6 +5,7 @@ import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
+import {create} from 'zustand';
 import {ChevronRight} from './glyphs';
 import {Icon} from './Icon';
 import {OptionalPressable} from './internal/OptionalPressable';
@@ -17,6 +18,7 @@ const TOAST_TONES = {
   info: {icon: InfoCircle, tone: 'violet'},
 } as const;
 
+const TOP_MARGIN = 12;
 const DURATIONS_MS = {success: 3000, error: 5000, info: 6000};
 
 interface ToastOptions {
@@ -28,6 +30,9 @@ interface ToastOptions {
 
 let visibleToast: ToastOptions | null = null;
 
+/** The height that the visible toast takes below the status bar, or 0 without one. */
+export const useToastInset = create<number>(() => 0);
+
 export function showToast(toast: ToastOptions): void {
   visibleToast = toast;
   AccessibilityInfo.announceForAccessibility(toast.message);
@@ -38,6 +43,7 @@ export function showToast(toast: ToastOptions): void {
     onHide: () => {
       if (visibleToast === toast) {
         visibleToast = null;
+        useToastInset.setState(0);
       }
     },
   });
@@ -59,7 +65,10 @@ function renderToast({
     <View
       role="alert"
       className="w-full max-w-column px-5"
-      style={styles.pointerEventsBoxNone}>
+      style={styles.pointerEventsBoxNone}
+      onLayout={({nativeEvent}) =>
+        useToastInset.setState(TOP_MARGIN + nativeEvent.layout.height)
+      }>
       <OptionalPressable
         onPress={handlePress}
         className="min-h-14 flex-row items-center gap-3 rounded-3xl border border-line bg-raised px-4 py-3"
@@ -93,7 +102,7 @@ export function ToastHost(): ReactElement {
     <Toast
       type="card"
       config={{card: renderToast}}
-      topOffset={insets.top + 12}
+      topOffset={insets.top + TOP_MARGIN}
     />
   );
 }

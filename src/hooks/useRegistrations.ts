@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@finalka/domain/common/duration';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
 import {
   tournamentSummarySchema,
   type TournamentSummary,
@@ -8,6 +10,7 @@ import {useAlertPermission} from './useAlertPermission';
 import {
   useApiMutation,
   useApiPagedQuery,
+  useApiQuery,
   type ApiMutation,
   type ApiPagedQuery,
 } from './useApi';
@@ -49,6 +52,16 @@ export function useCancelRegistration(): ApiMutation<'cancelRegistration'> {
   });
 }
 
+export function useIsWaitlisted(tournamentId: string): boolean {
+  // Every schedule row shares this query, and a row that mounts must not refetch it.
+  const {data} = useApiQuery(
+    'listMyWaitlists',
+    {query: {limit: MAX_PAGE_SIZE}},
+    {isPersisted: true, staleTime: MINUTE_MS},
+  );
+  return data?.items.some(({id}) => id === tournamentId) ?? false;
+}
+
 export function useJoinWaitlist(): ApiMutation<'joinWaitlist'> {
   return useApiMutation('joinWaitlist', {
     invalidates: TOURNAMENT_ROUTES,
@@ -57,5 +70,7 @@ export function useJoinWaitlist(): ApiMutation<'joinWaitlist'> {
 }
 
 export function useLeaveWaitlist(): ApiMutation<'leaveWaitlist'> {
-  return useApiMutation('leaveWaitlist', {invalidates: ['getTournament']});
+  return useApiMutation('leaveWaitlist', {
+    invalidates: ['getTournament', 'listMyWaitlists'],
+  });
 }

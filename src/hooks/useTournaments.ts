@@ -19,6 +19,7 @@ export const TOURNAMENT_ROUTES: RouteName[] = [
   'listPastClubTournaments',
   'listParticipants',
   'listMyPasses',
+  'listMyWaitlists',
 ];
 
 export function useSchedule(

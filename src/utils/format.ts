@@ -55,7 +55,11 @@ export function formatRoubles(amount: number): string {
 
 /** "3rd", «3-е». */
 export function formatOrdinal(value: number): string {
-  return t('common.ordinal', {count: value, ordinal: true});
+  return t('common.ordinal', {
+    count: value,
+    number: formatInteger(value),
+    ordinal: true,
+  });
 }
 
 /** "3rd place", «3-е место». */

@@ -80,11 +80,6 @@ export const SHEETS = {
     'floor.menu',
     'floor.tables.formTitle',
   ),
-  lateRegistrationSheet: openSheet(
-    SCREENS.liveControl,
-    'floor.menu',
-    'floor.late.title',
-  ),
   finalTableSheet: openSheet(
     smallTournamentControl,
     'floor.menu',

@@ -6,6 +6,7 @@ import {
   idParamsSchema,
   pageQuerySchema,
 } from '../common/schemas';
+import {tournamentSummarySchema} from '../tournaments/schemas';
 import {passSchema} from './pass';
 import {registrationSchema} from './schemas';
 
@@ -66,5 +67,13 @@ export const registrationRoutes = {
       "The caller's registrations for live and upcoming tournaments, by start",
     query: pageQuerySchema,
     response: createPageSchema(passSchema),
+  },
+  listMyWaitlists: {
+    method: 'GET',
+    path: '/me/waitlists',
+    summary:
+      'The live and upcoming tournaments whose waiting list the caller is on, by start',
+    query: pageQuerySchema,
+    response: createPageSchema(tournamentSummarySchema),
   },
 } satisfies RouteTable;

@@ -3,6 +3,7 @@ import {runTransaction} from '../database/transaction';
 import type {ServerModule} from '../serverModule';
 import {cancelRegistration} from './cancelRegistration';
 import {listParticipants, listPasses} from './lists';
+import {listWaitlistedTournaments} from './listWaitlistedTournaments';
 import {publishSeatCountChange} from './publishSeatCountChange';
 import {getRegistration} from './queries';
 import {registerPlayer} from './registerPlayer';
@@ -37,5 +38,7 @@ export const registrationModule: ServerModule<typeof registrationRoutes> = {
       listParticipants(sql, params.id, query, language),
     listMyPasses: (context, {query, actor}) =>
       listPasses(context, actor.userId, query),
+    listMyWaitlists: (context, {query, actor}) =>
+      listWaitlistedTournaments(context, actor.userId, query),
   },
 };

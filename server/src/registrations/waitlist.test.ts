@@ -225,3 +225,15 @@ test('any sequence of actions leaves the seats and the line as a first-come queu
     {seed: 1, numRuns: 10},
   );
 });
+
+test('a tournament is among the waiting lists of only those who still wait', async () => {
+  const {params, seated, waiting} = await createWaitlist();
+  await seated[0].call('cancelRegistration', {params});
+  const pages = await Promise.all(
+    waiting.map(player => player.call('listMyWaitlists')),
+  );
+  assert.deepEqual(
+    pages.map(({items}) => items.map(({id}) => id)),
+    [[], [params.id], [params.id]],
+  );
+});

@@ -25,6 +25,7 @@ export function FavouriteClubs(): ReactElement {
     <View className="gap-3">
       <SectionHeader title={t('clubs.favourites.title')} />
       <QueryView
+        isSection
         query={favouritesQuery}
         skeleton={<Skeleton className="h-[74px] rounded-3xl" />}>
         {() => (

@@ -13,18 +13,26 @@ export interface QueryStatus {
 interface QueryFallbackProps {
   query: QueryStatus;
   skeleton?: ReactNode;
+  isSection?: boolean;
 }
 
 /** What a query shows while it has no data. */
 export function QueryFallback({
   query,
   skeleton = <SkeletonList />,
+  isSection = false,
 }: QueryFallbackProps): ReactNode {
   if (query.isPaused) {
-    return <OfflineState />;
+    return <OfflineState isCompact={isSection} />;
   }
   if (query.error && !query.isFetching) {
-    return <ErrorState message={query.error.message} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        message={query.error.message}
+        onRetry={query.refetch}
+        isCompact={isSection}
+      />
+    );
   }
   return skeleton;
 }

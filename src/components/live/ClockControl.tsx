@@ -61,6 +61,7 @@ export function ClockControl({
   return (
     <>
       <QueryView
+        isSection
         query={query}
         skeleton={<Skeleton className="h-[126px] rounded-3xl" />}>
         {() =>

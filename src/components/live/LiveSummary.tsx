@@ -151,6 +151,7 @@ export function LiveSummary({
   }
   return (
     <QueryView
+      isSection
       query={query}
       skeleton={<Skeleton className="h-28 rounded-3xl" />}>
       {state => (

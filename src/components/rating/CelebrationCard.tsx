@@ -14,6 +14,7 @@ import {Cross} from '../glyphs';
 import {HeroCard} from '../HeroCard';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {useToastInset} from '../Toast';
 import {AchievementBadge} from './AchievementBadge';
 import {ConfettiBurst} from './ConfettiBurst';
 
@@ -27,14 +28,14 @@ interface CelebrationCardProps {
   onClose: () => void;
 }
 
-/** Floats over the header and leaves the rest of the screen usable. */
+/** Floats over the header, below any toast, and leaves the rest of the screen usable. */
 export function CelebrationCard({
   achievement: {code, title},
   onClose,
 }: CelebrationCardProps): ReactElement {
   const {t} = useTranslation();
   const {vibrate} = useDevice();
-  const insets = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + useToastInset();
   const [progress] = useState(() => new Animated.Value(0));
   const closeCard = useEffectEvent(onClose);
 
@@ -66,7 +67,7 @@ export function CelebrationCard({
   return (
     <View
       className="absolute inset-x-0 bottom-0 items-center overflow-hidden pt-2"
-      style={[styles.overlay, {top: insets.top}]}>
+      style={[styles.overlay, {top}]}>
       <View role="status" className="w-full max-w-column px-3">
         <HeroCard className="flex-row items-center gap-3 py-3">
           <Animated.View style={{transform: [{scale}]}}>

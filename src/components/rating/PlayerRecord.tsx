@@ -157,7 +157,7 @@ export function PlayerRecord({userId}: {userId: string}): ReactElement {
     }, [refetch]),
   );
   return (
-    <QueryView query={playerQuery}>
+    <QueryView isSection query={playerQuery}>
       {player => <PlayerRecordSections player={player} />}
     </QueryView>
   );

@@ -92,7 +92,7 @@ function FinishedResults({tournament}: TournamentProps): ReactElement {
   const resultsQuery = useResults(tournament.id);
   useTournamentUpdates(tournament.id, ['listResults']);
   return (
-    <QueryView query={resultsQuery}>
+    <QueryView isSection query={resultsQuery}>
       {({pages: [page]}) =>
         page && <ResultsPreview tournament={tournament} page={page} />
       }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {AlertBell} from '../alerts/AlertBell';
 import {TabScreen} from '../TabScreen';
@@ -23,10 +23,13 @@ export function MainTabScreen(
           <AlertBell />
           <Pressable
             role="button"
-            aria-label={t('common.openProfile')}
+
             className="rounded-full active:opacity-70"
             onPress={() => navigation.navigate('Tabs', {screen: 'Profile'})}>
-            <PersonAvatar person={user} size={44} hasRing />
+            {/* A label on the button itself would have to contain the visible initials. */}
+            <View role="img" aria-label={t('common.openProfile')}>
+              <PersonAvatar person={user} size={44} hasRing />
+            </View>
           </Pressable>
         </>
       }

@@ -4,7 +4,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePass} from '../../hooks/usePasses';
+import {useIsWaitlisted} from '../../hooks/useRegistrations';
 import {formatClubTime, formatZoneIfDifferent} from '../../utils/format';
 import {Card} from '../Card';
 import {Text} from '../Text';
@@ -21,6 +23,28 @@ export interface TournamentCardProps {
   actions?: ReactNode;
 }
 
+function BuyIn({
+  amount,
+  className,
+}: {
+  amount: number;
+  className: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className={className}>
+      <Text variant="smallStrong" className="leading-6">
+        {formatBuyIn(amount)}
+      </Text>
+      {amount > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('tournaments.atClub')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function TournamentCard({
   tournament,
   now,
@@ -31,6 +55,8 @@ export function TournamentCard({
   const navigation = useNavigation();
   const {id, title, startAt, timeZone, buyIn, clubName, city} = tournament;
   const isRegistered = usePass(id) !== undefined;
+  const isWaitlisted = useIsWaitlisted(id);
+  const isNarrow = useIsNarrowWindow();
   const zoneName = formatZoneIfDifferent(startAt, timeZone);
 
   return (
@@ -42,7 +68,7 @@ export function TournamentCard({
           navigation.navigate('TournamentDetail', {tournamentId: id})
         }>
         <View className="flex-row gap-2.5">
-          <View>
+          <View className="min-w-[52px]">
             <Text variant="title3">{formatClubTime(startAt, timeZone)}</Text>
             {zoneName !== null && (
               <Text variant="caption" tone="secondary">
@@ -55,26 +81,24 @@ export function TournamentCard({
               {title}
             </Text>
             {hasClubName && (
-              <Text variant="caption" tone="secondary">
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
                 {joinDetails(clubName, city)}
               </Text>
             )}
-          </View>
-          <View className="items-end">
-            <Text variant="smallStrong" className="leading-6">
-              {formatBuyIn(buyIn)}
-            </Text>
-            {buyIn > 0 && (
-              <Text variant="caption" tone="secondary">
-                {t('tournaments.atClub')}
-              </Text>
+            {isNarrow && (
+              <BuyIn
+                amount={buyIn}
+                className="flex-row flex-wrap items-baseline gap-x-1.5"
+              />
             )}
           </View>
+          {!isNarrow && <BuyIn amount={buyIn} className="items-end" />}
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <TournamentTags
             phase={getTournamentPhase(tournament, now)}
             isRegistered={isRegistered}
+            isWaitlisted={isWaitlisted}
           />
           <View className="grow basis-28 flex-row items-center gap-3 pl-1">
             <SeatProgress tournament={tournament} className="flex-1" />

@@ -19,19 +19,25 @@ const TINT_BY_PHASE: Record<TournamentPhase, Tint> = {
 interface TournamentTagsProps {
   phase: TournamentPhase;
   isRegistered: boolean;
+  isWaitlisted: boolean;
 }
 
-/** For a registered player, "Registered" replaces the phases that only say whether a seat is free. */
+/** The player's own status replaces the phases that only say whether a seat is free. */
 export function TournamentTags({
   phase,
   isRegistered,
+  isWaitlisted,
 }: TournamentTagsProps): ReactElement {
   const {t} = useTranslation();
   const hidesPhase =
-    isRegistered && (phase === 'registration_open' || phase === 'full');
+    (isRegistered || isWaitlisted) &&
+    (phase === 'registration_open' || phase === 'full');
   return (
     <>
       {isRegistered && <Tag tone="lime" label={t('tournaments.registered')} />}
+      {isWaitlisted && !isRegistered && (
+        <Tag tone="warning" label={t('tournaments.waitlist.tag')} />
+      )}
       {!hidesPhase && (
         <Tag
           tone={TINT_BY_PHASE[phase]}

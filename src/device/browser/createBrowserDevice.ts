@@ -3,6 +3,7 @@ import {TextInput} from 'react-native';
 import {createNetworkMonitor} from '../shared/createNetworkMonitor';
 import type {Device} from '../types/device';
 import {createLazyComponent} from './createLazyComponent';
+import {enableKeyboardActivation} from './enableKeyboardActivation';
 import {getCurrentPosition} from './getCurrentPosition';
 import {KeepAwake} from './KeepAwake';
 import {notifications} from './notifications';
@@ -14,6 +15,7 @@ import {subscribeToConnection} from './subscribeToConnection';
 import {vibrate} from './vibrate';
 
 export function createBrowserDevice(): Device {
+  enableKeyboardActivation();
   return {
     platform: 'web',
     // The default instance uses localStorage, whose synchronous writes survive a closing tab.

@@ -44,6 +44,8 @@ export interface MapViewProps {
   /** The map moves whenever this object changes identity. */
   camera: MapCamera;
   markers: MapMarker[];
+  /** Null until the user has shared their position. */
+  ownPosition: Coordinates | null;
   colorScheme: 'light' | 'dark';
   /** Browser only: the names drawn on the bundled outline. */
   cityLabels: readonly CityLabel[];

@@ -19,6 +19,7 @@ const SCHEDULE_ROUTES: RouteName[] = [
   'listAlerts',
   'countUnreadAlerts',
   'listMyPasses',
+  'listMyWaitlists',
   'listTournaments',
 ];
 

@@ -23,7 +23,7 @@ export function ProfileScreen(): ReactElement {
     <MainTabScreen
       title={t('common.tabs.profile')}
       onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
-      <QueryView query={userQuery}>
+      <QueryView isSection query={userQuery}>
         {user => (
           <>
             <ProfileHero user={user} />

@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactElement {
   const userQuery = useCurrentUser();
   return (
     <Screen title={t('profile.settings')}>
-      <QueryView query={userQuery}>
+      <QueryView isSection query={userQuery}>
         {user => (
           <>
             <AlertSettings user={user} />

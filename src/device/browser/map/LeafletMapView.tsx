@@ -21,6 +21,7 @@ import {
 import {OUTLINE_ATTRIBUTION} from './outlineLayer';
 import {useCityLabels} from './useCityLabels';
 import {useMarkers} from './useMarkers';
+import {useOwnPosition} from './useOwnPosition';
 
 function createColorVariables(
   colorScheme: MapViewProps['colorScheme'],
@@ -34,6 +35,7 @@ function createColorVariables(
 export function LeafletMapView({
   camera,
   markers,
+  ownPosition,
   colorScheme,
   cityLabels,
   tiles,
@@ -118,6 +120,7 @@ export function LeafletMapView({
 
   useMarkers(map, markers, onMarkerPress);
   useCityLabels(map, cityLabels, markers);
+  useOwnPosition(map, ownPosition);
 
   return (
     <div

@@ -7,7 +7,7 @@ import {
   OUTLINE_PANE,
   WORLD_BOUNDS,
 } from './outlineLayer';
-import {LABEL_PANE} from './useCityLabels';
+import {LABEL_PANE} from './labelLayer';
 
 export function createLeafletMap(
   container: HTMLElement,

@@ -41,6 +41,21 @@
     32px;
 }
 
+.map-ring {
+  fill: var(--map-selectedPin);
+  fill-opacity: 0.05;
+  stroke: var(--map-selectedPin);
+  stroke-opacity: 0.4;
+  stroke-width: 1;
+}
+
+.map-position {
+  fill: var(--map-selectedPin);
+  fill-opacity: 1;
+  stroke: var(--map-clusterText);
+  stroke-width: 3;
+}
+
 .map-city span {
   position: absolute;
   transform: translate(-50%, -50%);

@@ -1,13 +1,13 @@
 import {getDistanceKm} from '@finalka/domain/clubs/distance';
-import {divIcon, layerGroup, type Map as LeafletMap, marker} from 'leaflet';
+import {layerGroup, type Map as LeafletMap} from 'leaflet';
 import {useEffect} from 'react';
 import {MARKER_SIZE} from '../../shared/mapTheme';
 import type {CityLabel, MapMarker} from '../../types/map';
+import {createLabel} from './labelLayer';
 import {type Box, getMinimumPopulation, layoutLabels} from './layoutLabels';
 import {getMarkerAnchor} from './markerButton';
 import {convertToMapPosition} from './outlineLayer';
 
-export const LABEL_PANE = 'labels';
 const CITY_RADIUS_KM = 25;
 const PIN_LABEL_MIN_ZOOM = 9;
 const MAX_PIN_LABEL_LENGTH = 22;
@@ -85,19 +85,7 @@ export function useCityLabels(
       );
       layer.clearLayers();
       for (const {name, x, y} of layoutLabels(candidates, markerBoxes)) {
-        const element = document.createElement('span');
-        element.textContent = name;
-        const icon = divIcon({
-          html: element,
-          className: 'map-city',
-          iconSize: [0, 0],
-        });
-        marker(map.containerPointToLatLng([x, y]), {
-          icon,
-          pane: LABEL_PANE,
-          interactive: false,
-          keyboard: false,
-        }).addTo(layer);
+        createLabel(map.containerPointToLatLng([x, y]), name).addTo(layer);
       }
     };
     drawLabels();

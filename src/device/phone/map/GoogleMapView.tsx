@@ -36,6 +36,7 @@ function createNativeCamera({center, zoom}: MapCamera): Camera {
 export function GoogleMapView({
   camera,
   markers,
+  ownPosition,
   colorScheme,
   bottomInset = 0,
   onViewportChange,
@@ -94,6 +95,8 @@ export function GoogleMapView({
           }
           minZoomLevel={MIN_ZOOM}
           maxZoomLevel={MAX_ZOOM}
+          showsUserLocation={ownPosition !== null}
+          showsMyLocationButton={false}
           moveOnMarkerPress={false}
           pitchEnabled={false}
           rotateEnabled={false}

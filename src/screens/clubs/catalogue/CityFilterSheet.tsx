@@ -6,6 +6,31 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListSheet} from '../../../components/ListSheet';
 import {OptionRow} from '../../../components/OptionRow';
+import {useCity} from '../../../hooks/useSystem';
+
+interface CityOptionProps {
+  city: CatalogueCity;
+  hasNamesake: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function CityOption({
+  city,
+  hasNamesake,
+  ...option
+}: CityOptionProps): ReactElement {
+  const {t} = useTranslation();
+  const region = useCity(hasNamesake ? city.id : null).data?.region;
+  const clubCount = t('clubs.clubCount', {count: city.clubCount});
+  return (
+    <OptionRow
+      label={city.name}
+      hint={region ? `${region} · ${clubCount}` : clubCount}
+      {...option}
+    />
+  );
+}
 
 interface CityFilterSheetProps {
   isOpen: boolean;
@@ -53,9 +78,11 @@ export function CityFilterSheet({
       items={cities.filter(city => matchesSearch(city.name, searchText))}
       getKey={city => String(city.id)}
       renderItem={city => (
-        <OptionRow
-          label={city.name}
-          hint={t('clubs.clubCount', {count: city.clubCount})}
+        <CityOption
+          city={city}
+          hasNamesake={cities.some(
+            ({id, name}) => name === city.name && id !== city.id,
+          )}
           isSelected={city.id === value}
           onPress={() => selectCity(city.id)}
         />

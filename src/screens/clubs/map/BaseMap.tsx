@@ -4,10 +4,11 @@ import type {CityLabel, MapViewProps} from '../../../device/types/map';
 import {useLargestCities} from '../../../hooks/useClubs';
 import {useClientConfig} from '../../../hooks/useSystem';
 import {useColorSchemeName} from '../../../hooks/useThemeColors';
+import {usePositionStore} from '../../../store/positionStore';
 
 interface BaseMapProps extends Omit<
   MapViewProps,
-  'colorScheme' | 'tiles' | 'cityLabels'
+  'colorScheme' | 'tiles' | 'cityLabels' | 'ownPosition'
 > {
   /** Cities to name in addition to the largest ones. The first of each name is used. */
   extraCities: readonly CityLabel[];
@@ -17,6 +18,7 @@ interface BaseMapProps extends Omit<
 export function BaseMap({extraCities, ...props}: BaseMapProps): ReactElement {
   const {MapView} = useDevice();
   const colorScheme = useColorSchemeName();
+  const {position} = usePositionStore();
   const tiles = useClientConfig().data?.mapTiles ?? null;
   const largestCities = useLargestCities().data?.items;
   const cityLabels = useMemo(() => {
@@ -33,6 +35,7 @@ export function BaseMap({extraCities, ...props}: BaseMapProps): ReactElement {
     <MapView
       colorScheme={colorScheme}
       tiles={tiles}
+      ownPosition={position}
       cityLabels={cityLabels}
       {...props}
     />

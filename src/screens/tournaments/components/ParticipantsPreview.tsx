@@ -35,6 +35,7 @@ export function ParticipantsPreview({
         }
       />
       <QueryView
+        isSection
         query={participantsQuery}
         skeleton={<SkeletonList count={1} />}>
         {() => (

@@ -10,6 +10,7 @@ import {
   formatStartDay,
   joinDetails,
 } from '../../../components/tournaments/tournamentText';
+import {useIsWaitlisted} from '../../../hooks/useRegistrations';
 import {formatZoneIfDifferent} from '../../../utils/format';
 
 const MAX_HEADLINE_LENGTH = 32;
@@ -29,6 +30,7 @@ export function TournamentHeading({
 }: TournamentHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {title, startAt, timeZone} = tournament;
+  const isWaitlisted = useIsWaitlisted(tournament.id);
   const zone = formatZoneIfDifferent(startAt, timeZone);
   return (
     <View className="gap-2.5 pt-2">
@@ -36,6 +38,7 @@ export function TournamentHeading({
         <TournamentTags
           phase={getTournamentPhase(tournament, now)}
           isRegistered={isRegistered}
+          isWaitlisted={isWaitlisted}
         />
         {seasonName ? (
           <Tag
