@@ -6,7 +6,7 @@ create table alerts (
   kind text not null check (
     kind in (
       'start', 'time_change', 'cancelled', 'final_table',
-      'promoted', 'walk_in', 'released', 'seat_change', 'result_corrected'
+      'promoted', 'waitlisted', 'walk_in', 'released', 'seat_change', 'result_corrected'
     )
   ),
   -- The tournament's start when the alert was created.

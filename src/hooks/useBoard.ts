@@ -35,8 +35,8 @@ export function useBoard(token: string): UseQueryResult<Board | null> {
   const query = useQuery({
     queryKey: ['getBoard', input],
     queryFn: () => api.call('getBoard', input).catch(toNullIfLinkInvalid),
-    // Nobody attends a TV, so it must recover from a failed request by itself.
-    refetchInterval: ({state}) => state.data !== null && MINUTE_MS,
+    // Nobody attends a TV, so it must recover by itself from a failed request or an undone revocation.
+    refetchInterval: MINUTE_MS,
     gcTime: Infinity,
     meta: {isPersisted: true},
   });

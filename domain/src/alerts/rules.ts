@@ -59,6 +59,12 @@ function isAlertCurrent(alert: AlertState, now: Date): boolean {
       return canStillArrive;
     case 'released':
       return alert.registrationState === 'cancelled' && canStillArrive;
+    case 'waitlisted':
+      return (
+        alert.registrationState === 'cancelled' &&
+        !isTerminalStatus(alert.tournamentStatus) &&
+        canStillArrive
+      );
     case 'final_table':
       return isParticipating && alert.isAtFinalTable && isRecent;
     case 'walk_in':

@@ -10,6 +10,7 @@ export const alertKindSchema = z.enum([
   'cancelled',
   'final_table',
   'promoted',
+  'waitlisted',
   'walk_in',
   'released',
   'seat_change',

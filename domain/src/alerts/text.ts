@@ -69,6 +69,16 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
       body: 'Вы записаны на турнир {tournament} {day} в {time}.',
     },
   },
+  waitlisted: {
+    en: {
+      title: 'Back on the waiting list',
+      body: 'The seat in {tournament} was released by mistake, so your pass is no longer valid. You keep your position in line.',
+    },
+    ru: {
+      title: 'Вы снова в листе ожидания',
+      body: 'Место в турнире {tournament} освободили по ошибке, пропуск больше не действует. Ваша очередь сохранилась.',
+    },
+  },
   walk_in: {
     en: {
       title: 'Checked in by the club',

@@ -125,6 +125,11 @@ export const floorErrors = {
     en: 'This action cannot be undone',
     ru: 'Это действие нельзя отменить',
   },
+  undo_seat_taken: {
+    status: 409,
+    en: 'Another player has taken this seat, and there is no free one',
+    ru: 'Это место уже занял другой игрок, а свободных нет',
+  },
   undo_superseded: {
     status: 409,
     en: 'A later action depends on this one. Undo that first',

@@ -2,7 +2,6 @@ import type {Language} from '@finalka/domain/common/language';
 import {DELETED_PLAYER_NAME} from '@finalka/domain/common/person';
 import type {Page, PageQuery} from '@finalka/domain/common/schemas';
 import type {
-  ClockLogKind,
   LogDetails,
   LogEntry,
   LogKind,
@@ -13,10 +12,13 @@ import type {Queryable, SqlFragment} from '../database/connect';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
+import type {WaitlistEntry} from '../registrations/waitlist';
 
 export type UndoData =
   | {previousClock: unknown}
-  | {snapshot: FloorSnapshot; waitlistSequenceNumber?: number};
+  | {previousBoardToken: string | null}
+  /** `waitlistEntry` is the one that the action took off the waiting list. */
+  | {snapshot: FloorSnapshot; waitlistEntry?: WaitlistEntry};
 
 interface NewLogEntry {
   tournamentId: string;
@@ -51,26 +53,6 @@ export async function appendLogEntry(
     )
     returning id`;
   return requireRow(rows).id;
-}
-
-interface ClockAction {
-  tournamentId: string;
-  actorId: string;
-  kind: ClockLogKind;
-  actionId?: string | null;
-  /** Handed to `restoreClock` on undo. Omit it for an action that has no undo. */
-  previousClock?: unknown;
-}
-
-export function logClockAction(
-  transaction: Transaction,
-  {previousClock, ...entry}: ClockAction,
-): Promise<number> {
-  return appendLogEntry(transaction, {
-    ...entry,
-    scope: entry.kind.startsWith('clock_') ? 'clock' : 'board',
-    undoData: previousClock === undefined ? null : {previousClock},
-  });
 }
 
 interface RecordedAction extends Pick<LogEntry, 'id' | 'kind' | 'details'> {

@@ -5,6 +5,7 @@ import type {ActionResult} from '@finalka/domain/floor/schemas';
 import {createAlerts} from '../alerts/createAlerts';
 import {requireRow} from '../database/rows';
 import {admitPlayer} from '../registrations/admitPlayer';
+import type {WaitlistEntry} from '../registrations/waitlist';
 import {assertNoError} from '../tournaments/assertNoError';
 import {checkInPlayer} from './checkIn';
 import {loadFloor} from './floorStore';
@@ -52,8 +53,8 @@ export async function admitWalkIn(
     return checkInPlayer(action, userId);
   }
 
-  const [waitlistEntry] = await sql<{sequenceNumber: number}[]>`
-    select sequence_number from waitlist_entries where tournament_id = ${tournament.id} and user_id = ${userId}`;
+  const [waitlistEntry] = await sql<WaitlistEntry[]>`
+    select user_id, sequence_number from waitlist_entries where tournament_id = ${tournament.id} and user_id = ${userId}`;
   await admitPlayer(transaction, tournament, userId);
   await createAlerts(transaction, {
     kind: 'walk_in',
@@ -63,9 +64,6 @@ export async function admitWalkIn(
   return checkInPlayer(
     {...action, floor: await loadFloor(sql, tournament, request.language)},
     userId,
-    {
-      kind: 'walk_in',
-      waitlistSequenceNumber: waitlistEntry?.sequenceNumber,
-    },
+    {kind: 'walk_in', waitlistEntry},
   );
 }

@@ -10,6 +10,7 @@ import {drawMissingSeats} from '@finalka/domain/floor/seats';
 import type {ServerContext} from '../context';
 import {requireRow} from '../database/rows';
 import type {RouteRequest} from '../http/handlers';
+import type {WaitlistEntry} from '../registrations/waitlist';
 import {selectPlayerColumns} from './floorStore';
 import {
   commitAction,
@@ -24,13 +25,13 @@ interface CheckInOptions {
   kind?: 'check_in' | 'walk_in';
   /** Names the holder of a cancelled registration, who is not on the floor. */
   pass?: PassSummary;
-  waitlistSequenceNumber?: number;
+  waitlistEntry?: WaitlistEntry;
 }
 
 export function checkInPlayer(
   action: FloorAction,
   userId: string,
-  {kind = 'check_in', pass, waitlistSequenceNumber}: CheckInOptions = {},
+  {kind = 'check_in', pass, waitlistEntry}: CheckInOptions = {},
 ): Promise<ActionResult> {
   const {floor} = action;
   const {now} = action.transaction;
@@ -54,7 +55,7 @@ export function checkInPlayer(
     kind,
     playerId: userId,
     after,
-    waitlistSequenceNumber,
+    waitlistEntry,
   });
 }
 

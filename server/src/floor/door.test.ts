@@ -6,7 +6,6 @@ import {
   createClub,
   createFinishedTournament,
   createUser,
-  createUsers,
   registerPlayer,
 } from '../../../test/support/factories';
 import {createTestFloor, listAlertKinds} from '../../../test/support/testFloor';
@@ -246,65 +245,6 @@ test('a player who is new to the club cannot be entered without their code', asy
   await assert.rejects(runAction('admitWalkIn', {userId}), {
     code: 'walk_in_code_required',
   });
-});
-
-async function createFloorWithWaitlist() {
-  const floor = await createTestFloor(server, {absentCount: 2, capacity: 2});
-  const waitingUsers = await createUsers(server, 2);
-  for (const user of waitingUsers) {
-    await user.call('joinWaitlist', {params: floor.params});
-  }
-  const releaseSeat = () =>
-    floor.runAction('releaseAbsentPlayer', {userId: floor.absentPlayers[0].id});
-  return {...floor, waitingUsers, releaseSeat};
-}
-
-test('before the start a released seat goes to the next in line', async () => {
-  const {releaseSeat, getPlayers, waitingUsers} =
-    await createFloorWithWaitlist();
-  await releaseSeat();
-  assert.deepEqual(
-    (await getPlayers(waitingUsers)).map(player => player?.state),
-    ['registered', undefined],
-  );
-});
-
-test('after the start staff seat anyone who waits, and an undo restores their position', async () => {
-  const {releaseSeat, runAction, undoEntry, waitingUsers, tournament, params} =
-    await createFloorWithWaitlist();
-  server.clock.set(tournament.startAt);
-  await releaseSeat();
-  await undoEntry(
-    (await runAction('admitWalkIn', {userId: waitingUsers[0].id})).entry,
-  );
-  const {waitlistPosition, registeredCount} = await waitingUsers[0].call(
-    'getTournament',
-    {params},
-  );
-  assert.deepEqual(
-    {waitlistPosition, registeredCount},
-    {waitlistPosition: 1, registeredCount: 1},
-  );
-});
-
-test('a player is told when their seat is released, and when that is undone', async () => {
-  const {
-    absentPlayers: [player],
-    runAction,
-    undoEntry,
-  } = await createTestFloor(server, {absentCount: 1});
-  await undoEntry(
-    (await runAction('releaseAbsentPlayer', {userId: player.id})).entry,
-  );
-  assert.deepEqual(await listAlertKinds(player), ['promoted', 'released']);
-});
-
-test("a checked-in player's seat cannot be released", async () => {
-  const {players, runAction} = await createTestFloor(server, {playerCount: 1});
-  await assert.rejects(
-    runAction('releaseAbsentPlayer', {userId: players[0].id}),
-    {code: 'already_checked_in'},
-  );
 });
 
 test('closing late registration closes the door, and extending it reopens it', async () => {

@@ -24,7 +24,11 @@ export async function releaseAbsentPlayer(
   if (isCheckedIn(player)) {
     throw new ApiError('already_checked_in');
   }
-  await releaseRegistration(transaction, floor.tournament, userId);
+  const [waitlistEntry] = await releaseRegistration(
+    transaction,
+    floor.tournament,
+    userId,
+  );
   await createAlerts(transaction, {
     kind: 'released',
     tournamentId: floor.tournament.id,
@@ -35,6 +39,7 @@ export async function releaseAbsentPlayer(
     playerId: userId,
     after: floor,
     hasOwnWrites: true,
+    waitlistEntry,
   });
   return {entry, player: {...player, state: 'cancelled'}};
 }

@@ -234,7 +234,7 @@ test('random nights keep capacity, chairs, places and standings right, and each 
       const nextFloor = await client.getFloor();
       assertInvariants(nextFloor);
       const hasPromoted =
-        entry?.kind !== 'walk_in' &&
+        !['walk_in', 'release'].includes(entry?.kind) &&
         nextFloor.players.some(
           player => !floor.players.some(({userId}) => userId === player.userId),
         );

@@ -12,7 +12,10 @@ import type {ServerContext} from '../context';
 import {runTransaction, type Transaction} from '../database/transaction';
 import type {Actor} from '../http/access';
 import {publishTournamentChange} from '../live/publishTournamentChange';
-import {promoteFromWaitlist} from '../registrations/waitlist';
+import {
+  promoteFromWaitlist,
+  type WaitlistEntry,
+} from '../registrations/waitlist';
 import {lockTournament} from '../tournaments/queries';
 import {appendLogEntry, listRecordedActions} from './actionLog';
 import {loadFloor, saveFloor} from './floorStore';
@@ -38,7 +41,7 @@ interface Outcome {
   details?: LogDetails;
   /** Set when the action wrote rows of its own, so that it is logged even if `after` equals the floor. */
   hasOwnWrites?: boolean;
-  waitlistSequenceNumber?: number;
+  waitlistEntry?: WaitlistEntry;
 }
 
 const TABLE_KINDS: FloorLogKind[] = [
@@ -71,14 +74,7 @@ export async function applyFloorChange(
 /** Saves an action's outcome, logs it and tells the watching screens. */
 export async function commitAction(
   {transaction, request, floor}: FloorAction,
-  {
-    kind,
-    after,
-    playerId,
-    details,
-    hasOwnWrites,
-    waitlistSequenceNumber,
-  }: Outcome,
+  {kind, after, playerId, details, hasOwnWrites, waitlistEntry}: Outcome,
 ): Promise<ActionResult> {
   const player = findPlayer(after, playerId) ?? null;
   if (!(await applyFloorChange(transaction, floor, after)) && !hasOwnWrites) {
@@ -104,7 +100,7 @@ export async function commitAction(
           ? null
           : {
               snapshot: takeSnapshot(floor, after, playerId),
-              waitlistSequenceNumber,
+              waitlistEntry,
             },
     }),
     publishTournamentChange(transaction.sql, tournamentId),

@@ -6,16 +6,16 @@ import type {
   FloorLogKind,
 } from '@finalka/domain/floor/schemas';
 import {revertAction} from '@finalka/domain/floor/undo';
-import type {Tournament} from '@finalka/domain/tournaments/schemas';
-import {createAlerts} from '../alerts/createAlerts';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
+import {saveBoardToken} from '../live/boardLinks';
 import {publishTournamentChange} from '../live/publishTournamentChange';
 import {restoreClock} from '../live/restoreClock';
-import {admitPlayer} from '../registrations/admitPlayer';
 import {releaseRegistration} from '../registrations/releaseRegistration';
+import {restoreWaitlistEntry} from '../registrations/waitlist';
 import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
 import {selectIsSuperseded, type UndoData} from './actionLog';
+import {revertRelease} from './revertRelease';
 import {
   applyFloorChange,
   pickRandomIndex,
@@ -37,10 +37,11 @@ interface StoredEntry {
 /** Reverses the writes that an action made outside the floor. */
 async function revertOwnWrites(
   transaction: Transaction,
-  tournament: Tournament,
+  floor: Floor,
   {kind, playerId, isPlayerDeleted}: StoredEntry,
-  {snapshot, waitlistSequenceNumber}: FloorUndoData,
+  {snapshot, waitlistEntry}: FloorUndoData,
 ): Promise<void> {
+  const {tournament} = floor;
   if (kind === 'late_registration') {
     await setLateRegistrationEnd(
       transaction,
@@ -52,19 +53,12 @@ async function revertOwnWrites(
     if (isPlayerDeleted) {
       throw new ApiError('user_not_found');
     }
-    await admitPlayer(transaction, tournament, playerId);
-    await createAlerts(transaction, {
-      kind: 'promoted',
-      tournamentId: tournament.id,
-      userIds: [playerId],
-    });
+    await revertRelease(transaction, floor, playerId, waitlistEntry);
   }
   if (kind === 'walk_in' && playerId) {
     await releaseRegistration(transaction, tournament, playerId);
-    if (waitlistSequenceNumber !== undefined && !isPlayerDeleted) {
-      await transaction.sql`
-        insert into waitlist_entries (tournament_id, sequence_number, user_id) overriding system value
-        values (${tournament.id}, ${waitlistSequenceNumber}, ${playerId})`;
+    if (waitlistEntry && !isPlayerDeleted) {
+      await restoreWaitlistEntry(transaction, tournament.id, waitlistEntry);
     }
   }
 }
@@ -85,6 +79,14 @@ async function revertEntry(
     );
     return floor;
   }
+  if ('previousBoardToken' in undoData) {
+    await saveBoardToken(
+      transaction,
+      floor.tournament.id,
+      undoData.previousBoardToken,
+    );
+    return floor;
+  }
   const after = revertAction(floor, {
     kind,
     snapshot: undoData.snapshot,
@@ -92,7 +94,7 @@ async function revertEntry(
     pickIndex: pickRandomIndex,
   });
   await applyFloorChange(transaction, floor, after);
-  await revertOwnWrites(transaction, after.tournament, entry, undoData);
+  await revertOwnWrites(transaction, after, entry, undoData);
   return after;
 }
 

@@ -8,6 +8,7 @@ import {
   createLiveTournament,
   createUsers,
 } from '../../../test/support/factories';
+import {createFloorClient} from '../../../test/support/testFloor';
 import {startTestServer} from '../../../test/support/testServer';
 import {openTestSocket} from '../../../test/support/testSocket';
 
@@ -46,6 +47,12 @@ async function openBoardSocket(token) {
   socket.send({type: 'watch_board', token});
   await socket.receive('board_changed');
   return socket;
+}
+
+async function undoLatestAction(params) {
+  const {listLog, undoEntry} = createFloorClient(admin, params);
+  const [entry] = await listLog();
+  await undoEntry(entry);
 }
 
 test('the board shows seats by name, without ids, contacts or pass tokens', async () => {
@@ -98,6 +105,21 @@ test('a revoked token reads nothing and gets no later frames, even after a new l
 
   await assert.rejects(getBoard(token), {code: 'board_link_unknown'});
   assert.deepEqual(revokedSocket.unreadFrames, []);
+});
+
+test('undoing a revocation restores the same link', async () => {
+  const {params, token} = await startTournament();
+  await admin.call('revokeBoardLink', {params});
+  await undoLatestAction(params);
+
+  assert.equal((await getBoard(token)).playerCount, 8);
+});
+
+test('undoing the creation of a link turns its board off', async () => {
+  const {params, token} = await startTournament();
+  await undoLatestAction(params);
+
+  await assert.rejects(getBoard(token), {code: 'board_link_unknown'});
 });
 
 test('a finished tournament has a podium of three', async () => {

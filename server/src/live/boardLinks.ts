@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import type {Queryable} from '../database/connect';
 import type {Transaction} from '../database/transaction';
-import {logClockAction} from '../floor/actionLog';
+import {appendLogEntry} from '../floor/actionLog';
 import {publishMessages} from '../socket/bus';
 import {lockTournament} from '../tournaments/queries';
 import {
@@ -37,25 +37,41 @@ export async function findBoardTournamentId(
   return link?.tournamentId ?? null;
 }
 
+/** Gives a locked tournament that has no link this `token`, or deletes its link when `token` is null. */
+export async function saveBoardToken(
+  {sql}: Transaction,
+  tournamentId: string,
+  token: string | null,
+): Promise<void> {
+  await (token
+    ? sql`insert into board_links (tournament_id, token) values (${tournamentId}, ${token})`
+    : sql`delete from board_links where tournament_id = ${tournamentId}`);
+  // After a deletion, open boards first refetch, which fails, and then lose their subscription.
+  await publishTournamentChange(sql, tournamentId, {isUrgent: true});
+  await publishMessages(sql, [
+    {topic: getBoardTopic(tournamentId), accessChange: {}},
+  ]);
+}
+
 export async function createBoardLink(
   transaction: Transaction,
   tournamentId: string,
   actorId: string,
 ): Promise<{token: string}> {
-  const {sql} = transaction;
   await lockTournament(transaction, tournamentId);
-  const existingToken = await findBoardToken(sql, tournamentId);
+  const existingToken = await findBoardToken(transaction.sql, tournamentId);
   if (existingToken) {
     return {token: existingToken};
   }
   const token = generateToken();
-  await sql`insert into board_links (tournament_id, token) values (${tournamentId}, ${token})`;
-  await logClockAction(transaction, {
+  await saveBoardToken(transaction, tournamentId, token);
+  await appendLogEntry(transaction, {
     tournamentId,
     actorId,
     kind: 'board_link_create',
+    scope: 'board',
+    undoData: {previousBoardToken: null},
   });
-  await publishTournamentChange(sql, tournamentId);
   return {token};
 }
 
@@ -64,21 +80,17 @@ export async function revokeBoardLink(
   tournamentId: string,
   actorId: string,
 ): Promise<void> {
-  const {sql} = transaction;
   await lockTournament(transaction, tournamentId);
-  const {count} =
-    await sql`delete from board_links where tournament_id = ${tournamentId}`;
-  if (count === 0) {
+  const token = await findBoardToken(transaction.sql, tournamentId);
+  if (!token) {
     return;
   }
-  await logClockAction(transaction, {
+  await saveBoardToken(transaction, tournamentId, null);
+  await appendLogEntry(transaction, {
     tournamentId,
     actorId,
     kind: 'board_link_revoke',
+    scope: 'board',
+    undoData: {previousBoardToken: token},
   });
-  // Open boards first refetch, which fails, and then lose their subscription.
-  await publishTournamentChange(sql, tournamentId, {isUrgent: true});
-  await publishMessages(sql, [
-    {topic: getBoardTopic(tournamentId), accessChange: {}},
-  ]);
 }

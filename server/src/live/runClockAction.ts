@@ -4,7 +4,7 @@ import type {TournamentClock} from '@finalka/domain/live/schemas';
 import {isDeepStrictEqual} from 'node:util';
 import type {ServerContext} from '../context';
 import {runTransaction} from '../database/transaction';
-import {isActionRecorded, logClockAction} from '../floor/actionLog';
+import {appendLogEntry, isActionRecorded} from '../floor/actionLog';
 import {lockTournament} from '../tournaments/queries';
 import {findClock, saveClock} from './clockStore';
 
@@ -34,7 +34,11 @@ export function runClockAction(
     const clock = changeClock(previousClock, transaction.now);
     if (!isDeepStrictEqual(clock, previousClock)) {
       await saveClock(transaction, tournament.id, clock);
-      await logClockAction(transaction, {...action, previousClock});
+      await appendLogEntry(transaction, {
+        ...action,
+        scope: 'clock',
+        undoData: {previousClock},
+      });
     }
   });
 }

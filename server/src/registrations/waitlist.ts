@@ -18,6 +18,11 @@ interface WaitlistPosition {
   position: number | null;
 }
 
+export interface WaitlistEntry {
+  userId: string;
+  sequenceNumber: number;
+}
+
 export async function joinWaitlist(
   transaction: Transaction,
   tournamentId: string,
@@ -63,20 +68,31 @@ export async function clearWaitlist(
   return entries.map(({userId}) => userId);
 }
 
+/** Puts a user back at the position that they held. */
+export async function restoreWaitlistEntry(
+  {sql}: Transaction,
+  tournamentId: string,
+  {userId, sequenceNumber}: WaitlistEntry,
+): Promise<void> {
+  await sql`
+    insert into waitlist_entries (tournament_id, sequence_number, user_id) overriding system value
+    values (${tournamentId}, ${sequenceNumber}, ${userId})`;
+}
+
 /**
  * Gives each free seat of a locked tournament to the next in line. It runs in the transaction that frees the
- * seat, so nobody else ever sees that seat free.
+ * seat, so nobody else ever sees that seat free. Returns the promoted entries.
  */
 export async function promoteFromWaitlist(
   transaction: Transaction,
   tournament: Tournament,
-): Promise<void> {
+): Promise<WaitlistEntry[]> {
   const {sql, now} = transaction;
   if (!isWaitlistOpen(tournament, now)) {
-    return;
+    return [];
   }
-  const entries = await sql<{userId: string}[]>`
-    select user_id from waitlist_entries
+  const entries = await sql<WaitlistEntry[]>`
+    select user_id, sequence_number from waitlist_entries
     where tournament_id = ${tournament.id}
     order by sequence_number
     limit (select capacity - registered_count from tournaments where id = ${tournament.id})`;
@@ -89,4 +105,5 @@ export async function promoteFromWaitlist(
     tournamentId: tournament.id,
     userIds,
   });
+  return entries;
 }

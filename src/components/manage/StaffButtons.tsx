@@ -12,7 +12,7 @@ import {IconButton} from '../IconButton';
 
 interface StaffButtonsProps {
   tournament: TournamentSummary;
-  onOpenMenu: () => void;
+  onOpenMenu?: () => void;
 }
 
 /** The club staff's actions on a tournament, for a parent that lays them out in a row. */
@@ -54,12 +54,14 @@ export function StaffButtons({
           onPress={() => navigation.navigate('Scanner', {tournamentId})}
         />
       )}
-      <IconButton
-        icon={More}
-        iconVariant="Linear"
-        label={t('manage.moreActions')}
-        onPress={onOpenMenu}
-      />
+      {onOpenMenu && (
+        <IconButton
+          icon={More}
+          iconVariant="Linear"
+          label={t('manage.moreActions')}
+          onPress={onOpenMenu}
+        />
+      )}
     </>
   );
 }

@@ -9,7 +9,6 @@ export type FloorSheet =
         | 'byName'
         | 'byCode'
         | 'newcomer'
-        | 'lateRegistration'
         | 'tables'
         | 'finalTable'
         | 'balance'
@@ -25,6 +24,7 @@ interface FloorContextValue extends FloorActions {
   sheet: FloorSheet | null;
   openSheet: (sheet: FloorSheet) => void;
   closeSheet: () => void;
+  openTournamentForm: () => void;
   /** Closes the sheet at once. A failure shows as a toast. */
   closeAndRun: (command: FloorCommand) => void;
 }

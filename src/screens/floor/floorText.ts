@@ -5,6 +5,7 @@ import type {Seat} from '@finalka/domain/floor/seats';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
 import {t} from 'i18next';
+import type {RequestError} from '../../services/ApiClient';
 import {
   formatClubDate,
   formatClubTime,
@@ -75,6 +76,21 @@ export function describePlayer(player: FloorPlayer): string {
     player.reentryCount > 0 &&
       t('floor.player.reentryCount', {count: player.reentryCount}),
   ]);
+}
+
+/** What staff can do about a rejected check-in or walk-in. */
+export function findAdmissionHint({code}: RequestError): string | undefined {
+  const hasHint =
+    code === 'pass_unknown' ||
+    code === 'pass_wrong_club' ||
+    code === 'pass_cancelled' ||
+    code === 'check_in_closed' ||
+    code === 'tournament_full';
+  return hasHint ? t(`floor.scan.hints.${code}`) : undefined;
+}
+
+export function describeAdmissionError(error: RequestError): string {
+  return [error.message, findAdmissionHint(error)].filter(Boolean).join('. ');
 }
 
 export function describeDoor(tournament: Tournament, now: Date): string {

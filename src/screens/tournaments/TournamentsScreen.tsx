@@ -3,6 +3,7 @@ import CalendarSearch from 'iconsax-react-nativejs/dist/esm/CalendarSearch';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
+import {ClubTodayCard} from '../../components/manage/ClubTodayCard';
 import {PagedList} from '../../components/PagedList';
 import {MainTabScreen} from '../../components/shared/MainTabScreen';
 import {SkeletonList} from '../../components/Skeleton';
@@ -27,7 +28,8 @@ export function TournamentsScreen(): ReactElement {
   const {t} = useTranslation();
   const now = useServerNow();
   const {city, days, buyIn} = useScheduleFilterStore();
-  const homeCity = useCity(useCurrentUser().data?.cityId).data;
+  const user = useCurrentUser().data;
+  const homeCity = useCity(user?.cityId).data;
   const today = toClubTime(
     now,
     (city ?? homeCity)?.timeZone ?? DEFAULT_TIME_ZONE,
@@ -59,6 +61,7 @@ export function TournamentsScreen(): ReactElement {
         )}
         header={
           <>
+            {user?.clubId && <ClubTodayCard clubId={user.clubId} now={now} />}
             <NextPassCard now={now} />
             <ScheduleFilterBar today={today} />
           </>

@@ -24,6 +24,7 @@ const ICON_BY_KIND: Record<AlertKind, {icon: Glyph; tone: Tint}> = {
   cancelled: {icon: CalendarRemove, tone: 'error'},
   final_table: {icon: Cup, tone: 'lime'},
   promoted: {icon: Ticket, tone: 'success'},
+  waitlisted: {icon: TicketExpired, tone: 'warning'},
   walk_in: {icon: TickCircle, tone: 'success'},
   released: {icon: TicketExpired, tone: 'error'},
   seat_change: {icon: ArrowSwapHorizontal, tone: 'violet'},

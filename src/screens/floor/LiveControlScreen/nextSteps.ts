@@ -1,10 +1,13 @@
 import {isFinalTableDrawn} from '@finalka/domain/floor/finalTable';
 import {canFinish} from '@finalka/domain/floor/finish';
-import {isInPlay} from '@finalka/domain/floor/roster';
+import {isCheckedIn, isInPlay} from '@finalka/domain/floor/roster';
 import type {Floor} from '@finalka/domain/floor/schemas';
 import type {Table} from '@finalka/domain/floor/seats';
 import {getTableAdvice} from '@finalka/domain/floor/tables';
-import {hasStarted} from '@finalka/domain/tournaments/status';
+import {
+  hasLateRegistrationEnded,
+  hasStarted,
+} from '@finalka/domain/tournaments/status';
 import {t} from 'i18next';
 import type {FloorSheet} from '../FloorContext';
 
@@ -26,6 +29,23 @@ export function createBreakStep({tableNumber, players}: Table): Step {
   };
 }
 
+export function createBalanceStep({from, to}: {from: Table; to: Table}): Step {
+  return {
+    label: t('floor.tables.balance', {
+      from: from.tableNumber,
+      to: to.tableNumber,
+    }),
+    sheet: {name: 'balance'},
+  };
+}
+
+function isExpectingArrivals({tournament, players}: Floor, now: Date): boolean {
+  return (
+    !hasStarted(tournament, now) ||
+    (!hasLateRegistrationEnded(tournament, now) && !players.every(isCheckedIn))
+  );
+}
+
 /** The most urgent thing that the state of the game calls for. */
 export function findNextStep(floor: Floor, now: Date): Step | null {
   const hasEliminations = floor.players.some(player => player.place !== null);
@@ -33,7 +53,7 @@ export function findNextStep(floor: Floor, now: Date): Step | null {
     return {label: t('floor.finish.title'), sheet: {name: 'finish'}};
   }
   // While the room is still filling, half-empty tables are no reason to close any.
-  const isUnderWay = hasEliminations || hasStarted(floor.tournament, now);
+  const isUnderWay = hasEliminations || !isExpectingArrivals(floor, now);
   const userIds = floor.players.filter(isInPlay).map(player => player.userId);
   const fitsOneTable =
     userIds.length > 1 &&
@@ -48,13 +68,5 @@ export function findNextStep(floor: Floor, now: Date): Step | null {
   if (isUnderWay && tableToBreak) {
     return createBreakStep(tableToBreak);
   }
-  return (
-    balance && {
-      label: t('floor.tables.balance', {
-        from: balance.from.tableNumber,
-        to: balance.to.tableNumber,
-      }),
-      sheet: {name: 'balance'},
-    }
-  );
+  return balance && createBalanceStep(balance);
 }

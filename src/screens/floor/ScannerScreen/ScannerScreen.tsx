@@ -1,11 +1,13 @@
 import {findCheckInError} from '@finalka/domain/floor/door';
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import PlayCircle from 'iconsax-react-nativejs/dist/esm/PlayCircle';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
@@ -53,6 +55,22 @@ function ClubScanner({
   return (
     <Screen
       title={t('floor.scan.title')}
+      headerRight={
+        tournament && (
+          <IconButton
+            icon={PlayCircle}
+            label={t('manage.liveControl')}
+            variant="outline"
+            onPress={() =>
+              navigation.navigate(
+                'LiveControl',
+                {tournamentId: tournament.id},
+                {pop: true},
+              )
+            }
+          />
+        )
+      }
       footer={
         showsScan && (
           <View className="flex-row gap-2">

@@ -5,13 +5,15 @@ import {Button} from '../../../components/Button';
 import {CodeField} from '../../../components/CodeField';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
+import type {RequestError} from '../../../services/ApiClient';
 import {useFloorContext} from '../FloorContext';
+import {describeAdmissionError} from '../floorText';
 
 function CodeForm(): ReactElement {
   const {t} = useTranslation();
   const {runCommand, pendingCommands, closeSheet} = useFloorContext();
   const [typedCode, setTypedCode] = useState('');
-  const [error, setError] = useState<Error | null>(null);
+  const [error, setError] = useState<RequestError | null>(null);
 
   async function submitCode(code: string): Promise<void> {
     setError(null);
@@ -28,7 +30,7 @@ function CodeForm(): ReactElement {
       <CodeField
         label={t('floor.door.codeLabel')}
         value={typedCode}
-        error={error?.message}
+        error={error ? describeAdmissionError(error) : undefined}
         autoFocus
         onChangeText={setTypedCode}
         onComplete={submitCode}

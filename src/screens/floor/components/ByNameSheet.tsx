@@ -11,8 +11,10 @@ import {ListSheet} from '../../../components/ListSheet';
 import {QueryView} from '../../../components/QueryView';
 import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Text} from '../../../components/Text';
+import {showToast} from '../../../components/Toast';
 import {useWalkInCandidates} from '../../../hooks/useFloor';
 import {useFloorContext} from '../FloorContext';
+import {describeAdmissionError} from '../floorText';
 import {useStableRows} from '../hooks/useStableRows';
 import {PlayerStatusTag} from './PlayerStatusTag';
 
@@ -26,8 +28,15 @@ interface Arrival extends Person {
 
 export function ByNameSheet(): ReactElement {
   const {t} = useTranslation();
-  const {floor, sheet, openSheet, closeSheet, runCommand, pendingCommands} =
-    useFloorContext();
+  const {
+    floor,
+    sheet,
+    openSheet,
+    closeSheet,
+    openTournamentForm,
+    runCommand,
+    pendingCommands,
+  } = useFloorContext();
   const {id, registeredCount, capacity} = floor.tournament;
   const isOpen = sheet?.name === 'byName';
   const [searchText, setSearchText] = useState('');
@@ -62,10 +71,14 @@ export function ByNameSheet(): ReactElement {
 
   async function admitArrival({userId, player}: Arrival): Promise<void> {
     if (
-      await runCommand({
-        name: player ? 'checkInByName' : 'admitWalkIn',
-        userId,
-      })
+      await runCommand(
+        {
+          name: player ? 'checkInByName' : 'admitWalkIn',
+          userId,
+        },
+        error =>
+          showToast({tone: 'error', message: describeAdmissionError(error)}),
+      )
     ) {
       handleClose();
     }
@@ -110,16 +123,21 @@ export function ByNameSheet(): ReactElement {
         maxLength: MAX_SEARCH_LENGTH,
       }}
       header={
-        <Text
-          variant="caption"
-          tone={registeredCount < capacity ? 'secondary' : 'warning'}>
-          {t(
-            registeredCount < capacity
-              ? 'floor.door.seatsTaken'
-              : 'floor.door.full',
-            {registeredCount, capacity},
-          )}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="caption"
+            tone={registeredCount < capacity ? 'secondary' : 'warning'}
+            className="flex-1">
+            {t('floor.door.seatsTaken', {registeredCount, capacity})}
+          </Text>
+          <Button
+            label={t('floor.door.addSeats')}
+            variant="text"
+            size="small"
+            className="-mr-3.5"
+            onPress={openTournamentForm}
+          />
+        </View>
       }
       items={arrivals}
       getKey={arrival => `${arrival.userId}:${arrival.player !== null}`}

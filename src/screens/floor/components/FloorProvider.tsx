@@ -1,6 +1,7 @@
 import {eliminatePlayer} from '@finalka/domain/floor/places';
 import {findPlayer, isInPlay} from '@finalka/domain/floor/roster';
 import type {ActionResult, Floor} from '@finalka/domain/floor/schemas';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {
   useFloorActions,
@@ -32,6 +33,7 @@ export function FloorProvider({
   onResult,
   children,
 }: FloorProviderProps): ReactElement {
+  const navigation = useNavigation();
   const {runCommand, pendingCommands} = useFloorActions(
     floor.tournament.id,
     onResult,
@@ -47,6 +49,11 @@ export function FloorProvider({
     void runCommand(command);
   }
 
+  function openTournamentForm(): void {
+    setSheet(null);
+    navigation.navigate('TournamentForm', {tournamentId: floor.tournament.id});
+  }
+
   return (
     <FloorContext
       value={{
@@ -56,6 +63,7 @@ export function FloorProvider({
         sheet,
         openSheet: setSheet,
         closeSheet: () => setSheet(null),
+        openTournamentForm,
         closeAndRun,
       }}>
       {children}

@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
-import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow} from '../../../../components/ListRow';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
-import {describeDoor} from '../../floorText';
+import {LateRegistrationRow} from './LateRegistrationRow';
 
 export function LogLinkRow({
   tournamentId,
@@ -37,8 +36,7 @@ export function LogLinkRow({
 
 export function FloorMenu(): ReactElement {
   const {t} = useTranslation();
-  const now = useServerNow();
-  const {floor, openSheet, closeSheet} = useFloorContext();
+  const {floor, openSheet, closeSheet, openTournamentForm} = useFloorContext();
   const {tournament, seating, players} = floor;
   return (
     <View>
@@ -48,12 +46,7 @@ export function FloorMenu(): ReactElement {
         subtitle={t('floor.door.subtitle')}
         onPress={() => openSheet({name: 'byName'})}
       />
-      <ListRow
-        icon={Clock}
-        title={t('floor.late.title')}
-        subtitle={describeDoor(tournament, now)}
-        onPress={() => openSheet({name: 'lateRegistration'})}
-      />
+      <LateRegistrationRow />
       <ListRow
         icon={Category}
         title={t('floor.tables.formTitle')}
@@ -74,6 +67,12 @@ export function FloorMenu(): ReactElement {
           playerCount: players.filter(player => player.finalTable).length,
         })}
         onPress={() => openSheet({name: 'finalTable'})}
+      />
+      <ListRow
+        icon={Edit2}
+        title={t('manage.form.editTitle')}
+        subtitle={t('floor.editHint')}
+        onPress={openTournamentForm}
       />
       <LogLinkRow tournamentId={tournament.id} onLeave={closeSheet} />
       <ListRow

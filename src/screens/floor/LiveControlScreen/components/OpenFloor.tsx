@@ -7,6 +7,7 @@ import {BoardLinkButton} from '../../../../components/live/BoardLinkButton';
 import {ClockControl} from '../../../../components/live/ClockControl';
 import {ExportButtons} from '../../../../components/live/ExportButtons';
 import {Screen} from '../../../../components/Screen';
+import {ScreenBannerProvider} from '../../../../components/ScreenBanner';
 import {Sheet} from '../../../../components/Sheet';
 import type {ApiQuery} from '../../../../hooks/useApi';
 import {FloorProvider} from '../../components/FloorProvider';
@@ -16,7 +17,6 @@ import {BalanceSheet} from './BalanceSheet';
 import {FinalTableSheet} from './FinalTableSheet';
 import {FinishSheet} from './FinishSheet';
 import {FloorMenu} from './FloorMenu';
-import {LateRegistrationSheet} from './LateRegistrationSheet';
 import {MoveSheet} from './MoveSheet';
 import {PlayerSheet} from './PlayerSheet';
 import {ReseatSheet} from './ReseatSheet';
@@ -54,50 +54,52 @@ export function OpenFloor({floor, query}: OpenFloorProps): ReactElement {
 
   return (
     <FloorProvider floor={floor} onResult={setLastResult}>
-      <Screen
-        title={tournament.title}
-        headerRight={<BoardLinkButton tournamentId={tournament.id} />}
-        body="fixed"
-        isWide={isWide}
-        footer={
-          <View className={isWide ? 'flex-row gap-5' : 'gap-2'}>
-            <View className={isWide ? 'flex-1' : ''}>
-              <UndoBar lastResult={lastResult} />
+      {/* The offline banner would push the rows down, so UndoBar reports a lost connection instead. */}
+      <ScreenBannerProvider value={null}>
+        <Screen
+          title={tournament.title}
+          headerRight={<BoardLinkButton tournamentId={tournament.id} />}
+          body="fixed"
+          isWide={isWide}
+          footer={
+            <View className={isWide ? 'flex-row gap-5' : 'gap-2'}>
+              <View className={isWide ? 'flex-1' : ''}>
+                <UndoBar lastResult={lastResult} />
+              </View>
+              <View className={isWide ? 'w-80' : ''}>
+                <ActionBar hasMenuButton={!isWide} />
+              </View>
             </View>
-            <View className={isWide ? 'w-80' : ''}>
-              <ActionBar hasMenuButton={!isWide} />
+          }>
+          {isWide ? (
+            <View className="flex-1 flex-row">
+              <View className="z-10 -mr-5 flex-1">
+                <RosterList query={query} />
+              </View>
+              <View className="flex-1">
+                <TableList query={query} />
+              </View>
+              <View className="mr-5 w-80">
+                <ScrollView contentContainerClassName="gap-3 pb-4 pt-2">
+                  {clock}
+                  <Card className="py-1.5">
+                    <FloorMenu />
+                  </Card>
+                  <ExportButtons tournament={tournament} />
+                </ScrollView>
+              </View>
             </View>
-          </View>
-        }>
-        {isWide ? (
-          <View className="flex-1 flex-row">
-            <View className="z-10 -mr-5 flex-1">
-              <RosterList query={query} />
-            </View>
-            <View className="flex-1">
-              <TableList query={query} />
-            </View>
-            <View className="mr-5 w-80">
-              <ScrollView contentContainerClassName="gap-3 pb-4 pt-2">
-                {clock}
-                <Card className="py-1.5">
-                  <FloorMenu />
-                </Card>
-                <ExportButtons tournament={tournament} />
-              </ScrollView>
-            </View>
-          </View>
-        ) : (
-          <RosterList query={query} header={clock} includesTables />
-        )}
-      </Screen>
+          ) : (
+            <RosterList query={query} header={clock} includesTables />
+          )}
+        </Screen>
+      </ScreenBannerProvider>
       <MenuSheet />
       <PlayerSheet />
       <MoveSheet />
       <BalanceSheet />
       <ReseatSheet />
       <TablesSheet />
-      <LateRegistrationSheet />
       <FinalTableSheet />
       <FinishSheet />
     </FloorProvider>

@@ -2,7 +2,6 @@ import {isReentryOpen, listFreePlaces} from '@finalka/domain/floor/places';
 import {findPlayer} from '@finalka/domain/floor/roster';
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import ArrowRotateLeft from 'iconsax-react-nativejs/dist/esm/ArrowRotateLeft';
-import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +15,8 @@ import {formatPlace} from '../../../../utils/format';
 import {useFloorContext} from '../../FloorContext';
 import {describePlayer, formatZonedTime, joinDetails} from '../../floorText';
 import {getRosterGroup} from '../../rosterGroups';
+import {AbsentActions} from './AbsentActions';
+import {MoveRow} from './MoveRow';
 import {PlaceForm} from './PlaceForm';
 
 interface PlayerProps {
@@ -24,20 +25,14 @@ interface PlayerProps {
 
 function InPlayActions({player}: PlayerProps): ReactElement {
   const {t} = useTranslation();
-  const {floor, openSheet, closeAndRun} = useFloorContext();
+  const {floor, closeAndRun} = useFloorContext();
   const {userId} = player;
   const nextPlace = listFreePlaces(floor).at(-1) ?? 1;
   return (
     <>
       <View>
         <PlaceForm player={player} />
-        {floor.seating && (
-          <ListRow
-            icon={ArrowSwapHorizontal}
-            title={t('floor.player.move')}
-            onPress={() => openSheet({name: 'move', userId})}
-          />
-        )}
+        {floor.seating && <MoveRow player={player} />}
         <ListRow
           icon={UserRemove}
           title={t('floor.player.checkOut')}
@@ -82,27 +77,6 @@ function OutActions({player}: PlayerProps): ReactElement {
           onPress={() => closeAndRun({name: 'reenterPlayer', userId})}
         />
       )}
-    </>
-  );
-}
-
-function AbsentActions({player: {userId}}: PlayerProps): ReactElement {
-  const {t} = useTranslation();
-  const {closeAndRun} = useFloorContext();
-  return (
-    <>
-      <ListRow
-        icon={UserRemove}
-        isDestructive
-        title={t('floor.player.release')}
-        subtitle={t('floor.player.releaseHint')}
-        trailing={null}
-        onPress={() => closeAndRun({name: 'releaseAbsentPlayer', userId})}
-      />
-      <Button
-        label={t('floor.player.checkIn')}
-        onPress={() => closeAndRun({name: 'checkInByName', userId})}
-      />
     </>
   );
 }

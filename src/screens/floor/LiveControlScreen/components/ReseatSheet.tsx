@@ -1,11 +1,14 @@
 import {findPlayer} from '@finalka/domain/floor/roster';
+import {isRegistrationOpen} from '@finalka/domain/registrations/rules';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button';
+import {Notice} from '../../../../components/Notice';
 import {Sheet} from '../../../../components/Sheet';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
+import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext, type FloorSheet} from '../../FloorContext';
 import {formatSeat} from '../../floorText';
 
@@ -14,6 +17,7 @@ export function ReseatSheet(): ReactElement {
   const {t} = useTranslation();
   const {floor, sheet, closeSheet, runCommand, pendingCommands} =
     useFloorContext();
+  const now = useServerNow();
   const [completedSheet, setCompletedSheet] = useState<FloorSheet | null>(null);
   const reseat = sheet?.name === 'reseat' ? sheet : null;
   const tableNumber = reseat?.tableNumber;
@@ -72,6 +76,13 @@ export function ReseatSheet(): ReactElement {
         aria-live="polite">
         {isCompleted ? t('floor.tables.reseated') : pendingHint}
       </Text>
+      {reseat?.tableNumber === null &&
+        isRegistrationOpen(floor.tournament, now) && (
+          <Notice
+            tone="warning"
+            message={t('floor.finalTable.endsRegistration')}
+          />
+        )}
       {players.map(player => {
         const seat = formatSeat(player);
         return (

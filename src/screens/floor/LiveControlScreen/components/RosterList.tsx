@@ -35,7 +35,8 @@ export function RosterList({
   includesTables = false,
 }: RosterListProps): ReactElement {
   const {t} = useTranslation();
-  const {floor, runCommand, pendingCommands, openSheet} = useFloorContext();
+  const {floor, runCommand, pendingCommands, sheet, openSheet} =
+    useFloorContext();
   const now = useServerNow();
   const countGroup = (group: RosterGroup): number =>
     floor.players.filter(player => getRosterGroup(player) === group).length;
@@ -45,7 +46,13 @@ export function RosterList({
   }));
   const [isTablesChipOn, setIsTablesChipOn] = useState(false);
   const showsTables = includesTables && isTablesChipOn;
-  const players = useStableRows(floor, filter);
+  // The reseat sheet covers the list, so a new filter can safely drop the rows of eliminated players.
+  const isReseating = sheet?.name === 'reseat';
+  const rowFilter = useMemo(
+    () => ({...filter, isReseating}),
+    [filter, isReseating],
+  );
+  const players = useStableRows(floor, rowFilter);
   const tables = useMemo(
     () => (showsTables ? listTables(floor) : null),
     [floor, showsTables],

@@ -4,12 +4,13 @@ import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizo
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../../../components/Button';
 import {EmptyState} from '../../../../components/EmptyState';
-import {Notice} from '../../../../components/Notice';
 import {QueryList} from '../../../../components/QueryList';
 import {SectionHeader} from '../../../../components/SectionHeader';
 import type {ApiQuery} from '../../../../hooks/useApi';
 import {useFloorContext} from '../../FloorContext';
+import {createBalanceStep} from '../nextSteps';
 import {TableCard} from './TableCard';
 
 export function NoTables(): ReactElement {
@@ -47,20 +48,19 @@ export function TableTools(): ReactElement | null {
           onPress: () => openSheet({name: 'tables'}),
         }}
       />
-      {balance && (
-        <Notice
-          tone="warning"
-          icon={ArrowSwapHorizontal}
-          message={t('floor.tables.unbalanced', {
-            from: balance.from.tableNumber,
-            to: balance.to.tableNumber,
-          })}
-          action={{
-            label: t('floor.tables.pickPlayer'),
-            onPress: () => openSheet({name: 'balance'}),
-          }}
-        />
-      )}
+      {/* Always rendered, so that the tables below stay where they are. */}
+      <Button
+        label={
+          balance
+            ? createBalanceStep(balance).label
+            : t('floor.tables.balanced')
+        }
+        icon={ArrowSwapHorizontal}
+        variant="tonal"
+        size="medium"
+        disabled={!balance}
+        onPress={() => openSheet({name: 'balance'})}
+      />
     </>
   );
 }

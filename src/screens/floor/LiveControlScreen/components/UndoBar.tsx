@@ -1,10 +1,13 @@
 import type {ActionResult} from '@finalka/domain/floor/schemas';
+import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button';
+import {Icon} from '../../../../components/Icon';
 import {Spinner} from '../../../../components/Spinner';
 import {Text} from '../../../../components/Text';
+import {useIsOnline} from '../../../../hooks/useAppStatus';
 import {useUndoFloorAction} from '../../../../hooks/useFloor';
 import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
@@ -25,14 +28,18 @@ export function UndoBar({
     floor: {tournament},
     pendingCommands,
   } = useFloorContext();
+  const isOnline = useIsOnline();
   const undo = useUndoFloorAction();
   const entry = lastResult?.entry;
   const isUndone =
     undo.isSuccess && undo.variables.params.entryId === entry?.id;
   const isSaving = pendingCommands.length > 0;
-  const canUndo = entry && !isUndone && !isSaving;
+  const canUndo = entry && !isUndone && !isSaving && isOnline;
 
   function getMessage(): string {
+    if (!isOnline) {
+      return t('floor.offline');
+    }
     if (isSaving) {
       return t('floor.saving');
     }
@@ -48,11 +55,12 @@ export function UndoBar({
 
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-2xl border border-line bg-raised px-4">
+      {!isOnline && <Icon icon={CloudCross} tone="warning" />}
       <Text
         role="status"
         aria-live="polite"
         variant="small"
-        tone={canUndo ? 'primary' : 'secondary'}
+        tone={canUndo || !isOnline ? 'primary' : 'secondary'}
         numberOfLines={2}
         className="min-w-0 flex-1">
         {getMessage()}

@@ -20,6 +20,7 @@ import type {RequestError} from '../../../../services/ApiClient';
 import {formatClubDate} from '../../../../utils/format';
 import {
   describeDoorOpening,
+  findAdmissionHint,
   formatSeat,
   formatZonedTime,
   joinDetails,
@@ -43,12 +44,14 @@ function describeOffline(): Verdict {
   };
 }
 
-function describeRejection({code, message, details}: RequestError): Verdict {
+function describeRejection(error: RequestError): Verdict {
+  const {code, message, details} = error;
   const pass = passSummarySchema.safeParse(details).data;
   const verdict: Verdict = {
     tint: 'error',
     icon: CloseCircle,
     title: message,
+    hint: findAdmissionHint(error),
     pass,
   };
   if (code === 'already_checked_in' && pass?.checkedInAt) {
@@ -59,14 +62,6 @@ function describeRejection({code, message, details}: RequestError): Verdict {
   }
   if (code === 'check_in_too_early' && pass) {
     return {...verdict, hint: describeDoorOpening(pass)};
-  }
-  if (
-    code === 'pass_unknown' ||
-    code === 'pass_wrong_club' ||
-    code === 'pass_cancelled' ||
-    code === 'check_in_closed'
-  ) {
-    return {...verdict, hint: t(`floor.scan.hints.${code}`)};
   }
   return code === 'no_connection' ? describeOffline() : verdict;
 }
