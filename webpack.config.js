@@ -6,7 +6,7 @@ const HtmlPlugin = require('html-webpack-plugin');
 const CssExtractPlugin = require('mini-css-extract-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const {DefinePlugin} = require('webpack');
-const {GenerateSW} = require('workbox-webpack-plugin');
+const {InjectManifest} = require('workbox-webpack-plugin');
 
 const COMPRESSIBLE_FILES = /\.(js|css|json|svg)$/;
 
@@ -30,18 +30,12 @@ const createCompressionPlugins = () => [
 ];
 
 const createServiceWorkerPlugin = () =>
-  new GenerateSW({
-    exclude: [/\.(gz|br|txt)$/, /^service-worker/],
-    importScripts: ['/service-worker-events.js'],
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    // Activation deletes the previous release's files, which an open tab may still load.
-    skipWaiting: false,
+  new InjectManifest({
+    swSrc: './service-worker.js',
+    exclude: [/\.(gz|br|txt)$/],
     dontCacheBustURLsMatching: /^\/?assets\//,
     // Workbox leaves a larger file out with only a warning, and the app would not start offline.
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|legal|ping|health|\.well-known)\b/],
   });
 
 module.exports = (_env, {mode = 'production'} = {}) => {
@@ -70,7 +64,7 @@ module.exports = (_env, {mode = 'production'} = {}) => {
     resolve: {
       alias: {'react-native$': 'react-native-web'},
       // Libraries keep their browser code in `.web.js` files.
-      extensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
+      extensions: ['.web.js', '.js', '.ts', '.tsx', '.json'],
     },
     module: {
       rules: [
@@ -84,6 +78,16 @@ module.exports = (_env, {mode = 'production'} = {}) => {
           test: /\.(js|tsx?)$/,
           exclude: {and: [/node_modules/], not: UNCOMPILED_PACKAGES},
           loader: 'babel-loader',
+          options: {
+            // In any other environment the worklets plugin adds a stack trace and a source map
+            // to each worklet, which only a phone reads.
+            envName: 'production',
+            // Unlike webpack's cache, this one serves both modes and survives edits to this file.
+            cacheDirectory: path.join(__dirname, '.cache/babel'),
+            cacheCompression: false,
+            babelrc: false,
+            browserslistConfigFile: false,
+          },
         },
         {
           test: /\.css$/,
@@ -108,6 +112,18 @@ module.exports = (_env, {mode = 'production'} = {}) => {
         : []),
     ],
     optimization: {
+      splitChunks: {
+        cacheGroups: {
+          // A release that changes only the app leaves this file in the browser's cache.
+          libraries: {
+            name: 'libraries',
+            chunks: 'initial',
+            test: /node_modules/,
+          },
+          // Without it, each lazy screen has its own copy of the components that it uses.
+          shared: {name: 'shared', chunks: 'async', minChunks: 2},
+        },
+      },
       minimizer: [
         new MinimizerPlugin({
           minify: MinimizerPlugin.esbuildMinify,

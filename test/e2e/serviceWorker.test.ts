@@ -1,7 +1,7 @@
 import {cp, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {test as base, expect} from './fixtures';
+import {test as base, expect, startWebServer} from './fixtures';
 
 const BUILD_URL = new URL('../../dist/web', import.meta.url);
 
@@ -21,7 +21,7 @@ const test = base.extend({
 
 async function replaceInFile(
   filePath: string,
-  pattern: RegExp,
+  pattern: string,
   replacement: string,
 ) {
   await writeFile(
@@ -30,10 +30,45 @@ async function replaceInFile(
   );
 }
 
-async function openControlledPage(openApp) {
-  const page = await openApp(null, '/', {serviceWorkers: 'allow'});
+async function openControlledPage(openApp, serverUrl = undefined) {
+  const page = await openApp(null, '/', {serverUrl, serviceWorkers: 'allow'});
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+  // Chromium postpones a new worker's activation while the old one handles requests.
+  await page.waitForLoadState('networkidle');
   return page;
+}
+
+/** Publishes a release without the map's chunk, and waits until it controls `page`. Returns the chunk's path. */
+async function publishRelease(page, webDirectory) {
+  const workerPath = path.join(webDirectory, 'service-worker.js');
+  const [chunkEntry, chunkPath] = (await readFile(workerPath, 'utf8')).match(
+    /\{'revision':null,'url':'(\/assets\/map\.\w+\.js)'\},/,
+  );
+  await rm(path.join(webDirectory, chunkPath));
+  await replaceInFile(workerPath, chunkEntry, '');
+  await replaceInFile(workerPath, "','url':'/index.html", 'next$&');
+  await replaceInFile(
+    path.join(webDirectory, 'index.html'),
+    '<title>',
+    '<meta name="next">$&',
+  );
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        navigator.serviceWorker.oncontrollerchange = () => resolve(null);
+        navigator.serviceWorker.ready.then(registration =>
+          registration.update(),
+        );
+      }),
+  );
+  return chunkPath;
+}
+
+function fetchStatus(page, filePath) {
+  return page.evaluate(
+    async url => (await fetch(url, {cache: 'no-store'})).status,
+    filePath,
+  );
 }
 
 test("the service worker leaves the server's own pages alone", async ({
@@ -46,36 +81,55 @@ test("the service worker leaves the server's own pages alone", async ({
   }
 });
 
-test('a new release takes over only after the open tab closes', async ({
+test('a new tab gets a new release while an old tab is open', async ({
   serverOptions: {webDirectory},
   openApp,
 }) => {
-  const page = await openControlledPage(openApp);
-  const context = page.context();
-  await replaceInFile(
-    path.join(webDirectory, 'index.html'),
-    /<title>/,
-    '<meta name="next">$&',
-  );
-  await replaceInFile(
-    path.join(webDirectory, 'service-worker.js'),
-    /index\.html",revision:"/,
-    '$&next',
-  );
-  const [nextWorker] = await Promise.all([
-    context.waitForEvent('serviceworker'),
-    page.evaluate(async () => (await navigator.serviceWorker.ready).update()),
-  ]);
-  const getNextWorkerState = () =>
-    nextWorker.evaluate(() => self.serviceWorker.state);
-  await expect.poll(getNextWorkerState).toBe('installed');
+  const oldPage = await openControlledPage(openApp);
+  await publishRelease(oldPage, webDirectory);
 
-  await page.reload();
-  await expect(page.locator('meta[name=next]')).toHaveCount(0);
+  const newPage = await oldPage.context().newPage();
+  await newPage.goto('/');
 
-  await page.close();
-  await expect.poll(getNextWorkerState).toBe('activated');
-  const nextPage = await context.newPage();
-  await nextPage.goto('/');
-  await expect(nextPage.locator('meta[name=next]')).toHaveCount(1);
+  await expect(newPage.locator('meta[name=next]')).toHaveCount(1);
+});
+
+test("an old release's files stay until its tabs close", async ({
+  serverOptions: {webDirectory},
+  openApp,
+}) => {
+  const oldPage = await openControlledPage(openApp);
+  const chunkPath = await publishRelease(oldPage, webDirectory);
+  const newPage = await oldPage.context().newPage();
+  await newPage.goto('/');
+  expect(await fetchStatus(oldPage, chunkPath)).toBe(200);
+
+  await Promise.all([oldPage.close(), newPage.close()]);
+  const lastPage = await oldPage.context().newPage();
+  await lastPage.goto('/');
+  await expect.poll(() => fetchStatus(lastPage, chunkPath)).toBe(404);
+});
+
+test('a changed MAP_TILE_URL reaches the cached page without a release', async ({
+  openApp,
+}) => {
+  const firstServer = await startWebServer();
+  const page = await openControlledPage(openApp, firstServer.url);
+  await firstServer.close();
+  const restartedServer = await startWebServer({
+    environment: {
+      PORT: new URL(firstServer.url).port,
+      MAP_TILE_URL: 'https://tiles.finalka.test/{z}/{x}/{y}.png',
+    },
+  });
+
+  try {
+    await expect
+      .poll(
+        async () => (await page.reload()).headers()['content-security-policy'],
+      )
+      .toContain('https://tiles.finalka.test');
+  } finally {
+    await restartedServer.close();
+  }
 });
