@@ -26,6 +26,8 @@ if (!(await hasDatabase(DATABASE_NAME))) {
   await createDatabase(DATABASE_NAME);
 }
 
+console.log('Building the app. The first build takes about a minute.');
+
 // The API has a process of its own, so that a server edit does not restart webpack.
 const apiProcess = spawn(
   process.execPath,
@@ -56,6 +58,8 @@ const compiler = webpack({
   entry: './dev/app/index.web.tsx',
   name: 'dev',
   devtool: 'eval-cheap-module-source-map',
+  stats: 'errors-warnings',
+  infrastructureLogging: {level: 'warn'},
 });
 const webServer = new WebpackDevServer(
   {
@@ -82,5 +86,7 @@ const webServer = new WebpackDevServer(
 );
 await Promise.all([webServer.start(), waitUntilHealthy(apiUrl)]);
 webServer.middleware?.waitUntilValid(() =>
-  console.log(`Finalka is running at ${publicUrl}`),
+  console.log(
+    `Finalka is running at ${publicUrl}\nTest logins and sign-in codes are on its dev panel.`,
+  ),
 );

@@ -11,9 +11,10 @@ import {App} from '../../App';
 import type {Device} from '../../src/device/types/device';
 import {createDevDevice} from './createDevDevice';
 import {createDevServerClient} from './createDevServerClient';
-import {useDevStore} from './devStore';
+import {openPanel, useDevStore} from './devStore';
 import {DevPanel} from './panel/DevPanel';
 import {PANEL_WIDTH} from './panel/parts';
+import {SignInHint} from './panel/SignInHint';
 
 const APP_COLUMN_WIDTH = 450;
 /** From this window width, the panel fits in the margin beside the centred app. */
@@ -32,15 +33,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: '42%',
     right: 0,
-    width: 16,
-    paddingVertical: 8,
+    width: 20,
+    paddingVertical: 12,
     borderTopLeftRadius: 8,
     borderBottomLeftRadius: 8,
     backgroundColor: '#5454a9',
   },
   handleText: {
     color: '#ffffff',
-    fontSize: 9,
+    fontSize: 11,
     fontWeight: '700',
     textAlign: 'center',
   },
@@ -66,6 +67,7 @@ export function DevShell({
   return (
     <View style={styles.shell}>
       {app}
+      <SignInHint />
       {isPanelOpen ? (
         <View style={styles.drawer}>
           <DevPanel
@@ -78,7 +80,8 @@ export function DevShell({
           role="button"
           aria-label="Dev panel"
           style={styles.handle}
-          onPress={() => useDevStore.setState({isPanelOpen: true})}>
+          hitSlop={12}
+          onPress={openPanel}>
           <Text style={styles.handleText}>{'D\nE\nV'}</Text>
         </Pressable>
       )}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Device, NetworkMonitor} from '../../src/device/types/device';
 import type {Coordinates} from '../../src/device/types/map';
 import type {QrScannerProps} from '../../src/device/types/scanner';
+import {usePositionStore} from '../../src/store/positionStore';
 import {useDevStore} from './devStore';
 import {FakeQrScanner} from './fakes/FakeQrScanner';
 
@@ -43,6 +44,13 @@ export function createDevDevice(device: Device): Device {
       ? device.getCurrentPosition()
       : FAKE_POSITIONS[location];
   }
+
+  // The Clubs tab reads the position only on mount, so a later switch is applied here.
+  useDevStore.subscribe(async (state, previousState) => {
+    if (state.location !== previousState.location) {
+      usePositionStore.setState({position: await getCurrentPosition()});
+    }
+  });
 
   return {
     ...device,

@@ -4,6 +4,7 @@ import {createServerClient} from '../../src/services/createServerClient';
 import type {PushGateway} from '../../src/services/PushGateway';
 import type {ServerClient} from '../../src/services/ServerClient';
 import type {SocketClient} from '../../src/services/SocketClient';
+import {createCodeTrackingApi} from './createCodeTrackingApi';
 import {useDevStore} from './devStore';
 import {createTimerPushGateway} from './fakes/createTimerPushGateway';
 
@@ -72,7 +73,7 @@ export function createDevServerClient(serverUrl: string): ServerClient {
   const {api, socket, push} = createServerClient(serverUrl);
   return {
     serverUrl,
-    api: createSwitchedApi(api),
+    api: createSwitchedApi(createCodeTrackingApi(api, serverUrl)),
     socket: createSwitchedSocket(socket),
     push: createSwitchedPush(push, createTimerPushGateway(api)),
   };

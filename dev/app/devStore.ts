@@ -8,6 +8,8 @@ export interface DevState {
   location: 'device' | 'kazan' | 'denied';
   /** The pass in front of the fake camera. */
   heldPassToken: string | null;
+  /** The code that this device requested last, until it is used. */
+  oneTimeCode: string | null;
 }
 
 export const useDevStore = create<DevState>(() => ({
@@ -17,4 +19,13 @@ export const useDevStore = create<DevState>(() => ({
   usesTimerPush: false,
   location: 'device',
   heldPassToken: null,
+  oneTimeCode: null,
 }));
+
+export function openPanel(): void {
+  useDevStore.setState({isPanelOpen: true});
+}
+
+export function closePanel(): void {
+  useDevStore.setState({isPanelOpen: false});
+}

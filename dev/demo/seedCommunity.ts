@@ -10,7 +10,7 @@ import type {DemoClub, DemoPeople} from './seedPeople';
 const MESSAGE_INTERVAL_MS = 9 * MINUTE_MS;
 const REVIEW_INTERVAL_MS = 6 * DAY_MS;
 
-async function postMessage(
+export async function postMessage(
   context: ServerContext,
   club: DemoClub,
   sender: DemoUser,
@@ -41,13 +41,13 @@ async function seedClubPosts(
     await postMessage(
       rewindClock(context, ageMs),
       club,
-      pickItem(club.regulars, 1 + (index % 2)),
+      index % 2 === 0 ? club.admin : pickItem(club.regulars, index),
       text,
     );
   }
 }
 
-/** Reviews, chats, and work for the moderator: a report and a club request. */
+/** Reviews and a conversation in each club. */
 export async function seedCommunity(
   context: ServerContext,
   {clubs}: DemoPeople,
@@ -55,18 +55,4 @@ export async function seedCommunity(
   await Promise.all(
     clubs.map((club, index) => seedClubPosts(context, club, index)),
   );
-
-  const club = pickItem(clubs, 1);
-  const messageId = await postMessage(
-    context,
-    club,
-    pickItem(club.regulars, 9),
-    content.spam,
-  );
-  await callHandler(context, pickItem(club.regulars, 1), 'reportContent', {
-    body: {kind: 'message', contentId: messageId, reason: 'spam'},
-  });
-  await callHandler(context, pickItem(club.regulars, 5), 'requestClub', {
-    body: content.pendingClub,
-  });
 }

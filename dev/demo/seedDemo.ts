@@ -1,8 +1,11 @@
 import type {ServerContext} from '../../server/src/context';
+import {seedAlerts} from './seedAlerts';
 import {seedCommunity} from './seedCommunity';
 import {seedHistory} from './seedHistory';
+import {seedModeration} from './seedModeration';
 import {seedPeople} from './seedPeople';
 import {seedSchedule} from './seedSchedule';
+import {seedSeasons} from './seedSeasons';
 
 export async function isDemoSeeded({sql}: ServerContext): Promise<boolean> {
   const rows = await sql`select from users limit 1`;
@@ -21,9 +24,12 @@ async function eraseAllData({sql}: ServerContext): Promise<void> {
 export async function seedDemo(context: ServerContext): Promise<void> {
   await eraseAllData(context);
   const people = await seedPeople(context);
-  await seedHistory(context, people.moderator);
+  await seedSeasons(context, people.moderator);
+  await seedHistory(context, people);
+  await seedAlerts(context, people);
   await seedSchedule(context, people);
   await seedCommunity(context, people);
+  await seedModeration(context, people);
   await context.sql`update user_achievements set is_celebrated = true`;
   await context.sql`update alerts set is_acknowledged = true, copy_due_at = null`;
   await context.sql`analyze`;

@@ -1,48 +1,16 @@
-import {
-  addDays,
-  fromClubTime,
-  toClubTime,
-} from '@finalka/domain/common/clubTime';
 import {HOUR_MS, MINUTE_MS} from '@finalka/domain/common/duration';
 import {BUILT_IN_PRESETS} from '@finalka/domain/live/presets';
 import type {ServerContext} from '../../server/src/context';
 import {pickItem} from '../pickItem';
 import {callHandler, rewindClock, type DemoUser} from './callHandler';
 import content from './content.json';
+import {getClubInstant, publishTournament} from './publishTournament';
 import type {DemoClub, DemoPeople} from './seedPeople';
 
 const START_TIME_STEP_MS = 15 * MINUTE_MS;
 const START_TIMES = ['19:00', '16:00', '20:30', '18:30'];
 const BUY_INS = [1500, 800, 1000, 500, 0, 3000];
 const UPCOMING_COUNT_PER_CLUB = 5;
-
-interface Announcement {
-  title: string;
-  startAt: Date;
-  capacity: number;
-  buyIn: number;
-  players: DemoUser[];
-}
-
-async function publishTournament(
-  context: ServerContext,
-  club: DemoClub,
-  {startAt, players, ...fields}: Announcement,
-): Promise<{id: string}> {
-  const {id} = await callHandler(context, club.admin, 'createTournament', {
-    body: {
-      ...fields,
-      description: content.description,
-      allowsReentry: true,
-      startAt: startAt.toISOString(),
-      lateRegEndAt: new Date(startAt.getTime() + 2 * HOUR_MS).toISOString(),
-    },
-  });
-  for (const player of players) {
-    await callHandler(context, player, 'register', {params: {id}});
-  }
-  return {id};
-}
 
 function getRoundedTime({clock}: ServerContext, offsetMs: number): Date {
   return new Date(
@@ -67,8 +35,9 @@ async function startTournament(
     buyIn: 800,
     players,
   });
-  for (const player of players) {
-    await callHandler(earlierContext, club.admin, 'checkInByName', {
+  for (const [index, player] of players.entries()) {
+    const arrivalContext = rewindClock(context, (60 - index) * MINUTE_MS);
+    await callHandler(arrivalContext, club.admin, 'checkInByName', {
       params,
       body: {userId: player.id},
     });
@@ -81,16 +50,16 @@ async function seedUpcomingTournaments(
   club: DemoClub,
   clubIndex: number,
 ): Promise<void> {
-  const {timeZone} = context.cities.get(club.cityId);
-  const today = toClubTime(context.clock.now(), timeZone).day;
   for (let index = 0; index < UPCOMING_COUNT_PER_CLUB; index += 1) {
     const variant = clubIndex + index + 1;
-    const day = addDays(today, 1 + 2 * index + (clubIndex % 2));
+    const dayOffset = 1 + 2 * index + (clubIndex % 2);
     await publishTournament(rewindClock(context, 3 * HOUR_MS), club, {
       title: pickItem(content.titles, variant),
-      startAt: fromClubTime(
-        {day, time: pickItem(START_TIMES, variant)},
-        timeZone,
+      startAt: getClubInstant(
+        context,
+        club,
+        dayOffset,
+        pickItem(START_TIMES, variant),
       ),
       capacity: 27 + 9 * (variant % 3),
       buyIn: pickItem(BUY_INS, variant),

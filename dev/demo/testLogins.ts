@@ -15,21 +15,21 @@ export const TEST_LOGINS = {
   newcomer: {
     contact: '+79000000003',
     name: 'Белая Пешка',
-    description: 'Player who has never won',
+    description: 'Player in the game of 8, with no wins',
   },
   firstAdmin: {
     contact: 'admin@finalka.test',
     name: 'Марат Галеев',
-    description: 'Admin of «Пятая улица»',
+    description: 'Admin of «Пятая улица», with live games of 8 and 4',
   },
   secondAdmin: {
     contact: 'admin2@finalka.test',
     name: 'Ольга Ветрова',
-    description: 'Admin of «Баттон»',
+    description: 'Admin of «Баттон», with a running clock and tables',
   },
   moderator: {
     contact: MODERATOR_CONTACT,
     name: 'Вера Соколова',
-    description: 'Moderator',
+    description: 'Moderator, with requests and reports',
   },
 } satisfies Record<string, TestLogin>;

@@ -7,8 +7,8 @@ import {TEST_LOGINS} from '../demo/testLogins';
 import type {FakeSender} from '../fakes/FakeSender';
 import type {PanelPass} from '../panelApi';
 
-const OUTBOX_MESSAGE_COUNT = 4;
-const PASS_COUNT = 12;
+const OUTBOX_MESSAGE_COUNT = 30;
+const PASS_COUNT = 5;
 
 export function registerPanelRoutes(
   {app, context}: Server,

@@ -1,8 +1,9 @@
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type {QrScannerProps} from '../../../src/device/types/scanner';
 import {useDevStore} from '../devStore';
+import {panelStyles} from '../panel/parts';
 
 const FRAME_INTERVAL_MS = 200;
 
@@ -29,7 +30,11 @@ export function FakeQrScanner({
     <View
       className="flex-1 items-center justify-center"
       style={{backgroundColor: isTorchOn ? '#55575c' : '#232529'}}>
-      {token && <QRCode value={token} size={140} quietZone={16} />}
+      {token ? (
+        <QRCode value={token} size={140} quietZone={16} />
+      ) : (
+        <Text style={panelStyles.hint}>Choose a pass on the dev panel</Text>
+      )}
     </View>
   );
 }

@@ -5,12 +5,29 @@ import {useDevStore} from '../devStore';
 import {PanelButton, PanelSection, panelStyles} from './parts';
 import {usePolledList} from './usePolledList';
 
-export function CameraSection({serverUrl}: {serverUrl: string}): ReactElement {
+interface CameraSectionProps {
+  serverUrl: string;
+  onPassHeld: () => void;
+}
+
+export function CameraSection({
+  serverUrl,
+  onPassHeld,
+}: CameraSectionProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const passes = usePolledList<PanelPass>(
     `${serverUrl}/dev/passes?q=${encodeURIComponent(searchText)}`,
   );
   const heldPassToken = useDevStore(state => state.heldPassToken);
+
+  function togglePass(token: string): void {
+    if (token === heldPassToken) {
+      useDevStore.setState({heldPassToken: null});
+      return;
+    }
+    useDevStore.setState({heldPassToken: token});
+    onPassHeld();
+  }
 
   return (
     <PanelSection title="Hold a pass before the camera (newest first)">
@@ -28,11 +45,7 @@ export function CameraSection({serverUrl}: {serverUrl: string}): ReactElement {
           label={playerName}
           hint={`${tournamentTitle} · ${clubName} · ${state}`}
           isSelected={token === heldPassToken}
-          onPress={() =>
-            useDevStore.setState({
-              heldPassToken: token === heldPassToken ? null : token,
-            })
-          }
+          onPress={() => togglePass(token)}
         />
       ))}
     </PanelSection>

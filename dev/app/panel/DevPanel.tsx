@@ -2,7 +2,7 @@ import axios from 'axios';
 import {useTransition, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {setSession} from '../../../src/store/sessionStore';
-import {useDevStore} from '../devStore';
+import {closePanel, useDevStore} from '../devStore';
 import {CameraSection} from './CameraSection';
 import {LoginSection} from './LoginSection';
 import {OutboxSection} from './OutboxSection';
@@ -11,12 +11,8 @@ import {SwitchSection} from './SwitchSection';
 
 interface DevPanelProps {
   serverUrl: string;
-  /** A panel that covers the app closes after a test login. */
+  /** A panel that covers the app closes once a login or a pass is chosen. */
   isCoveringApp: boolean;
-}
-
-function closePanel(): void {
-  useDevStore.setState({isPanelOpen: false});
 }
 
 export function DevPanel({
@@ -31,26 +27,30 @@ export function DevPanel({
     await axios.post(`${serverUrl}/dev/demo`, {});
   }
 
+  function revealApp(): void {
+    if (isCoveringApp) {
+      closePanel();
+    }
+  }
+
   return (
     <ScrollView
       role="complementary"
       aria-label="Dev panel"
+      keyboardShouldPersistTaps="handled"
       style={panelStyles.panel}
       contentContainerStyle={panelStyles.content}>
       <View style={panelStyles.row}>
-        <PanelButton label="Hide the dev panel" onPress={closePanel} />
+        <PanelButton label="Hide the panel" onPress={closePanel} />
         <PanelButton
           label={isReseeding ? 'Reseeding…' : 'Reseed the demo'}
           onPress={() => isReseeding || startReseeding(reseedDemo)}
         />
       </View>
-      <OutboxSection serverUrl={serverUrl} />
-      <LoginSection
-        serverUrl={serverUrl}
-        onSignedIn={() => isCoveringApp && closePanel()}
-      />
       <SwitchSection />
-      <CameraSection serverUrl={serverUrl} />
+      <LoginSection serverUrl={serverUrl} onSignedIn={revealApp} />
+      <CameraSection serverUrl={serverUrl} onPassHeld={revealApp} />
+      <OutboxSection serverUrl={serverUrl} />
     </ScrollView>
   );
 }

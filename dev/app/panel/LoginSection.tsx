@@ -2,6 +2,7 @@ import axios from 'axios';
 import type {ReactElement} from 'react';
 import {setSession, type Session} from '../../../src/store/sessionStore';
 import type {TestLogin} from '../../panelApi';
+import {useDevStore} from '../devStore';
 import {PanelButton, PanelSection} from './parts';
 import {usePolledList} from './usePolledList';
 
@@ -22,6 +23,7 @@ export function LoginSection({
       contact,
     });
     setSession(response.data);
+    useDevStore.setState({oneTimeCode: null});
     onSignedIn();
   }
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 import {useDevStore} from '../devStore';
 import {PanelButton, PanelSection, panelStyles} from './parts';
 
@@ -10,7 +10,7 @@ const SWITCHES = [
 ] as const;
 
 const LOCATIONS = [
-  ['device', 'Real location'],
+  ['device', 'Real'],
   ['kazan', 'In Kazan'],
   ['denied', 'Denied'],
 ] as const;
@@ -29,6 +29,7 @@ export function SwitchSection(): ReactElement {
           />
         ))}
       </View>
+      <Text style={panelStyles.hint}>Location</Text>
       <View style={panelStyles.row}>
         {LOCATIONS.map(([location, label]) => (
           <PanelButton
