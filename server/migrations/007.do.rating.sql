@@ -64,7 +64,7 @@ create table standings (
   sort_key bytea not null
     generated always as (build_sort_key(points, wins, played, user_created_at, user_id)) stored,
   primary key (user_id, season_id)
-);
+) with (autovacuum_vacuum_scale_factor = 0.002); -- Frequent vacuums keep a rank's count index-only.
 create index on standings (season_id, sort_key);
 create index on standings (city_id, season_id, sort_key);
 

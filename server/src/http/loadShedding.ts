@@ -2,6 +2,7 @@ import underPressure from '@fastify/under-pressure';
 import {ApiError} from '@finalka/domain/api/errors';
 import type {FastifyInstance} from 'fastify';
 import {getHeapStatistics} from 'node:v8';
+import {waitForBatch} from './waitForBatch';
 
 const MAX_HEAP_SHARE = 0.85;
 
@@ -23,6 +24,7 @@ export function createConcurrencyLimit(
     }
     pendingCount += 1;
     try {
+      await waitForBatch();
       return await task();
     } finally {
       pendingCount -= 1;

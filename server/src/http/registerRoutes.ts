@@ -6,6 +6,7 @@ import {ApiError} from '@finalka/domain/api/errors';
 import {routes, type RouteName, type Routes} from '@finalka/domain/api/routes';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
+import * as z from 'zod';
 import type {Caller} from '../auth/accessTokens';
 import type {ServerContext} from '../context';
 import {hasAccess, loadActor} from './access';
@@ -27,6 +28,17 @@ type UntypedHandler = (
 ) => Promise<unknown>;
 
 const BEARER_PREFIX = /^Bearer /i;
+
+/** A compiled schema gives the same results several times faster. */
+function compileSchemas(route: RouteDefinition): RouteDefinition {
+  const {params, query, response} = route;
+  return {
+    ...route,
+    params: params && z.compile(params),
+    query: query && z.compile(query),
+    response: response && z.compile(response),
+  };
+}
 
 /** Serves the route table: access control, input validation, then the handler and its response schema. */
 export function registerRoutes(
@@ -119,6 +131,9 @@ export function registerRoutes(
 
   app.decorateRequest('actor', null);
   for (const name of Object.keys(routes) as RouteName[]) {
-    registerRoute(routes[name], handlers[name] as UntypedHandler);
+    registerRoute(
+      compileSchemas(routes[name]),
+      handlers[name] as UntypedHandler,
+    );
   }
 }

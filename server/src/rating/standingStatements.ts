@@ -53,8 +53,8 @@ function buildPageStatement(shape: PageShape): string {
       ? 'row_number() over (order by sort_key)'
       : selectConsecutiveRank(shape.hasCity ? 'city' : 'national');
   const ranksFromPage = shape.hasCity
-    ? `${selectScatteredRank()} as rank, ${rankInScope} as city_rank from ${PAGE_WITH_PREVIOUS_ROWS}`
-    : `${rankInScope} as rank, null as city_rank from page`;
+    ? `(${selectScatteredRank()})::integer as rank, (${rankInScope})::integer as city_rank from ${PAGE_WITH_PREVIOUS_ROWS}`
+    : `(${rankInScope})::integer as rank, null as city_rank from page`;
   // With the row count as a parameter, PostgreSQL would plan the statement again on every call.
   return `
     with page as (${selectFromPosition(shape)} limit ${shape.rowCount})

@@ -1,5 +1,3 @@
-import {accountRoutes} from '@finalka/domain/account/routes';
-import {buildRoutePath} from '@finalka/domain/api/definitions';
 import type {Language} from '@finalka/domain/common/language';
 import {DELETED_PLAYER_NAME} from '@finalka/domain/common/person';
 import type {
@@ -8,6 +6,7 @@ import type {
   StandingsQuery,
 } from '@finalka/domain/rating/schemas';
 import * as z from 'zod';
+import {PHOTO_URL_PREFIX} from '../account/personColumns';
 import type {ServerContext} from '../context';
 import {decodeCursor, encodeCursor} from '../database/pagination';
 import {
@@ -38,8 +37,7 @@ function toStanding(
     seasonId,
     userId: row.userId,
     displayName: row.displayName ?? DELETED_PLAYER_NAME[language],
-    photoUrl:
-      row.photoId && buildRoutePath(accountRoutes.getPhoto, {id: row.photoId}),
+    photoUrl: row.photoId && PHOTO_URL_PREFIX + row.photoId,
     cityId: row.cityId,
     city: row.cityId === null ? null : cities.get(row.cityId).name,
     points: row.points,

@@ -7,21 +7,26 @@ import {
   matchAfterCursor,
   matchSchedule,
   selectSummaryColumns,
+  toSummary,
+  type SummaryRow,
 } from '../tournaments/schedule';
 
 export async function listWaitlistedTournaments(
-  {sql, clock}: ServerContext,
+  {sql, clock, cities}: ServerContext,
   userId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<TournamentSummary>> {
-  const rows = await sql<TournamentSummary[]>`
+  const rows = await sql<SummaryRow[]>`
     select ${selectSummaryColumns(sql)}
     from waitlist_entries
     join tournaments on tournaments.id = waitlist_entries.tournament_id
     join clubs on clubs.id = tournaments.club_id
-    join cities on cities.id = tournaments.city_id
     where user_id = ${userId} and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
     order by tournaments.start_at, tournaments.id
     ${limitToPage(sql, limit)}`;
-  return buildPage(rows, limit, getSortKey);
+  return buildPage(
+    rows.map(row => toSummary(cities, row)),
+    limit,
+    getSortKey,
+  );
 }

@@ -8,7 +8,6 @@ import {
 } from '@finalka/domain/common/schemas';
 import type {Pass} from '@finalka/domain/registrations/pass';
 import type {Registration} from '@finalka/domain/registrations/schemas';
-import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {ServerContext} from '../context';
@@ -19,6 +18,8 @@ import {
   matchAfterCursor,
   matchSchedule,
   selectSummaryColumns,
+  toSummary,
+  type SummaryRow,
 } from '../tournaments/schedule';
 
 const participantSortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -41,19 +42,18 @@ export async function listParticipants(
 }
 
 export async function listPasses(
-  {sql, clock}: ServerContext,
+  {sql, clock, cities}: ServerContext,
   userId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Pass>> {
   const rows = await sql<
-    (TournamentSummary & Registration & {registrationId: string})[]
+    (SummaryRow & Registration & {registrationId: string})[]
   >`
     select ${selectSummaryColumns(sql)}, registrations.id as registration_id,
       tournament_id, user_id, token, state, checked_in_at, final_table, place, points
     from registrations
     join tournaments on tournaments.id = registrations.tournament_id
     join clubs on clubs.id = tournaments.club_id
-    join cities on cities.id = tournaments.city_id
     where user_id = ${userId} and state in ('registered', 'checked_in') and points is null
       and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
     order by tournaments.start_at, tournaments.id
@@ -61,7 +61,7 @@ export async function listPasses(
   const passes = rows.map(row => ({
     ...row,
     id: row.registrationId,
-    tournament: row,
+    tournament: toSummary(cities, row),
   }));
   return buildPage(passes, limit, pass => getSortKey(pass.tournament));
 }

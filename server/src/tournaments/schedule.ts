@@ -18,10 +18,13 @@ import * as z from 'zod';
 import type {ServerContext} from '../context';
 import type {Queryable, SqlFragment} from '../database/connect';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
+import type {CityDirectory} from '../system/cities';
 
 const MAX_UTC_OFFSET_MS = 12 * HOUR_MS;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+export type SummaryRow = Omit<TournamentSummary, 'city' | 'timeZone'>;
 
 export function getSortKey({
   startAt,
@@ -30,13 +33,21 @@ export function getSortKey({
   return [startAt, id];
 }
 
-/** The columns of `TournamentSummary`, for a query that joins `clubs` and `cities`. */
+/** The columns of `SummaryRow`, for a query that joins `clubs`. */
 export function selectSummaryColumns(sql: Queryable): SqlFragment {
   return sql`
     tournaments.id, tournaments.club_id, clubs.name as club_name, tournaments.city_id,
-    cities.name as city, cities.time_zone, tournaments.title, tournaments.start_at,
+    tournaments.title, tournaments.start_at,
     tournaments.late_reg_end_at, tournaments.capacity, tournaments.buy_in, tournaments.status,
     tournaments.registered_count`;
+}
+
+export function toSummary(
+  cities: CityDirectory,
+  row: SummaryRow,
+): TournamentSummary {
+  const {name, timeZone} = cities.get(row.cityId);
+  return Object.assign(row, {city: name, timeZone});
 }
 
 /** The bound on `start_at` is implied by the one on `late_reg_end_at`, and lets an index scan start there. */
@@ -79,34 +90,42 @@ function buildFilters(
 }
 
 export async function listSchedule(
-  {sql, clock}: ServerContext,
+  {sql, clock, cities}: ServerContext,
   query: ScheduleQuery,
 ): Promise<Page<TournamentSummary>> {
-  const rows = await sql<TournamentSummary[]>`
+  // PostgreSQL skips the left join unless a day filter refers to it.
+  const rows = await sql<SummaryRow[]>`
     select ${selectSummaryColumns(sql)}
     from tournaments
     join clubs on clubs.id = tournaments.club_id
-    join cities on cities.id = tournaments.city_id
+    left join cities on cities.id = tournaments.city_id
     where ${matchSchedule(sql, clock.now())} and ${buildFilters(sql, query)}
     order by tournaments.start_at, tournaments.id
     ${limitToPage(sql, query.limit)}`;
-  return buildPage(rows, query.limit, getSortKey);
+  return buildPage(
+    rows.map(row => toSummary(cities, row)),
+    query.limit,
+    getSortKey,
+  );
 }
 
 export async function listPastClubTournaments(
-  {sql, clock}: ServerContext,
+  {sql, clock, cities}: ServerContext,
   clubId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<TournamentSummary>> {
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  const rows = await sql<TournamentSummary[]>`
+  const rows = await sql<SummaryRow[]>`
     select ${selectSummaryColumns(sql)}
     from tournaments
     join clubs on clubs.id = tournaments.club_id
-    join cities on cities.id = tournaments.city_id
     where tournaments.club_id = ${clubId} and not (${matchSchedule(sql, clock.now())})
       ${sortKey ? sql`and (tournaments.start_at, tournaments.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by tournaments.start_at desc, tournaments.id desc
     ${limitToPage(sql, limit)}`;
-  return buildPage(rows, limit, getSortKey);
+  return buildPage(
+    rows.map(row => toSummary(cities, row)),
+    limit,
+    getSortKey,
+  );
 }
