@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Check} from './glyphs';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -33,6 +34,8 @@ export function Checkbox({
   error,
   disabled,
 }: CheckboxProps): ReactElement {
+  useAnnouncement(error);
+
   return (
     <View>
       <Pressable

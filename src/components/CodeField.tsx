@@ -1,15 +1,28 @@
 import {useId, useState, type ReactElement, type Ref} from 'react';
-import {TextInput, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {
   FieldFrame,
   getFieldBorderClass,
   type FieldProps,
 } from './internal/FieldFrame';
+import {NativeInput} from './internal/NativeInput';
 import {Text} from './Text';
 
 const CODE_LENGTH = 6;
 const CODE_IN_TEXT = /\d{3}[\s-]?\d{3}(?!\d)/;
+
+const styles = StyleSheet.create({
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    fontSize: 16,
+    color: 'transparent',
+    // iOS sends no touches to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+  },
+});
 
 interface CodeFieldProps extends FieldProps {
   value: string;
@@ -67,8 +80,7 @@ export function CodeField({
             </View>
           ))}
         </View>
-        {/* iOS sends no touches to a view whose opacity is 0.01 or less. */}
-        <TextInput
+        <NativeInput
           ref={ref}
           aria-label={label}
           aria-invalid={Boolean(field.error)}
@@ -81,7 +93,7 @@ export function CodeField({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="absolute h-full w-full text-base text-transparent opacity-[0.02]"
+          style={styles.input}
         />
       </View>
     </FieldFrame>

@@ -1,19 +1,9 @@
-import {
-  useContext,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
-import {useDevice} from '../device/DeviceContext';
 import {useColorSchemeName, useThemeColors} from '../hooks/useThemeColors';
 import {getFieldBorderClass} from './internal/FieldFrame';
-import {SheetContext} from './internal/SheetContext';
-
-type NativeInputProps = TextInputProps & {ref?: Ref<TextInput>};
+import {NativeInput, type NativeInputProps} from './internal/NativeInput';
 
 export interface InputProps extends NativeInputProps {
   /** The accessible name. */
@@ -23,7 +13,6 @@ export interface InputProps extends NativeInputProps {
   trailing?: ReactNode;
 }
 
-// SheetTextInput is not registered with NativeWind, so it takes styles instead of classes.
 const inputStyles = StyleSheet.create({
   base: {
     flex: 1,
@@ -36,11 +25,6 @@ const inputStyles = StyleSheet.create({
   },
   multiline: {minHeight: 120, textAlignVertical: 'top'},
 });
-
-function SheetInput(props: NativeInputProps): ReactElement {
-  const {SheetTextInput} = useDevice();
-  return <SheetTextInput {...props} />;
-}
 
 /** A bordered text input without a visible label. Forms use `TextField`. */
 export function Input({
@@ -57,9 +41,6 @@ export function Input({
   const colors = useThemeColors();
   const scheme = useColorSchemeName();
   const [isFocused, setIsFocused] = useState(false);
-  const NativeInput: ComponentType<NativeInputProps> = useContext(SheetContext)
-    ? SheetInput
-    : TextInput;
 
   return (
     <View

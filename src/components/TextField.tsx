@@ -28,6 +28,8 @@ export function TextField({
       <Input
         aria-describedby={messageId}
         accessibilityHint={props.error ?? hint}
+        // iOS scrolls a multiline field's caret above the keyboard only when the field itself does not scroll.
+        scrollEnabled={false}
         {...props}
       />
     </FieldFrame>

@@ -3,6 +3,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import {Linking} from 'react-native';
 import {getSession} from '../store/sessionStore';
 import {authScreens} from './auth/screens';
 import {STACK_SCREENS} from './screens';
@@ -15,6 +16,8 @@ export function createLinking(
 
   return {
     prefixes: ['finalka://', serverUrl],
+    // The default drops the link when a phone takes more than 150 ms to report it.
+    getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(path, config) {
       pendingPath = getSession()?.hasProfile ? '/' : path;
       return getStateFromPath(path, config);

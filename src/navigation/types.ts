@@ -49,7 +49,7 @@ export interface ScreenDefinition<Name extends ScreenName> {
 }
 
 export type ScreenTable<ParamList> = {
-  [Name in keyof ParamList & ScreenName]?: ScreenDefinition<Name>;
+  [Name in keyof ParamList & ScreenName]: ScreenDefinition<Name>;
 };
 
 declare global {

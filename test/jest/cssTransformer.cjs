@@ -1,2 +1,2 @@
-// Jest does not turn classes into styles, so a stylesheet compiles to an empty module.
+// The screen tests register the compiled classes themselves, so a stylesheet is an empty module.
 module.exports = {process: () => ({code: ''})};

@@ -1,26 +1,11 @@
-import {NavigationContainer} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {QueryClientProvider} from '@tanstack/react-query';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import i18next from 'i18next';
-import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {ClubChatScreen} from '../../src/screens/chat/ClubChatScreen';
-import {createQueryClient} from '../../src/services/queryCache';
-import {ServerClientProvider} from '../../src/services/ServerClient';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useChatStore} from '../../src/store/chatStore';
-import {setSession} from '../../src/store/sessionStore';
-import english from '../../translations/en';
-import {createFakeSocketClient} from '../fakes/createFakeSocketClient';
+import {createId, MESSAGE, USER} from '../fakes/records';
+import {createPage, RESPONSES} from '../fakes/responses';
+import {advanceTime, renderApp} from './support/renderApp';
 
-const Stack = createNativeStackNavigator();
-const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
-const CHAT = {
-  channelId: 'channel',
-  clubId: 'club',
-  clubName: 'Fifth Street',
-  timeZone: 'Europe/Moscow',
-  blockedUserIds: ['blocked'],
-};
+const BLOCKED_USER_ID = createId(99);
+const CHAT = {...RESPONSES.getClubChat, blockedUserIds: [BLOCKED_USER_ID]};
 
 let socket;
 let history;
@@ -30,23 +15,12 @@ const getSendFrames = () =>
 const getShownTexts = () =>
   screen.queryAllByText(/^Text/).map(text => text.props.children);
 
-async function advanceTime(durationMs = 50) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function storeMessage(text, fields = {}) {
   const sequence = history.length + 1;
   history.unshift({
-    id: `message-${sequence}`,
-    channelId: CHAT.channelId,
+    ...MESSAGE,
+    id: createId(100 + sequence),
     sequence,
-    revision: 0,
-    clientId: null,
-    senderId: 'anna',
-    senderName: 'Anna',
-    senderPhotoUrl: null,
-    state: 'visible',
-    sentAt: '2030-03-01T09:00:00.000Z',
     text,
     ...fields,
   });
@@ -55,7 +29,7 @@ function storeMessage(text, fields = {}) {
 
 function storeSentMessage() {
   const [{text, clientId}] = getSendFrames();
-  return storeMessage(text, {senderId: 'me', clientId});
+  return storeMessage(text, {senderId: USER.id, clientId});
 }
 
 async function emitFrame(frame) {
@@ -75,36 +49,10 @@ async function sendText(text) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  i18next.addResourceBundle('en', 'translation', english);
-  await i18next.changeLanguage('en');
-  setSession({userId: 'me'});
-  useChatStore.setState(useChatStore.getInitialState());
-  socket = createFakeSocketClient();
   history = [];
-  const getResponses = () => ({
-    getClubChat: CHAT,
-    listMessages: {items: [...history], nextCursor: null},
-  });
-  const api = {call: async name => getResponses()[name] ?? null};
-  render(
-    <ServerClientProvider value={{serverUrl: '', api, socket}}>
-      <QueryClientProvider client={createQueryClient()}>
-        <SafeAreaInsetsContext value={INSETS}>
-          <NavigationContainer>
-            <Stack.Navigator screenOptions={{headerShown: false}}>
-              <Stack.Screen
-                name="ClubChat"
-                component={ClubChatScreen}
-                initialParams={{clubId: CHAT.clubId}}
-              />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </SafeAreaInsetsContext>
-      </QueryClientProvider>
-    </ServerClientProvider>,
-  );
-  await advanceTime();
+  ({socket} = await renderApp(`clubs/${CHAT.clubId}/chat`, {
+    responses: {getClubChat: CHAT, listMessages: () => createPage(...history)},
+  }));
   await emitFrame({type: 'joined'});
 });
 
@@ -167,7 +115,7 @@ test('messages missed during a gap appear before those that follow it', async ()
 });
 
 test("a blocked sender's message is not shown", async () => {
-  await emitFrame(storeMessage('Text 1', {senderId: 'blocked'}));
+  await emitFrame(storeMessage('Text 1', {senderId: BLOCKED_USER_ID}));
   await emitFrame(storeMessage('Text 2'));
   expect(getShownTexts()).toEqual(['Text 2']);
 });

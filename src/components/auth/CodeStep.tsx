@@ -7,6 +7,7 @@ import type {ComponentType, ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useBackPress} from '../../hooks/useBackPress';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import type {RequestError} from '../../services/ApiClient';
 import {Button} from '../Button';
@@ -44,6 +45,7 @@ export function CodeStep({
     name: 'code',
   });
   const {isSubmitting} = form.formState;
+  useBackPress(onChangeContact);
 
   // Unlike `field.onChange`, this does not report a half-typed code as an error.
   function setCode(code: string): void {

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Text} from '../Text';
 
 export interface FieldProps {
@@ -36,6 +37,8 @@ export function FieldFrame({
   className,
   children,
 }: FieldFrameProps): ReactElement {
+  useAnnouncement(error);
+
   return (
     <View className={twMerge('gap-1', className)}>
       {label ? (

@@ -6,7 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {Modal} from 'react-native';
+import {Keyboard, Modal} from 'react-native';
 import {create} from 'zustand';
 import {ToastHost} from '../Toast';
 import {
@@ -49,10 +49,12 @@ function useIsPresented(isOpen: boolean): boolean {
 
   useEffect(() => {
     // The store is read again because a sibling may have started closing in this commit.
-    if (isOpen && useClosingSheetCount.getState() === 0) {
+    if (isOpen && !isPresented && useClosingSheetCount.getState() === 0) {
+      // A sheet ignores a keyboard that opened before it, and would appear behind it.
+      Keyboard.dismiss();
       setIsPresented(true);
     }
-  }, [closingSheetCount, isOpen]);
+  }, [closingSheetCount, isOpen, isPresented]);
 
   return isPresented;
 }

@@ -46,7 +46,7 @@ export function ClockSteps({
           label={t('live.control.subtractMinute')}
           variant="subtle"
           size="medium"
-          className="grow"
+          className="shrink grow"
           onPress={() =>
             sendCommand({type: 'adjust', seconds: -ADJUSTMENT_SECONDS})
           }
@@ -55,7 +55,7 @@ export function ClockSteps({
           label={t('live.control.addMinute')}
           variant="subtle"
           size="medium"
-          className="grow"
+          className="shrink grow"
           onPress={() =>
             sendCommand({type: 'adjust', seconds: ADJUSTMENT_SECONDS})
           }

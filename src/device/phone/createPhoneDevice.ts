@@ -6,6 +6,7 @@ import {buildRouteUrl} from '../shared/routeUrl';
 import type {Device} from '../types/device';
 import {createPhoneNetworkMonitor} from './createPhoneNetworkMonitor';
 import {getCurrentPosition} from './getCurrentPosition';
+import {interceptBackPress} from './interceptBackPress';
 import {KeepAwake} from './KeepAwake';
 import {GoogleMapView} from './map/GoogleMapView';
 import {UnavailableMapView} from './map/UnavailableMapView';
@@ -40,6 +41,7 @@ export function createPhoneDevice({
       Linking.openURL(buildRouteUrl(platform, destination)),
     vibrate,
     openSettings: () => Linking.openSettings(),
+    interceptBackPress,
     DateTimePicker:
       platform === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     KeepAwake,

@@ -45,6 +45,8 @@ export interface Device {
   presentation?: Presentation;
   /** Absent in a browser, where a page cannot open the permission settings. */
   openSettings?: () => Promise<void>;
+  /** Phones only: Android's back button calls `listener` and nothing else. Returns the unsubscribe function. */
+  interceptBackPress?: (listener: () => void) => () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Keeps the screen on while mounted. */
   KeepAwake: ComponentType;

@@ -1,8 +1,10 @@
-import {formatClubDate, formatClubTime} from '../../utils/format';
-
-const DEVICE_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+import {getServerNow} from '../../store/serverClockStore';
+import {formatDay} from '../../utils/format';
+import {toDeviceTime} from '../../utils/toDeviceTime';
 
 /** Moderation spans all clubs, so its instants are shown in the device's zone. */
 export function formatDeviceTime(instant: string): string {
-  return `${formatClubDate(instant, DEVICE_TIME_ZONE)}, ${formatClubTime(instant, DEVICE_TIME_ZONE)}`;
+  const {day, time} = toDeviceTime(instant);
+  const currentYear = String(getServerNow().getFullYear());
+  return `${formatDay(day, day.startsWith(currentYear) ? 'long' : 'year')}, ${time}`;
 }

@@ -67,7 +67,7 @@ function AchievementList({
     <>
       <HeroCard className="gap-3">
         <View className="flex-row items-center justify-between">
-          <Text variant="bodyStrong">
+          <Text variant="bodyStrong" className="shrink">
             {t('players.achievements.collected')}
           </Text>
           <Text variant="title2">

@@ -1,4 +1,4 @@
-import {createFakeNotifications} from '../../../test/support/createFakeNotifications';
+import {createFakeNotifications} from '../../../test/fakes/createFakeNotifications';
 import {useAlertStore} from '../../store/alertStore';
 import {useServerClockStore} from '../../store/serverClockStore';
 import {presentAlert} from './presentAlert';

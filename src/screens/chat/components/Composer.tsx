@@ -6,7 +6,11 @@ import {
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type TextInputKeyPressEvent} from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Input} from '../../../components/Input';
 import {Text} from '../../../components/Text';
@@ -14,11 +18,8 @@ import {setDraft, useChatStore} from '../../../store/chatStore';
 import {getLanguage} from '../../../utils/i18n';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100;
-
-const styles = StyleSheet.create({
-  input: {minHeight: 46, maxHeight: 132},
-  emptyInput: {minHeight: 46, maxHeight: 46},
-});
+const MIN_INPUT_HEIGHT = 46;
+const MAX_INPUT_HEIGHT = 132;
 
 interface ComposerProps {
   channelId: string;
@@ -27,6 +28,7 @@ interface ComposerProps {
 
 export function Composer({channelId, onSend}: ComposerProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const draft = useChatStore(state => state.draftsByChannelId[channelId] ?? '');
   const characterCount = Array.from(draft.trim()).length;
   const validation = messageTextSchema.safeParse(draft, {
@@ -81,7 +83,13 @@ export function Composer({channelId, onSend}: ComposerProps): ReactElement {
           onChangeText={text => setDraft(channelId, text)}
           onKeyPress={handleKeyPress}
           className="flex-1 rounded-3xl bg-raised"
-          style={draft === '' ? styles.emptyInput : styles.input}
+          style={{
+            minHeight: MIN_INPUT_HEIGHT,
+            maxHeight:
+              draft === ''
+                ? MIN_INPUT_HEIGHT * Math.max(1, fontScale)
+                : MAX_INPUT_HEIGHT,
+          }}
         />
         <IconButton
           icon={Send2}

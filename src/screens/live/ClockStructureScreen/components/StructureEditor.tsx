@@ -65,12 +65,12 @@ export function StructureEditor({
             <Button
               label={t('live.editor.keep')}
               variant="outline"
-              className="grow"
+              className="shrink grow"
               onPress={() => openPresetSheet()}
             />
             <Button
               label={t('common.apply')}
-              className="grow"
+              className="shrink grow"
               isLoading={setStructure.isPending}
               onPress={() => saveStructure()}
             />

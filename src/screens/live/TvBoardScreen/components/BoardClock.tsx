@@ -96,7 +96,7 @@ export function BoardClock({
         tone="secondary"
         size={52}
         fullSizeLength={34}
-        className="mt-[12px]">
+        className="pt-[12px]">
         {nextBlinds
           ? t('live.next', {blinds: formatLevel(nextBlinds)})
           : t('live.board.lastLevel')}

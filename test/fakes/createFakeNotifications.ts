@@ -8,6 +8,9 @@ export function createFakeNotifications({
   return {
     scheduled,
     shown,
+    onPress: () => () => undefined,
+    hasPermission: async () => isAllowed,
+    requestPermission: async () => isAllowed,
     async show(notification) {
       if (isAllowed) {
         shown.push(notification);
@@ -22,5 +25,6 @@ export function createFakeNotifications({
     },
     getScheduledIds: async () => [...scheduled.keys()],
     cancel: async id => scheduled.delete(id),
+    cancelAll: async () => scheduled.clear(),
   };
 }
