@@ -15,6 +15,7 @@ import {Icon, type Glyph} from '../../../../components/Icon';
 import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
 import {Text} from '../../../../components/Text';
 import {TINTS, type Tint} from '../../../../constants/themeTones';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../../hooks/useAppStatus';
 import type {RequestError} from '../../../../services/ApiClient';
 import {formatClubDate} from '../../../../utils/format';
@@ -120,6 +121,8 @@ function PassHolder({pass}: {pass: PassSummary}): ReactElement {
 export function ScanResult({scan}: {scan: ScanState}): ReactElement {
   const {tint, icon, title, hint, pass} = describeScan(scan, useIsOnline());
   const {className, tone} = TINTS[tint];
+  useAnnouncement(pass ? `${title}: ${pass.displayName}` : title);
+
   return (
     <View
       role="status"
