@@ -25,6 +25,8 @@ interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
   hasGlow?: boolean;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Called on each scroll event within one screen height of the end. */
+  onEndReached?: () => void;
 }
 
 export function Screen({
@@ -35,6 +37,7 @@ export function Screen({
   hasGlow = false,
   footer,
   isWide,
+  onEndReached,
   ...body
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -44,10 +47,19 @@ export function Screen({
     () => ({
       paddingTop: 8,
       paddingBottom,
-      onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-        setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_FADE_OFFSET),
+      onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+        const {contentOffset, contentSize, layoutMeasurement} =
+          event.nativeEvent;
+        setIsScrolled(contentOffset.y > HEADER_FADE_OFFSET);
+        if (
+          contentOffset.y + 2 * layoutMeasurement.height >=
+          contentSize.height
+        ) {
+          onEndReached?.();
+        }
+      },
     }),
-    [paddingBottom],
+    [paddingBottom, onEndReached],
   );
 
   return (

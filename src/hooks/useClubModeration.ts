@@ -11,8 +11,13 @@ import {CLUB_ROUTES, CLUB_TOURNAMENT_ROUTES} from './useClubs';
 
 export function useModeratedClubs(
   status: ClubStatus,
+  searchText = '',
 ): ApiPagedQuery<'listModeratedClubs'> {
-  return useApiPagedQuery('listModeratedClubs', {query: {status}});
+  return useApiPagedQuery(
+    'listModeratedClubs',
+    {query: {status, q: searchText}},
+    {keepsPreviousData: searchText !== ''},
+  );
 }
 
 export function useModeratedClub(clubId: string): ApiQuery<'getModeratedClub'> {

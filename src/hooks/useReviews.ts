@@ -8,8 +8,13 @@ import {
 
 const REVIEW_ROUTES: RouteName[] = ['listReviews', 'getClub', 'listClubs'];
 
-export function useReviews(clubId: string): ApiPagedQuery<'listReviews'> {
-  return useApiPagedQuery('listReviews', {params: {id: clubId}, query: {}});
+export function useReviews(
+  clubId: string | null,
+): ApiPagedQuery<'listReviews'> {
+  return useApiPagedQuery(
+    'listReviews',
+    clubId ? {params: {id: clubId}, query: {}} : null,
+  );
 }
 
 export function useSaveReview(): ApiMutation<'saveReview'> {

@@ -4,13 +4,14 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertListener} from '../components/alerts/AlertListener';
 import {LanguageSync} from '../components/profile/LanguageSync';
+import {ProfileSync} from '../components/profile/ProfileSync';
 import {AchievementCelebration} from '../components/rating/AchievementCelebration';
 import {PassSync} from '../components/tournaments/PassSync';
 import {useSessionRevocation} from '../hooks/useAuth';
 import {useSocketConnection} from '../hooks/useSocketConnection';
 import {useThemeColors} from '../hooks/useThemeColors';
 import {useServerClient} from '../services/ServerClient';
-import {useSessionStore, type Session} from '../store/sessionStore';
+import {useSessionStore, useUserId, type Session} from '../store/sessionStore';
 import {keepTabsAtRoot} from './keepTabsAtRoot';
 import {createLinking} from './linking';
 import {ScreenBoundary} from './ScreenBoundary';
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
   const {serverUrl} = useServerClient();
   const {page} = useThemeColors();
   const currentPhase = useSessionStore(({session}) => getSessionPhase(session));
+  const userId = useUserId();
   const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
   const theme = useMemo(
     () => ({
@@ -64,10 +66,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      {currentPhase === 'signedIn' && (
+      {currentPhase === 'signedIn' && userId !== undefined && (
         <>
           <AlertListener />
           <PassSync />
+          <ProfileSync userId={userId} />
           <AchievementCelebration />
           <LanguageSync />
         </>

@@ -1,3 +1,4 @@
+import {NotFoundScreen} from '../screens/notFound/NotFoundScreen';
 import {alertScreens} from './alert/screens';
 import {authScreens} from './auth/screens';
 import {chatScreens} from './chat/screens';
@@ -21,4 +22,5 @@ export const STACK_SCREENS = Object.entries({
   ...profileScreens,
   ...ratingScreens,
   ...tournamentScreens,
+  NotFound: {component: NotFoundScreen, path: '*'},
 }) as [ScreenName, ScreenDefinition<ScreenName>][];

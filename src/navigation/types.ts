@@ -21,6 +21,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NotFound: undefined;
 } & AlertParamList &
   AuthParamList &
   ChatParamList &

@@ -100,3 +100,21 @@ test('a second person sees nothing of the first, in either tab', async ({
     ),
   );
 });
+
+test('Profile is readable offline although it was never opened', async ({
+  server,
+  openApp,
+}) => {
+  const player = await createUser(server);
+  const club = await createClub(server);
+  await player.call('addFavourite', {params: {id: club.id}});
+  const page = await openApp(player);
+  await expect.poll(() => readStorage(page)).toContain('listFavouriteClubs');
+  await expect.poll(() => readStorage(page)).toContain('getPlayer');
+
+  await page.route('**/api/**', route => route.abort());
+  await page.goto('/profile');
+
+  await expect(page.getByText('Average place')).toBeVisible();
+  await expect(page.getByText(club.name)).toBeVisible();
+});

@@ -1,7 +1,8 @@
-import {DAY_MS} from '@finalka/domain/common/duration';
+import {DAY_MS, HOUR_MS} from '@finalka/domain/common/duration';
 import {
   CITY_IDS,
   createClub,
+  createLiveTournament,
   createTournament,
   createUser,
   createUsers,
@@ -217,4 +218,23 @@ test('moving the start of a duplicate moves its late registration, past midnight
     startAt: '2090-03-08T13:00:00.000Z',
     lateRegEndAt: '2090-03-08T15:00:00.000Z',
   });
+});
+
+test('a player still in play after late registration opens the live tournament in one tap', async ({
+  server,
+  openApp,
+}) => {
+  const players = await createUsers(server, 2);
+  const tournament = await createLiveTournament(
+    server,
+    await createClub(server),
+    players,
+  );
+  server.clock.advance(5 * HOUR_MS);
+  const page = await openApp(players[0]);
+  await expect(page.getByText('Your tournament · started')).toBeVisible();
+
+  await page.getByRole('button', {name: 'Your tournament'}).click();
+
+  await expect(page).toHaveURL(`/tournaments/${tournament.id}`);
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {
   cityIdQuerySchema,
+  createLineSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
@@ -101,10 +102,12 @@ export const clubRoutes = {
   listModeratedClubs: {
     method: 'GET',
     path: '/moderation/clubs',
-    summary: 'The clubs that have one status, oldest first',
+    summary:
+      'The clubs of one status or, with q, of any status whose name or city matches, oldest first',
     access: 'moderator',
     query: pageQuerySchema.extend({
       status: z.enum(CLUB_STATUSES).default('pending'),
+      q: createLineSchema(0, 100).default(''),
     }),
     response: createPageSchema(clubRequestSchema),
   },

@@ -9,7 +9,7 @@ import {changeClubStatus} from './changeClubStatus';
 import {addFavourite, isFavouriteClub, removeFavourite} from './favourites';
 import {getModeratedClub} from './getModeratedClub';
 import {getVisibleClub} from './getVisibleClub';
-import {listClubsByStatus, listOwnRequests} from './requestLists';
+import {listModeratedClubs, listOwnRequests} from './requestLists';
 import {
   requestClub,
   resubmitClubRequest,
@@ -74,7 +74,7 @@ export const clubModule: ServerModule<typeof clubRoutes> = {
         withdrawClubRequest(transaction, actor.userId, params.id),
       ),
 
-    listModeratedClubs: ({sql}, {query}) => listClubsByStatus(sql, query),
+    listModeratedClubs: ({sql}, {query}) => listModeratedClubs(sql, query),
     getModeratedClub: (context, {params, language}) =>
       getModeratedClub(context, params.id, language),
     approveClub: (context, {actor, params}) =>

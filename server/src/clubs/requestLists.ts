@@ -7,6 +7,7 @@ import {
 } from '@finalka/domain/common/schemas';
 import * as z from 'zod';
 import type {Queryable} from '../database/connect';
+import {matchNameWords} from '../database/matchNameWords';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 import {addRatingSummary, selectClubs, type ClubRow} from './queries';
 
@@ -34,14 +35,23 @@ export async function listOwnRequests(
   return buildRequestPage(rows, limit);
 }
 
-export async function listClubsByStatus(
+export async function listModeratedClubs(
   sql: Queryable,
-  {status, cursor, limit}: PageQuery & {status: ClubStatus},
+  {
+    status,
+    q: searchText,
+    cursor,
+    limit,
+  }: PageQuery & {status: ClubStatus; q: string},
 ): Promise<Page<ClubRequest>> {
+  const condition =
+    searchText === ''
+      ? sql`status = ${status}`
+      : matchNameWords(sql, sql`clubs.name || ' ' || cities.name`, searchText);
   const sortKey = decodeCursor(sortKeySchema, cursor);
   const rows = await sql<ClubRow[]>`
     ${selectClubs(sql)}
-    where status = ${status}
+    where ${condition}
       ${sortKey ? sql`and (created_at, clubs.id) > (${new Date(sortKey[0])}, ${sortKey[1]})` : sql``}
     order by created_at, clubs.id
     ${limitToPage(sql, limit)}`;

@@ -11,6 +11,7 @@ import {selectPersonColumns} from '../account/personColumns';
 import {selectIsModerator} from '../account/queries';
 import type {ServerContext} from '../context';
 import type {Queryable, SqlFragment} from '../database/connect';
+import {matchNameWords} from '../database/matchNameWords';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
 const sortKeySchema = z.tuple([createTextSchema(0, 30), idSchema]);
@@ -22,9 +23,7 @@ function buildSearchCondition(sql: Queryable, searchText: string): SqlFragment {
   if (idSchema.safeParse(searchText).success) {
     return sql`users.id = ${searchText}`;
   }
-  // A tsvector prints as quoted words, 'a' 'b', which becomes the prefix query 'a':* & 'b':*.
-  return sql`extract_name_words(users.display_name) @@
-    (replace(nullif(extract_name_words(${searchText})::text, ''), ' ', ':* & ') || ':*')::tsquery`;
+  return matchNameWords(sql, sql`users.display_name`, searchText);
 }
 
 export async function searchUsers(

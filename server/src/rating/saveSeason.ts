@@ -60,7 +60,6 @@ export async function createSeason(
     moderatorId,
     action: 'create_season',
     targetId: seasonId,
-    note: fields.name,
   });
   return saveSeason(transaction, seasonId, fields);
 }
@@ -81,7 +80,6 @@ export async function updateSeason(
     moderatorId,
     action: 'update_season',
     targetId: seasonId,
-    note: fields.name,
   });
   return saveSeason(transaction, seasonId, fields);
 }

@@ -3,7 +3,7 @@ import type {Review} from '@finalka/domain/reviews/schemas';
 import MessageEdit from 'iconsax-react-nativejs/dist/esm/MessageEdit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useReviews} from '../../hooks/useReviews';
+import type {ApiPagedQuery} from '../../hooks/useApi';
 import {NextPageButton} from '../clubs/NextPageButton';
 import {EmptyState} from '../EmptyState';
 import {ContentActionsSheet} from '../moderation/ContentActionsSheet';
@@ -11,9 +11,16 @@ import {QueryView} from '../QueryView';
 import {RatingSummaryCard} from './RatingSummaryCard';
 import {ReviewCard} from './ReviewCard';
 
-export function ClubReviews({club}: {club: ClubDetail}): ReactElement {
+interface ClubReviewsProps {
+  club: ClubDetail;
+  reviewsQuery: ApiPagedQuery<'listReviews'>;
+}
+
+export function ClubReviews({
+  club,
+  reviewsQuery,
+}: ClubReviewsProps): ReactElement {
   const {t} = useTranslation();
-  const reviewsQuery = useReviews(club.id);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
   const otherReviews =
     reviewsQuery.data?.pages

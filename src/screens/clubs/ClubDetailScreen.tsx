@@ -13,6 +13,7 @@ import {TopTabs} from '../../components/TopTabs';
 import {ClubSchedule} from '../../components/tournaments/ClubSchedule';
 import {invalidateRoutes} from '../../hooks/useApi';
 import {useClub} from '../../hooks/useClubs';
+import {useReviews} from '../../hooks/useReviews';
 import type {ScreenProps} from '../../navigation/types';
 import {ClubActions} from './detail/ClubActions';
 import {ClubHeading} from './detail/ClubHeading';
@@ -29,6 +30,15 @@ export function ClubDetailScreen({
   const queryClient = useQueryClient();
   const clubQuery = useClub(route.params.clubId);
   const selectedTab = TABS.find(tab => tab === route.params.tab) ?? 'schedule';
+  const reviewsQuery = useReviews(
+    selectedTab === 'reviews' ? route.params.clubId : null,
+  );
+
+  function loadMoreReviews(): void {
+    if (reviewsQuery.hasNextPage && !reviewsQuery.isFetchNextPageError) {
+      reviewsQuery.fetchNextPage({cancelRefetch: false});
+    }
+  }
 
   // A saved copy of the club outlives its suspension.
   if (clubQuery.error?.code === 'club_not_found') {
@@ -61,6 +71,7 @@ export function ClubDetailScreen({
           <ClubMainAction club={clubQuery.data} />
         )
       }
+      onEndReached={loadMoreReviews}
       onRefresh={() =>
         invalidateRoutes(queryClient, [
           'getClub',
@@ -85,7 +96,9 @@ export function ClubDetailScreen({
               onChange={tab => navigation.setParams({tab})}
             />
             {selectedTab === 'schedule' && <ClubSchedule clubId={club.id} />}
-            {selectedTab === 'reviews' && <ClubReviews club={club} />}
+            {selectedTab === 'reviews' && (
+              <ClubReviews club={club} reviewsQuery={reviewsQuery} />
+            )}
             {selectedTab === 'leaders' && <ClubLeaders clubId={club.id} />}
           </>
         )}

@@ -1,6 +1,6 @@
 import {CLUB_STATUSES} from '@finalka/domain/clubs/schemas';
 import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
@@ -12,8 +12,11 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
+import {SearchField} from '../../components/SearchField';
 import {useModeratedClubs} from '../../hooks/useClubModeration';
 import type {ScreenProps} from '../../navigation/types';
+
+const MAX_SEARCH_LENGTH = 100;
 
 export function ClubsQueueScreen({
   route,
@@ -22,7 +25,9 @@ export function ClubsQueueScreen({
   const {t} = useTranslation();
   const selectedStatus =
     CLUB_STATUSES.find(status => status === route.params?.status) ?? 'pending';
-  const clubsQuery = useModeratedClubs(selectedStatus);
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+  const clubsQuery = useModeratedClubs(selectedStatus, searchText.trim());
 
   return (
     <Screen
@@ -36,20 +41,29 @@ export function ClubsQueueScreen({
           onPress={() => navigation.navigate('ClubForm')}
         />
       }>
+      <SearchField
+        label={t('clubs.queue.search')}
+        value={searchText}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={setSearchText}
+        className="mx-5 my-1"
+      />
       <PagedList
         query={clubsQuery}
         getKey={club => club.id}
         header={
-          <ChipRow>
-            {CLUB_STATUSES.map(status => (
-              <Chip
-                key={status}
-                label={t(`clubs.queue.filter.${status}`)}
-                isSelected={status === selectedStatus}
-                onPress={() => navigation.setParams({status})}
-              />
-            ))}
-          </ChipRow>
+          !isSearching && (
+            <ChipRow>
+              {CLUB_STATUSES.map(status => (
+                <Chip
+                  key={status}
+                  label={t(`clubs.queue.filter.${status}`)}
+                  isSelected={status === selectedStatus}
+                  onPress={() => navigation.setParams({status})}
+                />
+              ))}
+            </ChipRow>
+          )
         }
         renderItem={club => (
           <Card
@@ -66,7 +80,11 @@ export function ClubsQueueScreen({
         empty={
           <EmptyState
             icon={Buildings2}
-            title={t(`clubs.queue.empty.${selectedStatus}`)}
+            title={t(
+              isSearching
+                ? 'clubs.catalogue.noMatches'
+                : `clubs.queue.empty.${selectedStatus}`,
+            )}
             hint={t('clubs.queue.emptyHint')}
           />
         }

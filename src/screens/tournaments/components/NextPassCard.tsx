@@ -1,12 +1,18 @@
 import {DAY_MS, MINUTE_MS} from '@finalka/domain/common/duration';
+import type {Pass} from '@finalka/domain/registrations/pass';
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
-import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
+import {
+  hasLateRegistrationEnded,
+  hasStarted,
+  isOnSchedule,
+} from '@finalka/domain/tournaments/status';
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ChevronRight} from '../../../components/glyphs';
 import {HeroCard} from '../../../components/HeroCard';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -40,13 +46,24 @@ function formatCountdown(
     : t('tournaments.nextPass.inHoursMinutes', {hours, minutes});
 }
 
+function isPlaying({state, tournament}: Pass, now: Date): boolean {
+  return (
+    state === 'checked_in' &&
+    hasStarted(tournament, now) &&
+    isOnSchedule(tournament, now)
+  );
+}
+
+/** Opens the next pass or, once the player is at the table, the live tournament. */
 export function NextPassCard({now}: {now: Date}): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const pass = usePassStore(({passes}) =>
     passes.find(
-      ({place, tournament}) =>
-        place === null && !hasLateRegistrationEnded(tournament, now),
+      candidate =>
+        candidate.place === null &&
+        (isPlaying(candidate, now) ||
+          !hasLateRegistrationEnded(candidate.tournament, now)),
     ),
   );
   if (!pass) {
@@ -54,10 +71,15 @@ export function NextPassCard({now}: {now: Date}): ReactElement | null {
   }
 
   const {tournament, tournamentId} = pass;
+  const opensPass = !isPlaying(pass, now);
   return (
     <HeroCard
       className="flex-row items-center gap-3"
-      onPress={() => navigation.navigate('Pass', {tournamentId})}>
+      onPress={() =>
+        navigation.navigate(opensPass ? 'Pass' : 'TournamentDetail', {
+          tournamentId,
+        })
+      }>
       <View className="flex-1">
         <Text variant="caption" tone="secondary">
           {joinDetails(
@@ -74,9 +96,15 @@ export function NextPassCard({now}: {now: Date}): ReactElement | null {
       </View>
       <View
         role="img"
-        aria-label={t('tournaments.showQr')}
+        aria-label={t(
+          opensPass ? 'tournaments.showQr' : 'tournaments.pass.openTournament',
+        )}
         className="h-14 w-14 items-center justify-center rounded-full bg-inverse">
-        <Icon icon={ScanBarcode} size={26} tone="onInverse" />
+        <Icon
+          icon={opensPass ? ScanBarcode : ChevronRight}
+          size={26}
+          tone="onInverse"
+        />
       </View>
     </HeroCard>
   );

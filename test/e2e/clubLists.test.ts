@@ -1,0 +1,55 @@
+import {DEFAULT_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {
+  CITY_IDS,
+  createClub,
+  createUsers,
+  getModerator,
+} from '../support/factories';
+import {expect, test} from './fixtures';
+
+test("a moderator's Profile counts the pending club requests", async ({
+  server,
+  openApp,
+}) => {
+  await createClub(server);
+  await createClub(server, {status: 'pending'});
+  const page = await openApp(await getModerator(server), '/profile');
+
+  await expect(page.getByRole('button', {name: 'Clubs queue 1'})).toBeVisible();
+});
+
+test('the clubs queue finds a club of any status by name and city', async ({
+  server,
+  openApp,
+}) => {
+  await createClub(server, {name: 'Тёрн', cityId: CITY_IDS.moscow});
+  await createClub(server, {name: 'Тёрн', cityId: CITY_IDS.kazan});
+  const page = await openApp(await getModerator(server), '/moderation/clubs');
+
+  await page.getByLabel('Name or city').fill('терн МОСК');
+
+  await expect(page.getByRole('button', {name: 'Тёрн'})).toHaveText([
+    /Approved.*Москва/,
+  ]);
+});
+
+test('older reviews load as the list is scrolled', async ({
+  server,
+  openApp,
+}) => {
+  const club = await createClub(server);
+  const authors = await createUsers(server, DEFAULT_PAGE_SIZE + 1);
+  const body = {stars: 5, text: 'Games start on time'};
+  await Promise.all(
+    authors.map(author =>
+      author.call('saveReview', {params: {id: club.id}, body}),
+    ),
+  );
+  const page = await openApp(club.admin, `/clubs/${club.id}?tab=reviews`);
+  const reviews = page.getByText(body.text);
+  await expect(reviews).toHaveCount(DEFAULT_PAGE_SIZE);
+
+  await reviews.last().scrollIntoViewIfNeeded();
+
+  await expect(reviews).toHaveCount(authors.length);
+});
