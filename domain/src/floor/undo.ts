@@ -126,6 +126,8 @@ function insertAtPlace(floor: Floor, userId: string, place: number): Floor {
 interface UndoContext {
   kind: FloorLogKind;
   snapshot: FloorSnapshot;
+  /** Players who went out before the subject and have since returned. Negative when returns were undone. */
+  earlierReturnCount: number;
   now: Date;
   pickIndex: PickIndex;
 }
@@ -133,15 +135,17 @@ interface UndoContext {
 function revertPlayerAction(
   floor: Floor,
   subject: PlayerSnapshot,
-  {kind, snapshot, now, pickIndex}: UndoContext,
+  {kind, snapshot, earlierReturnCount, now, pickIndex}: UndoContext,
 ): Floor {
   const {userId, finalTable, reentryCount} = subject;
   const reseat = (unseated: Floor): Floor =>
     restoreSeats(unseated, snapshot.movedPlayers, pickIndex);
-  // Arrivals and departures since the action have shifted every place.
-  const place = Math.max(
-    1,
-    Number(subject.place) + countCheckedIn(floor) - snapshot.playerCount,
+  // Arrivals, departures and returns since the action would have shifted the place.
+  const playerCount = countCheckedIn(floor);
+  const placeOffset = playerCount - snapshot.playerCount + earlierReturnCount;
+  const place = Math.min(
+    playerCount,
+    Math.max(1, Number(subject.place) + placeOffset),
   );
 
   switch (kind) {

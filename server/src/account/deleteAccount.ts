@@ -25,7 +25,10 @@ async function eraseActivity(
   await eraseChatData(transaction, userId);
   await eraseReasons(transaction, userId);
   await eraseAlertData(transaction, userId);
-  await transaction.sql`delete from walk_in_codes where user_id = ${userId}`;
+  // A locked code is being redeemed, and waiting for that walk-in could deadlock.
+  await transaction.sql`
+    delete from walk_in_codes
+    where code in (select code from walk_in_codes where user_id = ${userId} for update skip locked)`;
 }
 
 /** Erases what was written by requests that were still in progress during the deletion. */

@@ -173,6 +173,13 @@ describe('an admin', () => {
     assert.equal((await createTournament(server, club)).clubId, club.id);
   });
 
+  test("can play in the club's own tournament", async () => {
+    const club = await createClub(server);
+    const {id} = await createLiveTournament(server, club, [club.admin]);
+    const {state} = await club.admin.call('getRegistration', {params: {id}});
+    assert.equal(state, 'checked_in');
+  });
+
   test('loses the rights at once after the removal', async () => {
     const club = await createClub(server);
     await moderator.call('removeClubAdmin', {

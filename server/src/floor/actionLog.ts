@@ -17,8 +17,13 @@ import type {WaitlistEntry} from '../registrations/waitlist';
 export type UndoData =
   | {previousClock: unknown}
   | {previousBoardToken: string | null}
-  /** `waitlistEntry` is the one that the action took off the waiting list. */
-  | {snapshot: FloorSnapshot; waitlistEntry?: WaitlistEntry};
+  | {
+      snapshot: FloorSnapshot;
+      /** The entry that the action took off the waiting list. */
+      waitlistEntry?: WaitlistEntry;
+      /** `countEarlierExits` before the action, for a player who had a place. */
+      earlierExitCount?: number;
+    };
 
 interface NewLogEntry {
   tournamentId: string;

@@ -18,6 +18,7 @@ import {
 } from '../registrations/waitlist';
 import {lockTournament} from '../tournaments/queries';
 import {appendLogEntry, listRecordedActions} from './actionLog';
+import {countEarlierExits} from './countEarlierExits';
 import {loadFloor, saveFloor} from './floorStore';
 
 export interface FloorRequest {
@@ -86,6 +87,10 @@ export async function commitAction(
     tableNumber: player?.tableNumber,
     seatNumber: player?.seatNumber,
   };
+  const earlierExitCount =
+    playerId && findPlayer(floor, playerId)?.place
+      ? await countEarlierExits(transaction, {tournamentId, playerId})
+      : undefined;
   const [id] = await Promise.all([
     appendLogEntry(transaction, {
       tournamentId,
@@ -101,6 +106,7 @@ export async function commitAction(
           : {
               snapshot: takeSnapshot(floor, after, playerId),
               waitlistEntry,
+              earlierExitCount,
             },
     }),
     publishTournamentChange(transaction.sql, tournamentId),

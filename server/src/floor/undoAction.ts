@@ -15,6 +15,7 @@ import {releaseRegistration} from '../registrations/releaseRegistration';
 import {restoreWaitlistEntry} from '../registrations/waitlist';
 import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
 import {selectIsSuperseded, type UndoData} from './actionLog';
+import {countEarlierExits} from './countEarlierExits';
 import {revertRelease} from './revertRelease';
 import {
   applyFloorChange,
@@ -25,6 +26,7 @@ import {
 type FloorUndoData = Extract<UndoData, {snapshot: unknown}>;
 
 interface StoredEntry {
+  id: number;
   /** Read only where `undoData` holds a floor snapshot. */
   kind: FloorLogKind;
   playerId: string | null;
@@ -56,11 +58,25 @@ async function revertOwnWrites(
     await revertRelease(transaction, floor, playerId, waitlistEntry);
   }
   if (kind === 'walk_in' && playerId) {
-    await releaseRegistration(transaction, tournament, playerId);
     if (waitlistEntry && !isPlayerDeleted) {
       await restoreWaitlistEntry(transaction, tournament.id, waitlistEntry);
     }
+    await releaseRegistration(transaction, tournament, playerId);
   }
+}
+
+/** How many of the players who went out before the entry's player have since returned to play. */
+async function countEarlierReturns(
+  transaction: Transaction,
+  tournamentId: string,
+  {id, playerId}: StoredEntry,
+  {earlierExitCount}: FloorUndoData,
+): Promise<number> {
+  if (playerId === null || earlierExitCount === undefined) {
+    return 0;
+  }
+  const lookup = {tournamentId, playerId, ignoredEntryId: id};
+  return earlierExitCount - (await countEarlierExits(transaction, lookup));
 }
 
 async function revertEntry(
@@ -90,6 +106,12 @@ async function revertEntry(
   const after = revertAction(floor, {
     kind,
     snapshot: undoData.snapshot,
+    earlierReturnCount: await countEarlierReturns(
+      transaction,
+      floor.tournament.id,
+      entry,
+      undoData,
+    ),
     now: transaction.now,
     pickIndex: pickRandomIndex,
   });
@@ -108,7 +130,7 @@ export async function undoAction(
     floor,
   } = action;
   const rows = await sql<StoredEntry[]>`
-    select kind, player_id, undo_data, undone_at is not null as is_undone,
+    select floor_log.id, kind, player_id, undo_data, undone_at is not null as is_undone,
       users.deleted_at is not null as is_player_deleted, ${selectIsSuperseded(sql)} as is_superseded
     from floor_log
     left join users on users.id = floor_log.player_id

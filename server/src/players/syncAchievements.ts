@@ -61,6 +61,8 @@ export async function syncAchievements(
   userIds: string[],
 ): Promise<void> {
   const {sql} = transaction;
+  // Orders one player's changes in different tournaments, which would not see each other.
+  await sql`select from user_achievements where user_id = any(${userIds}::uuid[]) and code = 'first_check_in' for update`;
   const changedUserIds = await syncCountedAchievements(
     transaction,
     sql`user_id = any(${userIds}::uuid[])`,

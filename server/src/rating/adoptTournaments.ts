@@ -1,10 +1,11 @@
 import type {Transaction} from '../database/transaction';
 import {syncTop100} from '../players/syncTop100';
-import {rebuildStandings} from '../results/rebuildDerivedTables';
+import {addToStandings, selectResultDeltas} from '../results/totals';
 import {lockStandings} from './lockStandings';
+import {segmentLargeTies, updateRankIndex} from './rankIndex';
 
 interface Reassignment {
-  status: string;
+  id: string;
   oldSeasonId: string | null;
   newSeasonId: string | null;
 }
@@ -14,45 +15,68 @@ export async function lockSeasonDates({sql}: Transaction): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('season dates'))`;
 }
 
+function lockMisassignedTournaments({
+  sql,
+}: Transaction): Promise<Reassignment[]> {
+  return sql<Reassignment[]>`
+    select tournaments.id, season_id as old_season_id, new_season_id
+    from tournaments
+    join cities on cities.id = tournaments.city_id,
+    lateral (
+      select (
+        select id from seasons
+        where (start_at at time zone time_zone)::date between start_date and end_date
+      ) as new_season_id
+    ) as assignment
+    where season_id is distinct from new_season_id
+    order by tournaments.id
+    for no key update of tournaments`;
+}
+
+/** Subtracts the tournaments' results from their old seasons and adds them to the new ones. */
+async function reassignTournaments(
+  {sql}: Transaction,
+  reassignments: Reassignment[],
+): Promise<void> {
+  const tournamentIds = reassignments.map(({id}) => id);
+  const seasonIds = new Set(
+    reassignments
+      .flatMap(({oldSeasonId, newSeasonId}) => [oldSeasonId, newSeasonId])
+      .filter(seasonId => seasonId !== null),
+  );
+  const isMoved = sql`tournaments.id = any(${tournamentIds}::uuid[])`;
+  const isAffected = sql`
+    season_id = any(${[...seasonIds]}::uuid[]) and user_id in (
+      select user_id from registrations where tournament_id = any(${tournamentIds}::uuid[]) and points is not null
+    )`;
+
+  // With the default 4 MB, grouping a national season's results spills to disk.
+  await sql`set local work_mem = '128MB'`;
+  await updateRankIndex(sql, isAffected, -1);
+  await addToStandings(sql, selectResultDeltas(sql, isMoved, -1));
+  for (const table of ['standings', 'club_standings']) {
+    await sql`delete from ${sql(table)} where ${isAffected} and played = 0`;
+  }
+  await sql`
+    update tournaments set season_id = "newSeasonId"
+    from json_to_recordset(${JSON.stringify(reassignments)}::text::json) as moved (id uuid, "newSeasonId" uuid)
+    where moved.id = tournaments.id`;
+  await addToStandings(sql, selectResultDeltas(sql, isMoved, 1));
+  await updateRankIndex(sql, isAffected, 1);
+  await segmentLargeTies(sql);
+}
+
 /**
  * Moves every tournament to the season that contains its start in club time, with its points.
- * The row locks order this against Finish: either the result is recounted here, or Finish sees the new season.
+ * The row locks order this against Finish: either the result is moved here, or Finish sees the new season.
  */
 export async function adoptTournaments(
   transaction: Transaction,
 ): Promise<void> {
-  const {sql} = transaction;
-  const reassignments = await sql<Reassignment[]>`
-    with misassigned as (
-      select tournaments.id, season_id as old_season_id, new_season_id
-      from tournaments
-      join cities on cities.id = tournaments.city_id,
-      lateral (
-        select (
-          select id from seasons
-          where (start_at at time zone time_zone)::date between start_date and end_date
-        ) as new_season_id
-      ) as assignment
-      where season_id is distinct from new_season_id
-      order by tournaments.id
-      for no key update of tournaments
-    )
-    update tournaments set season_id = new_season_id
-    from misassigned where misassigned.id = tournaments.id
-    returning status, old_season_id, new_season_id`;
-
-  const seasonIds = new Set(
-    reassignments
-      .filter(({status}) => status === 'finished')
-      .flatMap(({oldSeasonId, newSeasonId}) => [oldSeasonId, newSeasonId])
-      .filter(seasonId => seasonId !== null),
-  );
+  const reassignments = await lockMisassignedTournaments(transaction);
   await lockStandings(transaction);
-  if (seasonIds.size > 0) {
-    await rebuildStandings(
-      transaction,
-      sql`season_id = any(${[...seasonIds]}::uuid[])`,
-    );
+  if (reassignments.length > 0) {
+    await reassignTournaments(transaction, reassignments);
   }
   await syncTop100(transaction);
 }

@@ -128,6 +128,19 @@ test('shortening a season removes the points outside its dates', async () => {
   assert.deepEqual(await readPoints(season), []);
 });
 
+test('shortening a season keeps the points inside its dates', async () => {
+  const season = await createSpring();
+  await insertResult(server, club, players);
+  await insertResult(server, club, [...players].reverse(), {
+    startAt: new Date(`${year}-03-15T12:00:00Z`),
+  });
+  await updateSeason(season, {startDate: `${year}-04-01`});
+  const {points, played, rank} = await players[5].call('getMyStanding', {
+    params: {id: season.id},
+  });
+  assert.deepEqual({points, played, rank}, {points: 17, played: 1, rank: 6});
+});
+
 test('finishes that race with the creation of their season count once', async () => {
   const tournaments = await Promise.all(
     Array.from({length: 6}, async () => {

@@ -1,4 +1,3 @@
-import type {SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
 import {syncCountedAchievements} from '../players/syncAchievements';
 import {syncTop100} from '../players/syncTop100';
@@ -15,20 +14,16 @@ const SEASON_TABLES = [
   'rank_tie_segments',
 ];
 
-/** Recounts the standings and the rank index of the seasons whose `season_id` matches `condition`. */
-export async function rebuildStandings(
-  transaction: Transaction,
-  condition: SqlFragment,
-): Promise<void> {
+async function rebuildStandings(transaction: Transaction): Promise<void> {
   const {sql} = transaction;
   await lockStandings(transaction);
   // With the default 4 MB, grouping a national season's results spills to disk.
   await sql`set local work_mem = '128MB'`;
   for (const table of SEASON_TABLES) {
-    await sql`delete from ${sql(table)} where ${condition}`;
+    await sql`delete from ${sql(table)}`;
   }
-  await addToStandings(sql, selectResultDeltas(sql, condition, 1));
-  await updateRankIndex(sql, condition, 1);
+  await addToStandings(sql, selectResultDeltas(sql, sql`true`, 1));
+  await updateRankIndex(sql, sql`true`, 1);
   await segmentLargeTies(sql);
 }
 
@@ -42,7 +37,7 @@ export async function rebuildDerivedTables(
   const {sql} = transaction;
   const allRows = sql`true`;
   await recordResults(sql, allRows, null);
-  await rebuildStandings(transaction, allRows);
+  await rebuildStandings(transaction);
   await sql`delete from player_statistics`;
   await addToStatistics(sql, selectResultDeltas(sql, allRows, 1));
   await syncCountedAchievements(transaction, allRows);
