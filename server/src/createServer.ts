@@ -10,6 +10,8 @@ import {jobs} from './modules';
 import {loadCityDirectory} from './system/cities';
 
 const DATABASE_CLOSE_TIMEOUT_SECONDS = 5;
+/** Past Node's default of 511, a burst of connections waits a second for TCP to retry. */
+const CONNECTION_BACKLOG = 4096;
 const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 100;
 
 interface ServerOptions {
@@ -78,7 +80,11 @@ export async function createServer(
     app,
     context,
     listen: () =>
-      app.listen({host: context.config.HOST, port: context.config.PORT}),
+      app.listen({
+        host: context.config.HOST,
+        port: context.config.PORT,
+        backlog: CONNECTION_BACKLOG,
+      }),
     async close() {
       await Promise.all([closeApp(app), worker?.stop()]);
       await context.sql.end({timeout: DATABASE_CLOSE_TIMEOUT_SECONDS});

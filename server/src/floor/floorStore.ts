@@ -83,34 +83,44 @@ async function saveSeating(
     : sql`delete from seatings where tournament_id = ${tournament.id}`);
 }
 
+async function notifyPlayer(
+  transaction: Transaction,
+  tournament: Tournament,
+  {before, after}: PlayerChange,
+): Promise<void> {
+  const {userId, tableNumber, seatNumber} = after;
+  if (isCheckedIn(before) !== isCheckedIn(after)) {
+    await Promise.all([
+      syncAchievements(transaction, [userId]),
+      publishChatAccess(transaction, userId, tournament.clubId),
+    ]);
+  } else if (
+    before.place === null &&
+    tableNumber &&
+    seatNumber &&
+    !isSameSeat(before, after)
+  ) {
+    await createAlerts(transaction, {
+      kind: 'seat_change',
+      tournamentId: tournament.id,
+      userIds: [userId],
+      details: {table: tableNumber, seat: seatNumber},
+    });
+  }
+}
+
 async function notifyPlayers(
   transaction: Transaction,
   tournament: Tournament,
   changes: PlayerChange[],
 ): Promise<void> {
-  const tournamentId = tournament.id;
-  for (const {before, after} of changes) {
-    const {userId, tableNumber, seatNumber} = after;
-    if (isCheckedIn(before) !== isCheckedIn(after)) {
-      await syncAchievements(transaction, [userId]);
-      await publishChatAccess(transaction, userId, tournament.clubId);
-    } else if (
-      before.place === null &&
-      tableNumber &&
-      seatNumber &&
-      !isSameSeat(before, after)
-    ) {
-      await createAlerts(transaction, {
-        kind: 'seat_change',
-        tournamentId,
-        userIds: [userId],
-        details: {table: tableNumber, seat: seatNumber},
-      });
-    }
-  }
+  // Pipelined, so that a draw of 500 seats takes as many round trips as one move.
+  await Promise.all(
+    changes.map(change => notifyPlayer(transaction, tournament, change)),
+  );
   await createAlerts(transaction, {
     kind: 'final_table',
-    tournamentId,
+    tournamentId: tournament.id,
     userIds: changes
       .filter(({before, after}) => after.finalTable && !before.finalTable)
       .map(({after}) => after.userId),

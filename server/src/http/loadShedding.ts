@@ -2,7 +2,6 @@ import underPressure from '@fastify/under-pressure';
 import {ApiError} from '@finalka/domain/api/errors';
 import type {FastifyInstance} from 'fastify';
 import {getHeapStatistics} from 'node:v8';
-import {waitForBatch} from './waitForBatch';
 
 const MAX_HEAP_SHARE = 0.85;
 
@@ -16,6 +15,7 @@ export async function registerHeapLimit(app: FastifyInstance): Promise<void> {
 /** Returns a function that runs a task, or rejects with 503 while `maxPendingCount` tasks are unfinished. */
 export function createConcurrencyLimit(
   maxPendingCount: number,
+  waitForBatch: () => Promise<void>,
 ): <Result>(task: () => Promise<Result>) => Promise<Result> {
   let pendingCount = 0;
   return async task => {

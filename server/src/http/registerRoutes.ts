@@ -10,6 +10,7 @@ import * as z from 'zod';
 import type {Caller} from '../auth/accessTokens';
 import type {ServerContext} from '../context';
 import {hasAccess, loadActor} from './access';
+import {createBatchQueue} from './batchQueue';
 import type {RouteHandlers} from './handlers';
 import {getRequestLanguage, parseInput} from './input';
 import {createConcurrencyLimit} from './loadShedding';
@@ -54,6 +55,7 @@ export function registerRoutes(
 
   const runWithinCapacity = createConcurrencyLimit(
     context.config.MAX_PENDING_REQUESTS,
+    createBatchQueue(context.sql),
   );
 
   const limitUpload = createUploadLimit();
