@@ -18,12 +18,13 @@ export async function startMailbox(): Promise<Mailbox> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, {envelope}, callback) {
-      const {text = ''} = await simpleParser(stream);
-      for (const {address} of envelope.rcptTo) {
-        await recorder.send({to: address, text});
-      }
-      callback();
+    onData(stream, {envelope}, callback) {
+      simpleParser(stream).then(async ({text = ''}) => {
+        for (const {address} of envelope.rcptTo) {
+          await recorder.send({to: address, text});
+        }
+        callback();
+      }, callback);
     },
   });
   const {HOST} = LOCAL_ENVIRONMENT;

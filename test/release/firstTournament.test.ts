@@ -9,12 +9,12 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
 import {createLaunchOptions} from '../../dev/chromium';
+import {createAppContext} from '../../dev/createAppContext';
 import {MODERATOR_CONTACT} from '../../dev/environment';
 import {createNetwork} from '../../dev/faults/network';
 import {signUp} from '../../dev/faults/people';
 import {startMailbox} from '../../dev/mailbox';
 import {startServerProcess} from '../../dev/serverProcess';
-import {createAppContext} from '../support/createAppContext';
 import {createTestClient} from '../support/testClient';
 import {createTestDatabase} from '../support/testServer';
 
@@ -42,6 +42,7 @@ const runCommand = (command: string, ...commandArguments: string[]) =>
 const startInstalledServer = (databaseUrl: string) =>
   startServerProcess([path.join(installDirectory, 'server/main.js')], {
     DATABASE_URL: databaseUrl,
+    SMTP_URL: mailbox.url,
   });
 const pressButton = (page, name) =>
   page.getByRole('button', {name, exact: true}).click();

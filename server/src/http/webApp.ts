@@ -65,7 +65,7 @@ export async function registerWebApp(
     if (!isRead || NOT_A_SCREEN_PATH.test(request.url)) {
       throw new ApiError('not_found');
     }
-    // A returned reply is awaited by Fastify and by its WebSocket plugin, which each add 'close' listeners.
+    // Fastify would await a returned reply, which takes the response near Node's limit of 'close' listeners.
     reply.sendFile('index.html');
   });
 }
