@@ -66,7 +66,7 @@ function createIdleWaiter(page: Page, scene: Scene): () => Promise<void> {
     let previousHtml = '';
     async function isIdle(): Promise<boolean> {
       // Digits are ignored, because clocks and countdowns never stop.
-      const html = (await page.content()).replace(/\d+:\d+/g, '');
+      const html = (await page.content()).replace(/[\d.]+/g, '');
       const hasChanged = html !== previousHtml;
       previousHtml = pendingRequests.size === 0 ? html : '';
       return !hasChanged && pendingRequests.size === 0;

@@ -69,12 +69,12 @@ async function findUsers({
   };
 }
 
-/** Seeds the demo and the states that it lacks: a cancellation, a block and TV boards. */
+/** Seeds the demo and the states that it lacks: a block and TV boards. */
 export async function seedScenes(context: ServerContext): Promise<SceneData> {
   const {sql} = context;
   await seedDemo(context);
   const users = await findUsers(context);
-  const {firstAdmin, secondAdmin, regular, requester, moderator} = users;
+  const {firstAdmin, secondAdmin, requester} = users;
 
   async function findId(query: Fragment): Promise<string> {
     return requireRow(await sql<{id: string}[]>`${query} limit 1`).id;
@@ -98,7 +98,9 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
   const tournamentIds = {
     todayTournament: await findClubTournament('scheduled'),
     openTournament: await findClubTournament('scheduled', 1),
-    cancelledTournament: await findClubTournament('scheduled', 4),
+    cancelledTournament: await findId(
+      sql`select id from tournaments where status = 'cancelled'`,
+    ),
     finishedTournament: await findClubTournament('finished'),
     smallTournament: await findId(
       sql`select tournament_id as id from registrations where user_id = ${users.newcomer.id}`,
@@ -110,14 +112,6 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
       sql`select tournament_id as id from waitlist_entries`,
     ),
   };
-
-  const params = {id: tournamentIds.cancelledTournament};
-  await callHandler(context, regular, 'register', {params});
-  await callHandler(context, firstAdmin, 'cancelTournament', {
-    params,
-    body: {},
-  });
-  await sql`update alerts set is_acknowledged = true`;
 
   const pendingClub = await findId(
     sql`select id from clubs where status = 'pending'`,

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import type {Step} from './types';
 
 const PRESSABLE_ROLES = ['button', 'tab', 'switch', 'radio'] as const;
@@ -40,6 +40,12 @@ export function fill(labelKey: string, text: string): Step {
       .fill(text);
   };
 }
+
+export const waitForSheet: Step = async page => {
+  const heading = page.getByRole('dialog').last().getByRole('heading').first();
+  await heading.waitFor();
+  await expect(heading).toBeInViewport();
+};
 
 export const scrollToEnd: Step = async page => {
   await page.mouse.move(160, 300);

@@ -41,7 +41,11 @@ export function BarChart({
               height: Math.max(MIN_BAR_HEIGHT, (height * bar.value) / maxValue),
             }}
           />
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            isTabular={false}
+            numberOfLines={1}>
             {bar.label}
           </Text>
         </View>

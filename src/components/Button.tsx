@@ -31,7 +31,9 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  const {className: variantClassName, tone} = BUTTON_VARIANTS[variant];
+  // Translucent lime turns muddy on the dark page.
+  const {className: variantClassName, tone} =
+    BUTTON_VARIANTS[disabled && variant === 'filled' ? 'tonal' : variant];
   return (
     <Pressable
       role="button"

@@ -71,7 +71,7 @@ export function CodeField({
             <View key={index} className="flex-1">
               <View
                 className={twMerge(
-                  'min-h-14 items-center justify-center rounded-2xl border',
+                  'min-h-14 items-center justify-center rounded-2xl border bg-surface',
                   getFieldBorderClass(index === activeIndex, field.error),
                   index === activeIndex && 'border-2',
                 )}>

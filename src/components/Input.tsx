@@ -45,7 +45,7 @@ export function Input({
   return (
     <View
       className={twMerge(
-        'flex-row items-center gap-2.5 rounded-2xl border px-4',
+        'flex-row items-center gap-2.5 rounded-2xl border bg-surface px-4',
         getFieldBorderClass(isFocused, error),
         className,
       )}>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {TINTS, type Tint} from '../constants/themeTones';
 import {Button} from './Button';
+import {Info} from './glyphs';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 
@@ -20,7 +21,7 @@ export function Notice({
   message,
   title,
   tone = 'violet',
-  icon = InfoCircle,
+  icon = tone === 'warning' || tone === 'error' ? InfoCircle : Info,
   action,
   className,
 }: NoticeProps): ReactElement {

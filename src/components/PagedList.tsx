@@ -37,7 +37,8 @@ function NextPageStatus<Item>({
       />
     );
   }
-  return <Spinner />;
+  // A spinner that waited off screen would animate for as long as the list is mounted.
+  return <View className="h-5">{query.isFetching && <Spinner />}</View>;
 }
 
 /** A `QueryList` that loads the next page of an infinite query as its end comes into view. */

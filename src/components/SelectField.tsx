@@ -40,7 +40,7 @@ export function SelectField({
           onPress();
         }}
         className={twMerge(
-          'min-h-12 flex-row items-center gap-2 rounded-2xl border px-4 py-1 active:opacity-70',
+          'min-h-12 flex-row items-center gap-2 rounded-2xl border bg-surface px-4 py-1 active:opacity-70',
           getFieldBorderClass(false, field.error),
           disabled && 'opacity-40',
         )}>

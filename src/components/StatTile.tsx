@@ -1,13 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {twMerge} from 'tailwind-merge';
 import {Card} from './Card';
-import type {Glyph} from './Icon';
+import {Icon, type Glyph} from './Icon';
 import {IconWell} from './IconWell';
 import {Text} from './Text';
 
-// In a narrower window the text does not fit beside the icon.
-const MIN_ROW_LAYOUT_WIDTH = 375;
+// In a narrower window the text does not fit beside the icon well.
+const MIN_ICON_WELL_WINDOW_WIDTH = 375;
 
 interface StatTileProps {
   icon: Glyph;
@@ -23,18 +22,20 @@ export function StatTile({
   onPress,
 }: StatTileProps): ReactElement {
   const {width, fontScale} = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
+  const hasIconWell = width / fontScale >= MIN_ICON_WELL_WINDOW_WIDTH;
   return (
     <Card
       accessible
       onPress={onPress}
-      className={twMerge(
-        'grow basis-[40%] gap-2 p-3',
-        isRow && 'flex-row items-center pr-2',
-      )}>
-      <IconWell icon={icon} size={isRow ? 44 : 36} />
+      className="grow basis-[40%] flex-row items-center gap-2 p-3 pr-2">
+      {hasIconWell && <IconWell icon={icon} size={44} />}
       <View className="shrink">
-        <Text variant="bodyStrong">{value}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          {!hasIconWell && <Icon icon={icon} size={16} tone="secondary" />}
+          <Text variant="bodyStrong" className="shrink">
+            {value}
+          </Text>
+        </View>
         <Text variant="caption" tone="secondary">
           {label}
         </Text>

@@ -1,12 +1,11 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {create} from 'zustand';
-import {ChevronRight} from './glyphs';
+import {ChevronRight, Info} from './glyphs';
 import {Icon} from './Icon';
 import {OptionalPressable} from './internal/OptionalPressable';
 import {styles} from './internal/styles';
@@ -15,7 +14,7 @@ import {Text} from './Text';
 const TOAST_TONES = {
   success: {icon: TickCircle, tone: 'success'},
   error: {icon: Danger, tone: 'error'},
-  info: {icon: InfoCircle, tone: 'violet'},
+  info: {icon: Info, tone: 'violet'},
 } as const;
 
 const TOP_MARGIN = 12;

@@ -1,3 +1,4 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
@@ -14,8 +15,8 @@ import type {TournamentParamList} from './tournament/params';
 
 export type TabParamList = {
   Tournaments: undefined;
-  Clubs: undefined;
-  Rating: undefined;
+  Clubs: {view?: string} | undefined;
+  Rating: {seasonId?: string; cityId?: string} | undefined;
   Profile: undefined;
 };
 
@@ -38,6 +39,9 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
   RootStackParamList,
   Name
 >;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  BottomTabScreenProps<TabParamList, Name>;
 
 export type SessionPhase = 'signedOut' | 'profileSetup' | 'signedIn';
 

@@ -1,4 +1,4 @@
-import {fill, press} from '../steps';
+import {fill, press, waitForSheet} from '../steps';
 import type {Scene, SceneTable} from '../types';
 import {SCREENS} from './screens';
 
@@ -9,7 +9,10 @@ function openSheet(screen: Scene, ...labels: (string | RegExp)[]): Scene {
   return {
     ...screen,
     layout: 'phone',
-    steps: [...(screen.steps ?? []), ...labels.map(press)],
+    steps: [
+      ...(screen.steps ?? []),
+      ...labels.flatMap(label => [press(label), waitForSheet]),
+    ],
   };
 }
 
@@ -31,7 +34,7 @@ export const SHEETS = {
     'tournaments.waitlist.leave',
   ),
   structureSheet: openSheet(SCREENS.tournamentLive, 'live.structure'),
-  clubCitySheet: openSheet(SCREENS.clubs, 'common.city.title'),
+  clubCitySheet: openSheet(SCREENS.clubs, 'common.city.all'),
   distanceSheet: openSheet(SCREENS.clubs, 'clubs.catalogue.distance'),
   deleteReviewSheet: openSheet(SCREENS.reviewForm, 'reviews.editor.delete'),
   withdrawRequestSheet: openSheet(

@@ -1,4 +1,4 @@
-import {fill, goOffline, press, scrollToEnd} from '../steps';
+import {fill, goOffline, press, scrollToEnd, waitForSheet} from '../steps';
 import type {Scene, SceneTable} from '../types';
 import {SCREENS} from './screens';
 import {SHEETS} from './sheets';
@@ -107,6 +107,14 @@ export const STATES: SceneTable = {
     steps: [press('clubs.form.submit')],
   },
   'scanner.denied': {...SCREENS.scanner, contextOptions: {permissions: []}},
+  'scanner.checkedIn': {
+    ...SCREENS.scanner,
+    steps: [
+      press('floor.door.byName'),
+      waitForSheet,
+      press('floor.player.checkIn'),
+    ],
+  },
   'schedule.waiting': {user: 'waitingPlayer', path: '/'},
   'liveControl.tables': {
     ...SCREENS.liveControl,

@@ -13,8 +13,10 @@ export function ClubRatingLine({club}: {club: Club}): ReactElement {
   const distanceLabel = useDistanceLabel(club);
   const hasReviews = club.reviewCount > 0;
   return (
-    <View className="flex-row items-center gap-1">
-      <Star size={14} isFilled={hasReviews} />
+    <View className="flex-row items-start gap-1">
+      <View className="h-5 justify-center">
+        <Star size={14} isFilled={hasReviews} />
+      </View>
       <Text variant="small" tone="secondary" className="flex-1">
         {hasReviews ? (
           <>

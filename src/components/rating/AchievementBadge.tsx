@@ -1,6 +1,6 @@
 import type {AchievementCode} from '@finalka/domain/players/schemas';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import Crown1 from 'iconsax-react-nativejs/dist/esm/Crown1';
+import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import People from 'iconsax-react-nativejs/dist/esm/People';
@@ -18,7 +18,7 @@ const BADGES: Record<AchievementCode, {icon: Glyph; color: ColorToken}> = {
   first_win: {icon: Cup, color: 'gold'},
   ten_tournaments: {icon: Calendar, color: 'sky'},
   five_final_tables: {icon: People, color: 'lavender'},
-  top_100: {icon: Crown1, color: 'bronze'},
+  top_100: {icon: MedalStar, color: 'bronze'},
   five_clubs: {icon: Routing, color: 'success'},
 };
 

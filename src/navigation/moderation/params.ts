@@ -1,5 +1,5 @@
 export type ModerationParamList = {
-  Reports: undefined;
+  Reports: {status?: string} | undefined;
   UserSearch: undefined;
   ModerationLog: undefined;
   BlockedUsers: undefined;

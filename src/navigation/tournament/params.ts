@@ -2,6 +2,6 @@ export type TournamentParamList = {
   TournamentDetail: {tournamentId: string};
   Pass: {tournamentId: string};
   Participants: {tournamentId: string};
-  ClubTournaments: undefined;
+  ClubTournaments: {period?: string} | undefined;
   TournamentForm: {tournamentId?: string; copyOfId?: string} | undefined;
 };

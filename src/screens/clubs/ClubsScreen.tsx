@@ -3,12 +3,14 @@ import {
   filterClubs,
   hasActiveFilters,
 } from '@finalka/domain/clubs/catalogue';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SearchField} from '../../components/SearchField';
 import {MainTabScreen} from '../../components/shared/MainTabScreen';
 import {useClubCatalogue} from '../../hooks/useClubs';
+import type {TabScreenProps} from '../../navigation/types';
 import {ClubList} from './catalogue/ClubList';
 import {FilterChips} from './catalogue/FilterChips';
 import {useDevicePosition} from './catalogue/useDevicePosition';
@@ -17,9 +19,11 @@ import {ClubsMap} from './map/ClubsMap';
 
 export function ClubsScreen(): ReactElement {
   const {t} = useTranslation();
+  const route = useRoute<TabScreenProps<'Clubs'>['route']>();
+  const navigation = useNavigation<TabScreenProps<'Clubs'>['navigation']>();
   const {position, refreshPosition} = useDevicePosition();
   const catalogueQuery = useClubCatalogue();
-  const [view, setView] = useState<CatalogueView>('list');
+  const view = route.params?.view === 'map' ? 'map' : 'list';
   const [filters, setFilters] = useState(NO_CLUB_FILTERS);
   // Keeps typing responsive while 500 clubs are filtered and clustered.
   const appliedFilters = useDeferredValue(filters);
@@ -27,6 +31,8 @@ export function ClubsScreen(): ReactElement {
     () => filterClubs(catalogueQuery.data ?? [], appliedFilters, position),
     [catalogueQuery.data, appliedFilters, position],
   );
+  const setView = (value: CatalogueView): void =>
+    navigation.setParams({view: value});
   const resetFilters = (): void => setFilters(NO_CLUB_FILTERS);
 
   return (

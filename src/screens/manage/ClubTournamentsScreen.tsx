@@ -8,6 +8,7 @@ import {ClubAdminGate} from './components/ClubAdminGate';
 import {ClubTournamentList} from './components/ClubTournamentList';
 
 export function ClubTournamentsScreen({
+  route,
   navigation,
 }: ScreenProps<'ClubTournaments'>): ReactElement {
   const {t} = useTranslation();
@@ -24,7 +25,11 @@ export function ClubTournamentsScreen({
               onPress={() => navigation.navigate('TournamentForm')}
             />
           }>
-          <ClubTournamentList clubId={clubId} />
+          <ClubTournamentList
+            clubId={clubId}
+            period={route.params?.period === 'past' ? 'past' : 'upcoming'}
+            onPeriodChange={period => navigation.setParams({period})}
+          />
         </Screen>
       )}
     </ClubAdminGate>

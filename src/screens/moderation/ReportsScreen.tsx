@@ -1,8 +1,5 @@
 import type {Person} from '@finalka/domain/common/person';
-import {
-  REPORT_STATUSES,
-  type ReportStatus,
-} from '@finalka/domain/moderation/schemas';
+import {REPORT_STATUSES} from '@finalka/domain/moderation/schemas';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,11 +13,16 @@ import {
   useReportCases,
   useSetContentHidden,
 } from '../../hooks/useModeration';
+import type {ScreenProps} from '../../navigation/types';
 import {ReportCard} from './components/ReportCard';
 
-export function ReportsScreen(): ReactElement {
+export function ReportsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Reports'>): ReactElement {
   const {t} = useTranslation();
-  const [status, setStatus] = useState<ReportStatus>('open');
+  const status =
+    REPORT_STATUSES.find(value => value === route.params?.status) ?? 'open';
   const [userToBan, setUserToBan] = useState<Person | null>(null);
   const reportCasesQuery = useReportCases(status);
   const setContentHidden = useSetContentHidden();
@@ -34,7 +36,7 @@ export function ReportsScreen(): ReactElement {
           label: t(`moderation.reports.${value}.tab`),
         }))}
         value={status}
-        onChange={setStatus}
+        onChange={value => navigation.setParams({status: value})}
         className="mx-5 mb-1"
       />
       <PagedList

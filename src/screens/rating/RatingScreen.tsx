@@ -1,7 +1,10 @@
 import type {Season} from '@finalka/domain/rating/schemas';
 import {getSeasonPhase} from '@finalka/domain/rating/seasons';
-import type {City} from '@finalka/domain/system/schemas';
-import {useFocusEffect} from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import {useCallback, useState, type ReactElement} from 'react';
@@ -15,13 +18,15 @@ import {CitySheet} from '../../components/shared/CitySheet';
 import {MainTabScreen} from '../../components/shared/MainTabScreen';
 import {invalidateRoutes} from '../../hooks/useApi';
 import {useSeasons} from '../../hooks/useRating';
+import {useCity} from '../../hooks/useSystem';
+import type {TabScreenProps} from '../../navigation/types';
 import {getServerNow} from '../../store/serverClockStore';
 import {Leaderboard} from './components/Leaderboard';
 
 /** The chosen season, or else the latest that has started, or else the first to come. */
 function pickSeason(
   seasons: Season[],
-  chosenSeasonId: string | null,
+  chosenSeasonId: string | undefined,
 ): Season | undefined {
   return (
     seasons.find(({id}) => id === chosenSeasonId) ??
@@ -34,13 +39,16 @@ function pickSeason(
 
 export function RatingScreen(): ReactElement {
   const {t} = useTranslation();
+  const route = useRoute<TabScreenProps<'Rating'>['route']>();
+  const navigation = useNavigation<TabScreenProps<'Rating'>['navigation']>();
   const queryClient = useQueryClient();
   const seasonsQuery = useSeasons();
-  const [chosenSeasonId, setChosenSeasonId] = useState<string | null>(null);
-  const [city, setCity] = useState<City | null>(null);
+  const cityId = Number(route.params?.cityId) || undefined;
+  const cityName = useCity(cityId).data?.name ?? t('common.city.title');
   const [openSheet, setOpenSheet] = useState<'season' | 'city' | null>(null);
   const seasons = seasonsQuery.data?.items ?? [];
-  const season = pickSeason(seasons, chosenSeasonId);
+  const season = pickSeason(seasons, route.params?.seasonId);
+  const clearCity = (): void => navigation.setParams({cityId: undefined});
   const closeSheet = (): void => setOpenSheet(null);
 
   // The tab stays mounted while other players' results move the ranks.
@@ -75,10 +83,10 @@ export function RatingScreen(): ReactElement {
   return (
     <MainTabScreen title={t('common.tabs.rating')} body="fixed">
       <Leaderboard
-        key={`${season.id}:${city?.id}`}
+        key={`${season.id}:${cityId}`}
         season={season}
-        cityId={city?.id}
-        onClearCity={() => setCity(null)}
+        cityId={cityId}
+        onClearCity={clearCity}
         filters={
           <ChipRow>
             <Chip
@@ -88,8 +96,8 @@ export function RatingScreen(): ReactElement {
               onPress={() => setOpenSheet('season')}
             />
             <Chip
-              label={city?.name ?? t('common.city.all')}
-              isSelected={city !== null}
+              label={cityId ? cityName : t('common.city.all')}
+              isSelected={cityId !== undefined}
               hasDropdown
               onPress={() => setOpenSheet('city')}
             />
@@ -106,14 +114,14 @@ export function RatingScreen(): ReactElement {
           hint: formatSeasonDates(option),
         }))}
         value={season.id}
-        onChange={setChosenSeasonId}
+        onChange={seasonId => navigation.setParams({seasonId})}
       />
       <CitySheet
         isOpen={openSheet === 'city'}
         onClose={closeSheet}
-        selectedCityId={city?.id}
-        onSelect={setCity}
-        onClear={() => setCity(null)}
+        selectedCityId={cityId}
+        onSelect={city => navigation.setParams({cityId: String(city.id)})}
+        onClear={clearCity}
       />
     </MainTabScreen>
   );

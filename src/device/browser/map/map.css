@@ -42,7 +42,7 @@
 }
 
 .map-ring {
-  fill: var(--map-selectedPin);
+  fill: var(--map-pin);
   fill-opacity: 0.05;
   stroke: var(--map-selectedPin);
   stroke-opacity: 0.4;

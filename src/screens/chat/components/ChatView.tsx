@@ -1,5 +1,5 @@
 import type {ChatMessage, ClubChat} from '@finalka/domain/chat/schemas';
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
@@ -64,7 +64,7 @@ export function ChatView({chat}: {chat: ClubChat}): ReactElement {
       body="fixed"
       headerRight={
         <IconButton
-          icon={InfoCircle}
+          icon={DocumentText}
           variant="outline"
           label={t('chat.rules.title')}
           onPress={() => setAreRulesOpen(true)}

@@ -87,6 +87,7 @@ export function MessageList({
             />
           ) : null
         }
+        ListFooterComponent={<View className="h-3" />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={hasNextPage ? loadEarlierMessages : undefined}
         onStartReachedThreshold={1}

@@ -19,10 +19,21 @@ import {ClubShortcuts} from './ClubShortcuts';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
-export function ClubTournamentList({clubId}: {clubId: string}): ReactElement {
+type Period = (typeof PERIODS)[number];
+
+interface ClubTournamentListProps {
+  clubId: string;
+  period: Period;
+  onPeriodChange: (period: Period) => void;
+}
+
+export function ClubTournamentList({
+  clubId,
+  period,
+  onPeriodChange,
+}: ClubTournamentListProps): ReactElement {
   const {t} = useTranslation();
   const now = useServerNow();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [menu, setMenu] = useState<{
     tournament: TournamentSummary;
     isOpen: boolean;
@@ -59,7 +70,7 @@ export function ClubTournamentList({clubId}: {clubId: string}): ReactElement {
                 label: t(`manage.${value}.tab`),
               }))}
               value={period}
-              onChange={setPeriod}
+              onChange={onPeriodChange}
             />
           </>
         }

@@ -73,7 +73,7 @@ export function LogEntryRow({
         <Text variant="small">
           {entry.targetName ?? t('moderation.log.deletedTarget')}
         </Text>
-        {detail ? (
+        {detail && detail !== entry.targetName ? (
           <View className="my-1 border-l-2 border-field-line pl-2">
             <Text
               variant="small"

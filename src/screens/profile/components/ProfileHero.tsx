@@ -3,21 +3,20 @@ import {useNavigation} from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {IconButton} from '../../../components/IconButton';
 import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Text} from '../../../components/Text';
+import {useIsNarrowWindow} from '../../../hooks/useIsNarrowWindow';
 import {usePlayerCard} from '../../../hooks/usePlayers';
 import {formatPlace} from '../../../utils/format';
-
-const MIN_REGULAR_WIDTH = 360;
 
 export function ProfileHero({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const rank = usePlayerCard(user.id).data?.standing?.rank;
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <HeroCard className="flex-row items-center gap-3">
@@ -29,7 +28,7 @@ export function ProfileHero({user}: {user: User}): ReactElement {
           variant={isNarrow ? 'bodyStrong' : 'title3'}>
           {user.displayName}
         </Text>
-        <Text variant="small" tone="secondary">
+        <Text variant={isNarrow ? 'caption' : 'small'} tone="secondary">
           {rank ? `${user.city} · ${formatPlace(rank)}` : user.city}
         </Text>
       </View>
