@@ -4,6 +4,7 @@ import {after, test} from 'node:test';
 import {startTestServer} from '../../../test/support/testServer';
 import {systemClock} from '../clock';
 import {runTransaction} from '../database/transaction';
+import {capRetryDelays} from './capRetryDelays';
 import {enqueueJob} from './job';
 import {releaseExpiredLocks} from './releaseExpiredLocks';
 import {startWorker} from './worker';
@@ -73,3 +74,25 @@ test(
     assert.equal(payload._cron.backfilled, true);
   },
 );
+
+for (const [description, attemptCount, expectedIsDueSoon] of [
+  ['a job that failed 8 times is retried within 30 seconds', 8, true],
+  ['a job that has not run yet keeps its time', 0, false],
+  ['a job that failed 21 times keeps its long delay', 21, false],
+]) {
+  test(description, async () => {
+    const key = `attempted_${attemptCount}`;
+    await runTransaction(server.context, transaction =>
+      enqueueJob(transaction, {name: key}, {}, {key}),
+    );
+    await server.sql`
+      update graphile_worker._private_jobs
+      set attempts = ${attemptCount}, run_at = now() + interval '1 hour' where key = ${key}`;
+
+    await capRetryDelays(server.sql);
+
+    const [{isDueSoon}] = await server.sql`
+      select run_at <= now() + interval '30 seconds' as is_due_soon from graphile_worker.jobs where key = ${key}`;
+    assert.equal(isDueSoon, expectedIsDueSoon);
+  });
+}

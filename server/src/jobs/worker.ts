@@ -8,6 +8,7 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
+import {capRetryDelays} from './capRetryDelays';
 import type {Job} from './job';
 import {releaseExpiredLocks} from './releaseExpiredLocks';
 
@@ -70,6 +71,7 @@ export async function startWorker(
 
   async function recoverJobs(): Promise<void> {
     await releaseExpiredLocks(context.sql);
+    await capRetryDelays(context.sql);
     if (!runner) {
       runner = await startRunner(context, jobs);
       // The runner stops itself after a long database outage.
