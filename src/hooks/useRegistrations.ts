@@ -52,14 +52,18 @@ export function useCancelRegistration(): ApiMutation<'cancelRegistration'> {
   });
 }
 
-export function useIsWaitlisted(tournamentId: string): boolean {
+export function useWaitlistedTournaments(): TournamentSummary[] {
   // Every schedule row shares this query, and a row that mounts must not refetch it.
   const {data} = useApiQuery(
     'listMyWaitlists',
     {query: {limit: MAX_PAGE_SIZE}},
     {isPersisted: true, staleTime: MINUTE_MS},
   );
-  return data?.items.some(({id}) => id === tournamentId) ?? false;
+  return data?.items ?? [];
+}
+
+export function useIsWaitlisted(tournamentId: string): boolean {
+  return useWaitlistedTournaments().some(({id}) => id === tournamentId);
 }
 
 export function useJoinWaitlist(): ApiMutation<'joinWaitlist'> {

@@ -110,7 +110,7 @@ test('a waiting player gets the freed seat and a pass while on another screen', 
     page.getByText('You are number 1 on the waiting list'),
   ).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getButton(page, /Full/)).toBeVisible();
+  await expect(getButton(page, /Waitlisted/)).toBeVisible();
 
   await players[0].call('cancelRegistration', {params: tournament});
   await expect(getButton(page, /Your tournament/)).toBeVisible();
@@ -237,4 +237,18 @@ test('a player still in play after late registration opens the live tournament i
   await page.getByRole('button', {name: 'Your tournament'}).click();
 
   await expect(page).toHaveURL(`/tournaments/${tournament.id}`);
+});
+
+test('Profile lists a tournament whose waiting list the player is on', async ({
+  server,
+  openApp,
+}) => {
+  const {tournament} = await createFullTournament(server);
+  const player = await createUser(server);
+  await player.call('joinWaitlist', {params: {id: tournament.id}});
+  const page = await openApp(player, '/profile');
+
+  await expect(
+    page.getByRole('button', {name: tournament.title}),
+  ).toContainText('Waitlisted');
 });

@@ -63,6 +63,7 @@ const EXPECTED_TEXTS = {
   Participants: PLAYER.displayName,
   ClubTournaments: TOURNAMENT.title,
   TournamentForm: '19:00',
+  NotFound: 'No such page',
 };
 
 const findHostElements = predicate =>

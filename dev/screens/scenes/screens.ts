@@ -176,4 +176,5 @@ export const SCREENS = {
     path: ids => `/tournaments/${ids.finishedTournament}/correction`,
     layout: 'staff',
   },
+  notFound: {user: 'moderator', path: '/no/such/path'},
 } satisfies SceneTable;

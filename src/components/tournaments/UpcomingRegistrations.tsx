@@ -5,6 +5,7 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useWaitlistedTournaments} from '../../hooks/useRegistrations';
 import {useServerNow} from '../../hooks/useServerNow';
 import {usePassStore} from '../../store/passStore';
 import {IconButton} from '../IconButton';
@@ -20,9 +21,16 @@ export function UpcomingRegistrations(): ReactElement {
   const navigation = useNavigation();
   const now = useServerNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const tournaments = usePassStore(state => state.passes)
-    .map(pass => pass.tournament)
-    .filter(tournament => isOnSchedule(tournament, now));
+  const passes = usePassStore(state => state.passes);
+  const hasPass = (tournamentId: string): boolean =>
+    passes.some(pass => pass.tournamentId === tournamentId);
+  const tournaments = useWaitlistedTournaments()
+    .filter(({id}) => !hasPass(id))
+    .concat(passes.map(pass => pass.tournament))
+    .filter(tournament => isOnSchedule(tournament, now))
+    .sort(
+      (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+    );
   const visibleTournaments = isExpanded
     ? tournaments
     : tournaments.slice(0, COLLAPSED_ROW_COUNT);
@@ -50,20 +58,26 @@ export function UpcomingRegistrations(): ReactElement {
           <ListRow
             key={tournament.id}
             title={tournament.title}
-            subtitle={joinDetails(formatStart(tournament), tournament.clubName)}
+            subtitle={joinDetails(
+              formatStart(tournament),
+              tournament.clubName,
+              hasPass(tournament.id) ? null : t('tournaments.waitlist.tag'),
+            )}
             onPress={() =>
               navigation.navigate('TournamentDetail', {
                 tournamentId: tournament.id,
               })
             }
             action={
-              <IconButton
-                icon={ScanBarcode}
-                label={t('tournaments.showQr')}
-                onPress={() =>
-                  navigation.navigate('Pass', {tournamentId: tournament.id})
-                }
-              />
+              hasPass(tournament.id) && (
+                <IconButton
+                  icon={ScanBarcode}
+                  label={t('tournaments.showQr')}
+                  onPress={() =>
+                    navigation.navigate('Pass', {tournamentId: tournament.id})
+                  }
+                />
+              )
             }
           />
         ))}
