@@ -6,7 +6,7 @@ import {
 import {HOUR_MS} from '@finalka/domain/common/duration';
 import type {ServerContext} from '../../server/src/context';
 import {callHandler, type DemoUser} from './callHandler';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import type {DemoClub} from './seedPeople';
 
 interface Announcement {

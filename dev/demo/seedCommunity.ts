@@ -4,7 +4,7 @@ import type {ServerContext} from '../../server/src/context';
 import {runTransaction} from '../../server/src/database/transaction';
 import {pickItem} from '../pickItem';
 import {callHandler, rewindClock, type DemoUser} from './callHandler';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import type {DemoClub, DemoPeople} from './seedPeople';
 
 const MESSAGE_INTERVAL_MS = 9 * MINUTE_MS;

@@ -6,7 +6,7 @@ import {
   type Transaction,
 } from '../../server/src/database/transaction';
 import {rebuildDerivedTables} from '../../server/src/results/rebuildDerivedTables';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import type {DemoPeople} from './seedPeople';
 import {HISTORY_DAY_COUNT} from './seedSeasons';
 

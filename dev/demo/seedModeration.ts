@@ -2,7 +2,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '@finalka/domain/common/duration';
 import type {ServerContext} from '../../server/src/context';
 import {pickItem} from '../pickItem';
 import {callHandler, rewindClock} from './callHandler';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import {postMessage} from './seedCommunity';
 import type {DemoPeople} from './seedPeople';
 

@@ -3,7 +3,7 @@ import type {ServerContext} from '../../server/src/context';
 import {requireRow} from '../../server/src/database/rows';
 import {pickItem} from '../pickItem';
 import type {DemoUser} from './callHandler';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import {TEST_LOGINS} from './testLogins';
 
 const REGULARS_PER_CLUB = 24;

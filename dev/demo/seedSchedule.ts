@@ -3,7 +3,7 @@ import {BUILT_IN_PRESETS} from '@finalka/domain/live/presets';
 import type {ServerContext} from '../../server/src/context';
 import {pickItem} from '../pickItem';
 import {callHandler, rewindClock, type DemoUser} from './callHandler';
-import content from './content.json';
+import content from './content.json' with {type: 'json'};
 import {getClubInstant, publishTournament} from './publishTournament';
 import type {DemoClub, DemoPeople} from './seedPeople';
 

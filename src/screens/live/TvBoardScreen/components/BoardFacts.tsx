@@ -37,13 +37,15 @@ export function BoardFacts({facts}: {facts: LiveFacts}): ReactElement {
   const averageStack = calculateAverageStack(facts);
   return (
     <View className="flex-row gap-[16px]">
-      <Fact
-        label={t('live.playersLeft')}
-        value={t('common.countOfTotal', {
-          value: facts.remainingPlayerCount,
-          total: facts.playerCount,
-        })}
-      />
+      {facts.playerCount > 0 && (
+        <Fact
+          label={t('live.playersLeft')}
+          value={t('common.countOfTotal', {
+            value: facts.remainingPlayerCount,
+            total: facts.playerCount,
+          })}
+        />
+      )}
       {averageStack !== null && (
         <Fact
           label={t('live.averageStack')}
