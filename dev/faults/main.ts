@@ -1,9 +1,9 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {parseArgs} from 'node:util';
 import * as z from 'zod';
 import {logProgress} from '../bench/report';
 import {exitUnlessDatabaseIsReachable} from '../database/admin';
+import {parseOptions, seedSchema} from '../parseOptions';
 import {auditRun} from './auditRun';
 import {startCluster} from './cluster';
 import {closeChatClients, runNights} from './runNights';
@@ -12,33 +12,20 @@ const SERVER_LOG_PATH = '.cache/faults.log';
 const MAX_PRINTED_PROBLEM_COUNT = 10;
 
 const optionsSchema = z.object({
-  seed: z.coerce.number().int().min(0).max(999_999_999).default(1),
+  seed: seedSchema,
   nights: z.coerce.number().int().min(1).max(200).default(50),
   faults: z.coerce.number().int().min(0).max(200).default(100),
 });
 
-function parseOptions(): z.output<typeof optionsSchema> {
-  try {
-    const {values} = parseArgs({
-      options: {
-        seed: {type: 'string'},
-        nights: {type: 'string'},
-        faults: {type: 'string'},
-      },
-    });
-    return optionsSchema.parse({...values});
-  } catch (error) {
-    console.error(
-      error instanceof z.ZodError ? z.prettifyError(error) : String(error),
-    );
-    console.error(
-      'Usage: npm run faults -- [--seed N] [--nights N] [--faults N]',
-    );
-    process.exit(2);
-  }
-}
-
-const {seed, nights, faults} = parseOptions();
+const {seed, nights, faults} = parseOptions(
+  {
+    seed: {type: 'string'},
+    nights: {type: 'string'},
+    faults: {type: 'string'},
+  },
+  optionsSchema,
+  'npm run faults -- [--seed N] [--nights N] [--faults N]',
+);
 await exitUnlessDatabaseIsReachable();
 logProgress('Starting two servers');
 const cluster = await startCluster();

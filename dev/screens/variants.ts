@@ -2,13 +2,13 @@ import type {Language} from '@finalka/domain/common/language';
 import type {ViewportSize} from '@playwright/test';
 import type {Scene} from './types';
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const PHONE_VIEWPORTS = [
   {width: 390, height: 844},
   {width: 320, height: 640},
 ];
-export const VIEWPORTS = {
+const VIEWPORTS = {
   phone: PHONE_VIEWPORTS,
   staff: [...PHONE_VIEWPORTS, {width: 1280, height: 800}],
   board: [{width: 1920, height: 1080}],

@@ -1,3 +1,4 @@
+import {CODE_LENGTH} from '@finalka/domain/auth/rules';
 import {useId, useState, type ReactElement, type Ref} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {twMerge} from 'tailwind-merge';
@@ -9,7 +10,6 @@ import {
 import {NativeInput} from './internal/NativeInput';
 import {Text} from './Text';
 
-const CODE_LENGTH = 6;
 const CODE_IN_TEXT = /\d{3}[\s-]?\d{3}(?!\d)/;
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import {
   type OutgoingMessage,
 } from '../store/chatStore';
 import {useUserId} from '../store/sessionStore';
+import {createRequestId} from '../utils/createRequestId';
 
 interface Delivery {
   status: 'sending' | 'failed';
@@ -23,11 +24,6 @@ interface ChatOutbox {
   pendingMessages: PendingMessage[];
   sendText(text: string): void;
   retryMessage(message: OutgoingMessage): void;
-}
-
-// The id has to be unique only among one sender's messages.
-function createClientId(): string {
-  return Date.now().toString(36) + Math.random().toString(36).slice(2);
 }
 
 /** Keeps the user's messages on the device until they appear in `messages`. Only the user starts a retry. */
@@ -92,7 +88,7 @@ export function useChatOutbox(
   return {
     pendingMessages,
     sendText(text) {
-      const message = {clientId: createClientId(), channelId, text};
+      const message = {clientId: createRequestId(), channelId, text};
       addToOutbox(message);
       deliverMessage(message);
     },

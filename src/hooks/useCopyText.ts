@@ -9,6 +9,6 @@ export function useCopyText(): (text: string) => void {
   return text =>
     sharing.copyText(text).then(
       () => showToast({tone: 'success', message: t('common.copied')}),
-      () => showToast({tone: 'error', message: t('moderation.copy.failed')}),
+      () => showToast({tone: 'error', message: t('common.copyFailed')}),
     );
 }

@@ -8,6 +8,7 @@ import {
   type ApiMutation,
   type ApiPagedQuery,
 } from './useApi';
+import {REVIEW_ROUTES} from './useReviews';
 
 const MODERATION_ROUTES: RouteName[] = [
   'listReportCases',
@@ -19,12 +20,6 @@ const BLOCK_ROUTES: RouteName[] = [
   'getClubChat',
   'listUnreadChats',
   'listReviews',
-];
-const REVIEW_ROUTES: RouteName[] = [
-  'listReviews',
-  'getClub',
-  'listClubs',
-  'listFavouriteClubs',
 ];
 
 function showSuccess(message: string): void {

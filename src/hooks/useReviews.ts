@@ -6,7 +6,12 @@ import {
   type ApiPagedQuery,
 } from './useApi';
 
-const REVIEW_ROUTES: RouteName[] = ['listReviews', 'getClub', 'listClubs'];
+export const REVIEW_ROUTES: RouteName[] = [
+  'listReviews',
+  'getClub',
+  'listClubs',
+  'listFavouriteClubs',
+];
 
 export function useReviews(
   clubId: string | null,

@@ -1,7 +1,7 @@
 import type {Alert, DeviceToken} from '@finalka/domain/alerts/schemas';
 
 /** Resolves to true once the user has been shown the alert. Otherwise the alert is delivered again. */
-export type AlertHandler = (alert: Alert) => Promise<boolean>;
+type AlertHandler = (alert: Alert) => Promise<boolean>;
 
 export interface PushGateway {
   /** Makes the signed-in user the only owner of `token`. */

@@ -1,6 +1,6 @@
-import {t} from 'i18next';
 import type {OutgoingMessage} from '../store/chatStore';
 import {RequestError} from './ApiClient';
+import {createNoConnectionError} from './createRequestSender';
 import type {SocketClient} from './SocketClient';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
@@ -12,13 +12,7 @@ export function sendChatMessage(
 ): Promise<void> {
   const cleanups: (() => void)[] = [];
   return new Promise<void>((resolve, reject) => {
-    const rejectAsDisconnected = (): void =>
-      reject(
-        new RequestError({
-          code: 'no_connection',
-          reason: t('common.noConnection'),
-        }),
-      );
+    const rejectAsDisconnected = (): void => reject(createNoConnectionError());
     const timer = setTimeout(rejectAsDisconnected, CONFIRMATION_TIMEOUT_MS);
     cleanups.push(
       () => clearTimeout(timer),

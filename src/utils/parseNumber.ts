@@ -1,5 +1,5 @@
 /** Reads a number as people type it ("1 500", "55,79"). Blank text gives undefined; other text gives NaN. */
-export function parseNumber(text: string): number | undefined {
+function parseNumber(text: string): number | undefined {
   const compactText = text.replace(/\s/g, '').replace(',', '.');
   if (compactText === '') {
     return undefined;

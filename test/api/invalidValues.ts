@@ -1,5 +1,4 @@
-const encodeCursor = value =>
-  Buffer.from(JSON.stringify(value)).toString('base64url');
+import {encodeCursor} from '../../server/src/database/pagination';
 
 const ID = '00000000-0000-4000-8000-000000000000';
 

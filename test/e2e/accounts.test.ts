@@ -6,15 +6,13 @@ import {
   createUser,
   registerPlayer,
 } from '../support/factories';
+import {getButton, readStorage} from '../support/page';
 import {expect, test} from './fixtures';
 
 const PHONE_NUMBER = '8 (912) 345-67-89';
 
-const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
 const getCodeField = page =>
   page.getByRole('textbox', {name: 'Code', exact: true});
-const readStorage = page => page.evaluate(() => JSON.stringify(localStorage));
 
 /** Returns the code that the server sent. */
 async function submitContact(page, server, contact) {

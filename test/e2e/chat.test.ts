@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@finalka/domain/common/duration';
 import {createChatMember, postMessages} from '../support/chat';
 import {createClub, createUser, getModerator} from '../support/factories';
+import {getButton} from '../support/page';
 import {expect, startWebServer, test} from './fixtures';
 
 test.use({serverOptions: {environment: {CHAT_MESSAGES_PER_MINUTE: '200'}}});
@@ -8,8 +9,6 @@ test.use({serverOptions: {environment: {CHAT_MESSAGES_PER_MINUTE: '200'}}});
 const createTexts = count =>
   Array.from({length: count}, (_, index) => `Text ${index + 1}`);
 const getChatPath = club => `/clubs/${club.id}/chat`;
-const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
 const getBubble = (page, text) =>
   page.getByRole('log').getByText(text, {exact: true});
 

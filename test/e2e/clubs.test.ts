@@ -4,6 +4,7 @@ import {
   createUser,
   getModerator,
 } from '../support/factories';
+import {getButton} from '../support/page';
 import {expect, test} from './fixtures';
 
 const KAZAN_POSITION = {latitude: 55.7777, longitude: 49.1147};
@@ -11,10 +12,6 @@ const LOCATED_DEVICE = {
   permissions: ['geolocation'],
   geolocation: KAZAN_POSITION,
 };
-
-function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
-}
 
 function getClubCards(page) {
   return page.getByRole('button', {name: /No upcoming tournaments/});

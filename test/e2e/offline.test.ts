@@ -1,11 +1,9 @@
 import {DAY_MS, HOUR_MS} from '@finalka/domain/common/duration';
 import {createRegisteredPlayer} from '../support/alerts';
 import {createClub, createTournament, createUser} from '../support/factories';
+import {getButton, readStorage} from '../support/page';
 import {expect, test} from './fixtures';
 
-const readStorage = page => page.evaluate(() => JSON.stringify(localStorage));
-const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
 const getBanner = page => page.getByRole('status').filter({hasText: 'Offline'});
 
 test('acceptance 12: the pass opens after a cold start with no network, 30 days later', async ({

@@ -6,6 +6,7 @@ import {
   getModerator,
   signIn,
 } from '../support/factories';
+import {getButton} from '../support/page';
 import {
   createSeason,
   insertPlayers,
@@ -15,7 +16,6 @@ import {expect, test} from './fixtures';
 
 test.beforeEach(({server}) => server.clock.set('2030-03-01T09:00:00Z'));
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getPlayerRow = (page, number) =>
   getButton(page, new RegExp(`Rival ${number}\\b`));
 

@@ -15,6 +15,7 @@ import {createNetwork} from '../../dev/faults/network';
 import {signUp} from '../../dev/faults/people';
 import {startMailbox} from '../../dev/mailbox';
 import {startServerProcess} from '../../dev/serverProcess';
+import {pressButton} from '../support/page';
 import {createTestClient} from '../support/testClient';
 import {createTestDatabase} from '../support/testServer';
 
@@ -44,8 +45,6 @@ const startInstalledServer = (databaseUrl: string) =>
     DATABASE_URL: databaseUrl,
     SMTP_URL: mailbox.url,
   });
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 const openTab = (page, name) => page.getByRole('tab', {name}).click();
 const fillField = (page, name, text) =>
   page.getByRole('textbox', {name}).fill(text);

@@ -59,3 +59,7 @@ export function runJobsBeforeStart(server, tournament, leadMs: number) {
   server.clock.set(shiftInstant(tournament.startAt, -leadMs));
   return runDueJobs(server);
 }
+
+export async function listAlertKinds(user) {
+  return (await user.call('listAlerts')).items.map(alert => alert.kind);
+}

@@ -69,7 +69,3 @@ export async function createTestFloor(
     ...createFloorClient(club.admin, tournament),
   };
 }
-
-export async function listAlertKinds(user) {
-  return (await user.call('listAlerts')).items.map(alert => alert.kind);
-}

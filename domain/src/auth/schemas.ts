@@ -14,7 +14,7 @@ export const contactSchema = z
     examples: ['+79123456789'],
   });
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .refine(code => code.length === CODE_LENGTH && /^\d+$/.test(code), {

@@ -2,11 +2,11 @@ import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {
   cityIdQuerySchema,
-  createLineSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  searchQuerySchema,
 } from '../common/schemas';
 import {
   adminAssignmentSchema,
@@ -105,9 +105,8 @@ export const clubRoutes = {
     summary:
       'The clubs of one status or, with q, of any status whose name or city matches, oldest first',
     access: 'moderator',
-    query: pageQuerySchema.extend({
+    query: searchQuerySchema.extend({
       status: z.enum(CLUB_STATUSES).default('pending'),
-      q: createLineSchema(0, 100).default(''),
     }),
     response: createPageSchema(clubRequestSchema),
   },

@@ -2,10 +2,11 @@ import * as z from 'zod';
 
 export const MAX_PAGE_SIZE = 100;
 export const DEFAULT_PAGE_SIZE = 30;
+export const MAX_SEARCH_LENGTH = 100;
 
 // With the u flag, the surrogate range matches only unpaired surrogates.
-// eslint-disable-next-line no-control-regex -- the pattern exists to reject control characters
 const FORBIDDEN_CHARACTERS =
+  // eslint-disable-next-line no-control-regex -- the pattern exists to reject control characters
   /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\u202a-\u202e\ud800-\udfff]/u;
 const VISIBLE_CHARACTER = /[^\s\u00ad\u200b-\u200f\u2060-\u2069\u2800\u3164]/;
 
@@ -79,6 +80,10 @@ export const pageQuerySchema = z.object({
   limit: coerceInteger(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const searchQuerySchema = pageQuerySchema.extend({
+  q: createLineSchema(0, MAX_SEARCH_LENGTH).default(''),
+});
 
 export interface Page<Item> {
   items: Item[];

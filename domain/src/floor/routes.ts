@@ -2,19 +2,19 @@ import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {
   coerceInteger,
-  createLineSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
+  searchQuerySchema,
 } from '../common/schemas';
+import {MAX_PLAYER_COUNT} from '../tournaments/schemas';
 import {
   actionIdSchema,
   actionResultSchema,
   floorSchema,
   logEntrySchema,
-  MAX_PLAYER_COUNT,
   MAX_TABLE_COUNT,
   MAX_TABLE_SIZE,
   MIN_TABLE_SIZE,
@@ -78,7 +78,7 @@ export const floorRoutes = {
     method: 'GET',
     path: '/tournaments/:id/walk-in-candidates',
     summary: "The waiting list in order, then the club's past players by name",
-    query: pageQuerySchema.extend({q: createLineSchema(0, 100).default('')}),
+    query: searchQuerySchema,
     response: createPageSchema(walkInCandidateSchema),
   },
   admitWalkIn: {

@@ -2,9 +2,8 @@ import * as z from 'zod';
 import {personSchema} from '../common/person';
 import {createLineSchema, idSchema, instantSchema} from '../common/schemas';
 import {registrationStateSchema} from '../registrations/schemas';
-import {tournamentSchema} from '../tournaments/schemas';
+import {MAX_PLAYER_COUNT, tournamentSchema} from '../tournaments/schemas';
 
-export const MAX_PLAYER_COUNT = 500;
 export const MIN_TABLE_SIZE = 6;
 export const MAX_TABLE_SIZE = 10;
 export const MAX_TABLE_COUNT = Math.ceil(MAX_PLAYER_COUNT / MIN_TABLE_SIZE);

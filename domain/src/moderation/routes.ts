@@ -2,10 +2,10 @@ import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {personSchema} from '../common/person';
 import {
-  createLineSchema,
   createPageSchema,
   idParamsSchema,
   pageQuerySchema,
+  searchQuerySchema,
 } from '../common/schemas';
 import {
   contentReferenceSchema,
@@ -80,7 +80,7 @@ export const moderationRoutes = {
     summary:
       'Users by id or by the beginnings of the words of their name. Without `q`, the banned users',
     access: 'moderator',
-    query: pageQuerySchema.extend({q: createLineSchema(0, 100).default('')}),
+    query: searchQuerySchema,
     response: createPageSchema(moderatedUserSchema),
   },
   banUser: {

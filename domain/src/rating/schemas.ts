@@ -33,7 +33,7 @@ export const seasonSchema = z.object({
 });
 export type Season = z.infer<typeof seasonSchema>;
 
-export const leaderSchema = personSchema.extend({
+const leaderSchema = personSchema.extend({
   points: z.int(),
   played: z.int(),
   wins: z.int(),

@@ -6,8 +6,8 @@ import {
   idSchema,
   instantSchema,
 } from '../common/schemas';
+import {MAX_PLAYER_COUNT} from '../tournaments/schemas';
 
-const MAX_PLAYER_COUNT = 500;
 export const MAX_REASON_LENGTH = 300;
 
 export const reasonFormSchema = z.object({

@@ -2,9 +2,8 @@ import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {
   cityIdQuerySchema,
-  createLineSchema,
   createPageSchema,
-  pageQuerySchema,
+  searchQuerySchema,
 } from '../common/schemas';
 import {citySchema, clientConfigSchema} from './schemas';
 
@@ -22,7 +21,7 @@ export const systemRoutes = {
     summary:
       'Cities that match `q` in Russian or Latin letters, best match first, then by population',
     access: 'token',
-    query: pageQuerySchema.extend({q: createLineSchema(0, 100).default('')}),
+    query: searchQuerySchema,
     response: createPageSchema(citySchema),
   },
   getCity: {

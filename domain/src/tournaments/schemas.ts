@@ -12,6 +12,7 @@ import {
 } from '../common/schemas';
 import {registrationStateSchema} from '../registrations/schemas';
 
+export const MAX_PLAYER_COUNT = 500;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_REPEAT_WEEK_COUNT = 12;
@@ -73,7 +74,7 @@ export const tournamentFieldsSchema = z.object({
   title: createLineSchema(1, MAX_TITLE_LENGTH),
   startAt: instantSchema,
   lateRegEndAt: instantSchema,
-  capacity: z.int().min(2).max(500),
+  capacity: z.int().min(2).max(MAX_PLAYER_COUNT),
   buyIn: buyInSchema,
   description: createTextSchema(0, MAX_DESCRIPTION_LENGTH),
   allowsReentry: z.boolean(),

@@ -1,9 +1,8 @@
 import type {ErrorCode} from '../api/errors';
 import {addDays, fromClubTime, toClubTime} from '../common/clubTime';
-import {DAY_MS} from '../common/duration';
+import {DAY_MS, DAYS_PER_WEEK} from '../common/duration';
 import type {RepeatRule, Tournament} from './schemas';
 
-const DAYS_PER_WEEK = 7;
 export const MAX_LATE_REGISTRATION_MS = DAYS_PER_WEEK * DAY_MS;
 
 export type TournamentTimes = Pick<Tournament, 'startAt' | 'lateRegEndAt'>;

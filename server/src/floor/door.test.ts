@@ -1,6 +1,7 @@
 import {HOUR_MS, MINUTE_MS} from '@finalka/domain/common/duration';
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {listAlertKinds} from '../../../test/support/alerts';
 import {startTestServer} from '../../../test/support/testServer';
 import {
   createClub,
@@ -8,7 +9,7 @@ import {
   createUser,
   registerPlayer,
 } from '../../../test/support/factories';
-import {createTestFloor, listAlertKinds} from '../../../test/support/testFloor';
+import {createTestFloor} from '../../../test/support/testFloor';
 
 let server;
 before(async () => {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {listAlertKinds} from '../../../test/support/alerts';
 import {startTestServer} from '../../../test/support/testServer';
 import {createUser} from '../../../test/support/factories';
 import {
   createFloorClient,
   createTestFloor,
-  listAlertKinds,
 } from '../../../test/support/testFloor';
 
 let server;

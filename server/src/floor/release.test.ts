@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {listAlertKinds} from '../../../test/support/alerts';
 import {createUsers} from '../../../test/support/factories';
-import {createTestFloor, listAlertKinds} from '../../../test/support/testFloor';
+import {createTestFloor} from '../../../test/support/testFloor';
 import {startTestServer} from '../../../test/support/testServer';
 
 const server = await startTestServer();

@@ -23,7 +23,7 @@ export type RouteRequest<Name extends RouteName> = ParsedRouteInput<Name> & {
   reply: FastifyReply;
 };
 
-export type RouteHandler<Name extends RouteName> = (
+type RouteHandler<Name extends RouteName> = (
   context: ServerContext,
   request: RouteRequest<Name>,
 ) => Promise<RouteResponse<Name, string | Buffer, unknown>>;

@@ -1,7 +1,7 @@
 import type {LegalPageName} from '@finalka/domain/legal/pages';
 
 /** `{operatorName}`, `{operatorContact}` and `{publicUrl}` are filled from the settings. */
-export interface LegalPage {
+interface LegalPage {
   title: string;
   sections: {heading: string; paragraphs: string[]}[];
 }

@@ -1,7 +1,7 @@
-import {calculatePoints} from '@finalka/domain/rating/points';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
+import {assertMatchesRecount} from '../../../test/support/assertMatchesRecount';
 import {
   CITY_IDS,
   createClub,
@@ -12,7 +12,6 @@ import {
   createSeason,
   insertPlayers,
   insertResult,
-  readStandings,
 } from '../../../test/support/ratingFactories';
 import {startTestServer} from '../../../test/support/testServer';
 import {runTransaction} from '../database/transaction';
@@ -42,83 +41,6 @@ beforeEach(startNextSeason);
 const getIds = players => players.map(player => player.userId ?? player.id);
 const getRanks = page => page.items.map(standing => standing.rank);
 const readPage = query => moderator.call('listStandings', {params, query});
-const pickTotals = ({
-  userId,
-  cityId,
-  points,
-  played,
-  wins,
-  finalTables,
-  rank,
-  cityRank,
-}) => ({userId, cityId, points, played, wins, finalTables, rank, cityRank});
-
-/** Standings from the places alone, by a plain sort. */
-async function recountStandings() {
-  const rows = await server.sql`
-    select user_id, users.city_id, users.created_at, place, final_table,
-      count(*) over (partition by tournament_id) as player_count
-    from registrations
-    join results using (tournament_id)
-    join tournaments on tournaments.id = tournament_id
-    join users on users.id = user_id
-    where season_id = ${season.id} and voided_at is null`;
-  const totalsByUserId = new Map();
-  for (const row of rows) {
-    const totals = totalsByUserId.get(row.userId) ?? {
-      ...row,
-      points: 0,
-      played: 0,
-      wins: 0,
-      finalTables: 0,
-    };
-    totals.points += calculatePoints(row).total;
-    totals.played += 1;
-    totals.wins += Number(row.place === 1);
-    totals.finalTables += Number(row.finalTable);
-    totalsByUserId.set(row.userId, totals);
-  }
-  return [...totalsByUserId.values()]
-    .sort(
-      (a, b) =>
-        b.points - a.points ||
-        b.wins - a.wins ||
-        a.played - b.played ||
-        Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-        (a.userId < b.userId ? -1 : 1),
-    )
-    .map((totals, index) =>
-      pickTotals({...totals, rank: index + 1, cityRank: null}),
-    );
-}
-
-async function assertMatchesRecount() {
-  const expected = await recountStandings();
-  assert.deepEqual(
-    (await readStandings(moderator, season)).map(pickTotals),
-    expected,
-  );
-  for (const cityId of CITIES) {
-    const expectedInCity = expected
-      .filter(standing => standing.cityId === cityId)
-      .map((standing, index) => ({...standing, cityRank: index + 1}));
-    assert.deepEqual(
-      (await readStandings(moderator, season, {cityId, limit: 45})).map(
-        pickTotals,
-      ),
-      expectedInCity,
-    );
-    for (const standing of expectedInCity.slice(-1)) {
-      const player = await signIn(server, {id: standing.userId});
-      assert.deepEqual(
-        pickTotals(
-          await player.call('getMyStanding', {params, query: {cityId}}),
-        ),
-        standing,
-      );
-    }
-  }
-}
 
 function movePlayer(player, cityId) {
   return runTransaction(server.context, async transaction => {
@@ -301,7 +223,7 @@ test('concurrent finishes and moves that share players equal a recount', async (
       movePlayer(players[index], CITY_IDS.moscow),
     ]),
   );
-  await assertMatchesRecount();
+  await assertMatchesRecount(server, season, CITIES);
 });
 
 test('after any sequence of changes, derived ranks equal a plain sort of a recount', async () => {
@@ -365,7 +287,7 @@ test('after any sequence of changes, derived ranks equal a plain sort of a recou
         assert.equal(scopes.length, 3);
         for (const {action, ...input} of steps) {
           await actions[action](input);
-          await assertMatchesRecount();
+          await assertMatchesRecount(server, season, CITIES);
         }
       },
     ),

@@ -1,6 +1,7 @@
 import {DAY_MS} from '@finalka/domain/common/duration';
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
+import {listAlertKinds} from '../../../test/support/alerts';
 import {
   createClub,
   createTournament,
@@ -42,8 +43,6 @@ const swapTopTwo = client =>
 const voidResults = () =>
   moderator.call('voidResults', {params, body: {reason}});
 const readCard = player => player.call('getPlayer', {params: {id: player.id}});
-const readAlertKinds = async player =>
-  (await player.call('listAlerts')).items.map(alert => alert.kind);
 
 test('results list each place with its points', async () => {
   const {items} = await players[0].call('listResults', {params});
@@ -123,7 +122,7 @@ test('players see that a result was corrected, and why', async () => {
 
 test('a correction sent twice alerts the moved players once', async () => {
   await Promise.all([swapTopTwo(club.admin), swapTopTwo(club.admin)]);
-  assert.deepEqual(await Promise.all(players.slice(0, 3).map(readAlertKinds)), [
+  assert.deepEqual(await Promise.all(players.slice(0, 3).map(listAlertKinds)), [
     ['result_corrected'],
     ['result_corrected'],
     [],

@@ -8,7 +8,7 @@ import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
 import {selectWaitlistPosition} from '../registrations/queries';
 
-export function selectTournaments(sql: Queryable): SqlFragment {
+function selectTournaments(sql: Queryable): SqlFragment {
   return sql`
     select tournaments.*, clubs.name as club_name, cities.name as city, cities.time_zone
     from tournaments

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useClub} from '../../hooks/useClubs';
 import {useDistanceLabel} from '../../hooks/useDistanceLabel';
 import {formatClubAddress} from '../../utils/formatClubAddress';
+import {joinDetails} from '../../utils/joinDetails';
 import {Avatar} from '../Avatar';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
@@ -15,9 +16,7 @@ function ClubLinkRow({club}: {club: Club}): ReactElement {
   return (
     <ListRow
       title={club.name}
-      subtitle={[formatClubAddress(club), distanceLabel]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([formatClubAddress(club), distanceLabel])}
       leading={<Avatar name={club.name} size={40} />}
       onPress={() => navigation.navigate('ClubDetail', {clubId: club.id})}
     />

@@ -1,19 +1,12 @@
-import type {ClubRequest, ClubStatus} from '@finalka/domain/clubs/schemas';
+import type {ClubRequest} from '@finalka/domain/clubs/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Tint} from '../../constants/themeTones';
 import {formatClubDate} from '../../utils/format';
 import {Avatar} from '../Avatar';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
-
-const STATUS_TONES: Record<ClubStatus, Tint> = {
-  pending: 'violet',
-  verified: 'success',
-  rejected: 'error',
-  suspended: 'warning',
-};
+import {CLUB_STATUS_TONES} from './clubStatusTones';
 
 export function ClubRequestHeading({club}: {club: ClubRequest}): ReactElement {
   const {t} = useTranslation();
@@ -25,7 +18,7 @@ export function ClubRequestHeading({club}: {club: ClubRequest}): ReactElement {
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Tag
             label={t(`clubs.status.${club.status}`)}
-            tone={STATUS_TONES[club.status]}
+            tone={CLUB_STATUS_TONES[club.status]}
           />
           <Text variant="caption" tone="secondary" className="shrink">
             {`${club.city} · ${formatClubDate(club.createdAt, club.timeZone)}`}

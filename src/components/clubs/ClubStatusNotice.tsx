@@ -2,12 +2,7 @@ import type {ClubRequest} from '@finalka/domain/clubs/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../Notice';
-
-const STATUS_TONES = {
-  pending: 'violet',
-  rejected: 'error',
-  suspended: 'warning',
-} as const;
+import {CLUB_STATUS_TONES} from './clubStatusTones';
 
 /** Says why a club is not in the catalogue. */
 export function ClubStatusNotice({
@@ -21,7 +16,7 @@ export function ClubStatusNotice({
   }
   return (
     <Notice
-      tone={STATUS_TONES[status]}
+      tone={CLUB_STATUS_TONES[status]}
       title={t(`clubs.statusNotice.${status}`)}
       message={statusReason ?? t('clubs.statusNotice.notListed')}
     />

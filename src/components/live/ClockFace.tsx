@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useClockReading} from '../../hooks/useClock';
+import {joinDetails} from '../../utils/joinDetails';
 import {HeroCard} from '../HeroCard';
 import {Text} from '../Text';
 import {
@@ -11,7 +12,6 @@ import {
   formatCountdown,
   formatLevel,
   formatLevelName,
-  joinFacts,
 } from './formatClock';
 
 interface ClockFaceProps {
@@ -24,7 +24,7 @@ export function ClockFace({clock, children}: ClockFaceProps): ReactElement {
   const {t} = useTranslation();
   const {state, level, levelNumber, remainingMs, nextBlinds} =
     useClockReading(clock);
-  const caption = joinFacts([
+  const caption = joinDetails([
     formatLevelName(level, levelNumber),
     hasBlinds(level) &&
       (nextBlinds

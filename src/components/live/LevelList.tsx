@@ -4,12 +4,13 @@ import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {joinDetails} from '../../utils/joinDetails';
 import {IconWell} from '../IconWell';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
-import {formatAnte, formatBlinds, joinFacts} from './formatClock';
+import {formatAnte, formatBlinds} from './formatClock';
 
 interface LevelListProps {
   levels: Level[];
@@ -47,7 +48,7 @@ export const LevelList = memo(function LevelList({
             )
           }
           title={hasBlinds(level) ? formatBlinds(level) : t('live.break')}
-          subtitle={joinFacts([
+          subtitle={joinDetails([
             t('live.minutes', {minutes: level.minutes}),
             hasBlinds(level) && formatAnte(level),
           ])}

@@ -3,6 +3,7 @@ import {hasBlinds} from '@finalka/domain/live/readClock';
 import type {BlindLevel, Level, Structure} from '@finalka/domain/live/schemas';
 import {t} from 'i18next';
 import {formatInteger} from '../../utils/format';
+import {joinDetails} from '../../utils/joinDetails';
 
 /** "12:48". Rounds up, so the display reaches zero when the level ends. */
 export function formatCountdown(durationMs: number): string {
@@ -33,14 +34,10 @@ export function formatAnte({ante}: BlindLevel): string | null {
   return ante > 0 ? t('live.ante', {amount: formatInteger(ante)}) : null;
 }
 
-export function joinFacts(facts: (string | null | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 /** "1,500 / 3,000 · ante 3,000" or "Break". */
 export function formatLevel(level: Level): string {
   return hasBlinds(level)
-    ? joinFacts([formatBlinds(level), formatAnte(level)])
+    ? joinDetails([formatBlinds(level), formatAnte(level)])
     : t('live.break');
 }
 

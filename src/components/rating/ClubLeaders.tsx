@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useClubLeaders} from '../../hooks/useRating';
+import {joinDetails} from '../../utils/joinDetails';
 import {EmptyState} from '../EmptyState';
 import {QueryView} from '../QueryView';
 import {SectionHeader} from '../SectionHeader';
@@ -28,13 +29,11 @@ export function ClubLeaders({clubId}: {clubId: string}): ReactElement {
                   player={leader}
                   rank={leader.rank}
                   points={leader.points}
-                  subtitle={[
+                  subtitle={joinDetails([
                     t('rating.tournamentCount', {count: leader.played}),
                     leader.wins > 0 &&
                       t('rating.winCount', {count: leader.wins}),
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  ])}
                 />
               )}
             />

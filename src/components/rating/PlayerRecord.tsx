@@ -11,6 +11,7 @@ import {View} from 'react-native';
 import {usePlayerCard} from '../../hooks/usePlayers';
 import {useUserId} from '../../store/sessionStore';
 import {formatDecimal, formatInteger} from '../../utils/format';
+import {joinDetails} from '../../utils/joinDetails';
 import {Card} from '../Card';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
@@ -83,7 +84,7 @@ function SeasonSection({
       <Card className="gap-2">
         <StandingFigures standing={standing} />
         <Text variant="caption" tone="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </Card>
     </>

@@ -1,3 +1,4 @@
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
 import type {City} from '@finalka/domain/system/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,8 +9,6 @@ import {EmptyState} from '../EmptyState';
 import {ListSheet} from '../ListSheet';
 import {OptionRow} from '../OptionRow';
 import {QueryView} from '../QueryView';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface CitySheetProps {
   isOpen: boolean;

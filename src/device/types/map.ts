@@ -32,7 +32,7 @@ export interface CityLabel extends Coordinates {
   population: number;
 }
 
-export interface MapTiles {
+interface MapTiles {
   /** For example `https://tiles.example.ru/{z}/{x}/{y}.png`. */
   urlTemplate: string;
   /** Plain text. */

@@ -1,4 +1,5 @@
 import {CLUB_STATUSES} from '@finalka/domain/clubs/schemas';
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
 import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,8 +16,6 @@ import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {useModeratedClubs} from '../../hooks/useClubModeration';
 import type {ScreenProps} from '../../navigation/types';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function ClubsQueueScreen({
   route,

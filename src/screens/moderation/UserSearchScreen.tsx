@@ -1,3 +1,4 @@
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
 import type {ModeratedUser} from '@finalka/domain/moderation/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
 import {useState, type ReactElement} from 'react';
@@ -11,9 +12,8 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {PersonAvatar} from '../../components/shared/PersonAvatar';
 import {Tag} from '../../components/Tag';
 import {useUserSearch} from '../../hooks/useModeration';
+import {joinDetails} from '../../utils/joinDetails';
 import {UserActionsSheet} from './components/UserActionsSheet';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function UserSearchScreen(): ReactElement {
   const {t} = useTranslation();
@@ -24,13 +24,11 @@ export function UserSearchScreen(): ReactElement {
   const hasResults = Boolean(usersQuery.data?.pages[0]?.items.length);
 
   function describeUser({city, isModerator, clubName}: ModeratedUser): string {
-    return [
+    return joinDetails([
       city,
       isModerator && t('moderation.users.moderator'),
       clubName && t('moderation.users.adminOf', {clubName}),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return (

@@ -1,5 +1,6 @@
 import {formatAlert} from '@finalka/domain/alerts/text';
 import {fillTemplate, type Language} from '@finalka/domain/common/language';
+import {truncateText} from '@finalka/domain/common/truncateText';
 import {buildTournamentUrl} from '@finalka/domain/tournaments/links';
 import type {AlertRow} from '../queries';
 
@@ -24,13 +25,6 @@ const TEXTS = {
   },
 };
 
-function truncateName(name: string): string {
-  const characters = Array.from(name);
-  return characters.length > MAX_SMS_NAME_LENGTH
-    ? `${characters.slice(0, MAX_SMS_NAME_LENGTH - 1).join('')}…`
-    : name;
-}
-
 /** The message is plain text, and nothing that a user typed goes into a header. */
 export function formatMailCopy(
   alerts: AlertRow[],
@@ -54,8 +48,11 @@ export function formatMailCopy(
 export function formatSmsCopy(alerts: AlertRow[], language: Language): string {
   const {appName, remainder} = TEXTS[language];
   const lines = alerts.slice(0, MAX_SMS_ALERT_COUNT).map(alert => {
-    const tournamentTitle = truncateName(alert.tournamentTitle);
-    const clubName = truncateName(alert.clubName);
+    const tournamentTitle = truncateText(
+      alert.tournamentTitle,
+      MAX_SMS_NAME_LENGTH,
+    );
+    const clubName = truncateText(alert.clubName, MAX_SMS_NAME_LENGTH);
     return formatAlert({...alert, tournamentTitle, clubName}, language).body;
   });
   if (alerts.length > lines.length) {

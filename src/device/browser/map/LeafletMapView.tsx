@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {joinDetails} from '../../../utils/joinDetails';
 import {MAP_COLORS, MARKER_COLORS} from '../../shared/mapTheme';
 import {createViewport, wrapLongitude} from '../../shared/mapViewport';
 import type {MapViewProps} from '../../types/map';
@@ -131,7 +132,7 @@ export function LeafletMapView({
       data-color-scheme={colorScheme}
       style={createColorVariables(colorScheme)}>
       <small className="map-attribution" style={{bottom: bottomInset}}>
-        {[tiles?.attribution, OUTLINE_ATTRIBUTION].filter(Boolean).join(' · ')}
+        {joinDetails([tiles?.attribution, OUTLINE_ATTRIBUTION])}
       </small>
     </div>
   );

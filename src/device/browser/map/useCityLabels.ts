@@ -1,4 +1,5 @@
 import {getDistanceKm} from '@finalka/domain/clubs/distance';
+import {truncateText} from '@finalka/domain/common/truncateText';
 import {layerGroup, type Map as LeafletMap} from 'leaflet';
 import {useEffect} from 'react';
 import {MARKER_SIZE} from '../../shared/mapTheme';
@@ -39,13 +40,6 @@ function selectVisibleCities(
   return [...new Set([...citiesWithPin, ...largeCities])];
 }
 
-function truncateLabel(label: string): string {
-  const characters = [...label];
-  return characters.length > MAX_PIN_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_PIN_LABEL_LENGTH - 1).join('')}…`
-    : label;
-}
-
 /** Inside a city the outline is blank, so a pin is identified by its club's name. */
 function selectNamedPins(
   map: LeafletMap,
@@ -57,7 +51,7 @@ function selectNamedPins(
   return pins.map(({lat, lng, accessibilityLabel}) => ({
     lat,
     lng,
-    name: truncateLabel(accessibilityLabel),
+    name: truncateText(accessibilityLabel, MAX_PIN_LABEL_LENGTH),
   }));
 }
 

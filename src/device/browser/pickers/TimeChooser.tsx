@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@finalka/domain/common/duration';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,8 +7,6 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {formatWallClock, parseWallClock} from '../../shared/wallClock';
 import {PickerCell} from './PickerCell';
-
-const MS_PER_MINUTE = 60_000;
 
 function createOptions(count: number, step: number): string[] {
   return Array.from({length: count}, (_option, index) =>
@@ -19,8 +18,7 @@ const HOUR_OPTIONS = createOptions(24, 1);
 const MINUTE_OPTIONS = createOptions(12, 5);
 
 function addMinutes(time: string, count: number): string {
-  const timestamp =
-    parseWallClock('time', time).getTime() + count * MS_PER_MINUTE;
+  const timestamp = parseWallClock('time', time).getTime() + count * MINUTE_MS;
   return formatWallClock('time', new Date(timestamp));
 }
 

@@ -1,6 +1,6 @@
+import {DAYS_PER_WEEK} from '@finalka/domain/common/duration';
 import {formatWallClock, parseWallClock} from '../../shared/wallClock';
 
-const DAYS_PER_WEEK = 7;
 /** The most that a month spans. A fixed count keeps the sheet's height, and its buttons, still. */
 const WEEK_COUNT = 6;
 

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon, type Glyph} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
-import {showToast} from '../../../components/Toast';
-import {useDevice} from '../../../device/DeviceContext';
+import {useCopyText} from '../../../hooks/useCopyText';
 
 interface CopyRowProps {
   icon: Glyph;
@@ -14,14 +13,7 @@ interface CopyRowProps {
 
 export function CopyRow({icon, title, value}: CopyRowProps): ReactElement {
   const {t} = useTranslation();
-  const {sharing} = useDevice();
-
-  function copyValue(): void {
-    sharing.copyText(value).then(
-      () => showToast({tone: 'success', message: t('common.copied')}),
-      () => showToast({tone: 'error', message: t('profile.copyFailed')}),
-    );
-  }
+  const copyText = useCopyText();
 
   return (
     <ListRow
@@ -30,7 +22,7 @@ export function CopyRow({icon, title, value}: CopyRowProps): ReactElement {
       subtitle={value}
       accessibilityHint={t('profile.copyHint')}
       trailing={<Icon icon={Copy} size={18} tone="secondary" />}
-      onPress={copyValue}
+      onPress={() => copyText(value)}
     />
   );
 }

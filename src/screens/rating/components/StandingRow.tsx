@@ -3,6 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RankedPlayerRow} from '../../../components/rating/RankedPlayerRow';
 import {formatInteger} from '../../../utils/format';
+import {joinDetails} from '../../../utils/joinDetails';
 
 /** Under the city filter the row leads with the city rank, and the national rank replaces the city's name. */
 export const StandingRow = memo(function StandingRow({
@@ -25,7 +26,7 @@ export const StandingRow = memo(function StandingRow({
       player={standing}
       rank={cityRank ?? rank}
       points={points}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
     />
   );
 });

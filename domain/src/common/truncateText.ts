@@ -1,0 +1,7 @@
+/** Returns at most `maxLength` code points, the ellipsis included. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength - 1).join('')}…`
+    : text;
+}
