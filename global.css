@@ -42,6 +42,13 @@ body {
   flex-direction: column;
 }
 
+/* React Navigation gives a covered screen `display: none`. Its list would then measure every row
+   as 0 px high, mount hundreds more and lose its scroll position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 div {
   scrollbar-width: thin;
 }

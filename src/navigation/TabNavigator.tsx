@@ -11,21 +11,21 @@ import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../components/Icon';
 import {TabBar} from '../components/TabBar';
 import {TournamentsScreen} from '../screens/tournaments/TournamentsScreen';
-import {loadLazily} from '../utils/loadLazily';
+import {loadScreen} from './loadScreen';
 import {ScreenBoundary} from './ScreenBoundary';
 import type {TabParamList} from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const ClubsScreen = loadLazily(
+const ClubsScreen = loadScreen(
   () => import('../screens/clubs/ClubsScreen'),
   'ClubsScreen',
 );
-const RatingScreen = loadLazily(
+const RatingScreen = loadScreen(
   () => import('../screens/rating/RatingScreen'),
   'RatingScreen',
 );
-const ProfileScreen = loadLazily(
+const ProfileScreen = loadScreen(
   () => import('../screens/profile/ProfileScreen'),
   'ProfileScreen',
 );

@@ -1,16 +1,26 @@
-import {focusManager, onlineManager} from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  useIsRestoring,
+} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {
   useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import {AppState} from 'react-native';
 import {useDevice} from '../device/DeviceContext';
 import {createPersistOptions, createQueryClient} from '../services/queryCache';
 import {resetUserStores} from '../store/persistedStores';
 import {useSessionStore} from '../store/sessionStore';
+
+/** Without it, the first screen renders twice: as a skeleton, and again with the saved data. */
+function RestoreGate({children}: PropsWithChildren): ReactNode {
+  return useIsRestoring() ? null : children;
+}
 
 /** Owns the server-data cache, and erases one person's data before the next can see it. */
 export function QueryProvider({children}: PropsWithChildren): ReactElement {
@@ -45,7 +55,7 @@ export function QueryProvider({children}: PropsWithChildren): ReactElement {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}>
-      {children}
+      <RestoreGate>{children}</RestoreGate>
     </PersistQueryClientProvider>
   );
 }

@@ -10,31 +10,38 @@ import {t} from 'i18next';
 import {getServerNow} from '../store/serverClockStore';
 import {getLanguage} from './i18n';
 
+const LOCALES: Record<Language, string> = {en: 'en-GB', ru: 'ru-RU'};
+
+/** Returns a getter of the current language's formatter. Each is created at its first use, because that is slow. */
 function createPerLanguage<Formatter>(
   create: (locale: string) => Formatter,
-): Record<Language, Formatter> {
-  return {en: create('en-GB'), ru: create('ru-RU')};
+): () => Formatter {
+  const formatters: Partial<Record<Language, Formatter>> = {};
+  return () => {
+    const language = getLanguage();
+    return (formatters[language] ??= create(LOCALES[language]));
+  };
 }
 
 function createDayFormats(
   options: Intl.DateTimeFormatOptions,
-): Record<Language, Intl.DateTimeFormat> {
+): () => Intl.DateTimeFormat {
   return createPerLanguage(
     locale => new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}),
   );
 }
 
-const INTEGER_FORMATS = createPerLanguage(
+const getIntegerFormat = createPerLanguage(
   locale => new Intl.NumberFormat(locale, {maximumFractionDigits: 0}),
 );
-const DECIMAL_FORMATS = createPerLanguage(
+const getDecimalFormat = createPerLanguage(
   locale =>
     new Intl.NumberFormat(locale, {
       minimumFractionDigits: 1,
       maximumFractionDigits: 1,
     }),
 );
-const DAY_FORMATS = {
+const DAY_FORMAT_GETTERS = {
   short: createDayFormats({day: 'numeric', month: 'short'}),
   long: createDayFormats({day: 'numeric', month: 'long'}),
   weekday: createDayFormats({weekday: 'long', day: 'numeric', month: 'long'}),
@@ -42,11 +49,11 @@ const DAY_FORMATS = {
 };
 
 export function formatInteger(value: number): string {
-  return INTEGER_FORMATS[getLanguage()].format(value);
+  return getIntegerFormat().format(value);
 }
 
 export function formatDecimal(value: number): string {
-  return DECIMAL_FORMATS[getLanguage()].format(value);
+  return getDecimalFormat().format(value);
 }
 
 export function formatRoubles(amount: number): string {
@@ -70,9 +77,9 @@ export function formatPlace(place: number): string {
 /** `day` is `yyyy-MM-dd`. */
 export function formatDay(
   day: string,
-  style: keyof typeof DAY_FORMATS = 'long',
+  style: keyof typeof DAY_FORMAT_GETTERS = 'long',
 ): string {
-  const text = DAY_FORMATS[style][getLanguage()].format(new Date(day));
+  const text = DAY_FORMAT_GETTERS[style]().format(new Date(day));
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -1,13 +1,7 @@
-import {
-  lazy,
-  Suspense,
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
 import {Keyboard, Modal} from 'react-native';
 import {create} from 'zustand';
+import {loadLazily} from '../../utils/loadLazily';
 import {ToastHost} from '../Toast';
 import {
   SHEET_ANIMATION_MS,
@@ -16,13 +10,14 @@ import {
 } from './sheetTypes';
 
 // Keeps the sheet, gesture and animation libraries out of the browser's first download.
-// The cast restores the type parameter that `lazy` drops.
-const SheetPanel = lazy(async () => {
-  const panelModule = await import(
-    /* webpackChunkName: "sheet", webpackPrefetch: true */ './SheetPanel'
-  );
-  return {default: panelModule.SheetPanel};
-}) as SheetPanelComponent;
+// The cast restores the type parameter that `loadLazily` drops.
+const SheetPanel = loadLazily(
+  () =>
+    import(
+      /* webpackChunkName: "sheet", webpackPrefetch: true */ './SheetPanel'
+    ),
+  'SheetPanel',
+) as SheetPanelComponent;
 
 const useClosingSheetCount = create<number>(() => 0);
 
@@ -88,9 +83,7 @@ export function SheetModal<Item>(
       supportedOrientations={['portrait', 'landscape']}
       aria-label={openProps.title}
       onRequestClose={handleClose}>
-      <Suspense>
-        <SheetPanel {...openProps} isOpen={isOpen} onClose={handleClose} />
-      </Suspense>
+      <SheetPanel {...openProps} isOpen={isOpen} onClose={handleClose} />
       <ToastHost />
     </Modal>
   );

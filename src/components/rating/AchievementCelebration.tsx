@@ -1,5 +1,5 @@
 import type {Achievement} from '@finalka/domain/players/schemas';
-import {Suspense, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {useAchievements, useRecordUpdates} from '../../hooks/usePlayers';
 import {loadLazily} from '../../utils/loadLazily';
@@ -20,9 +20,7 @@ export function AchievementCelebration(): ReactElement | null {
   return (
     // A chunk that fails to download must not take the app, and its passes, with it.
     <ErrorBoundary fallback={null}>
-      <Suspense>
-        <CelebrationQueue achievements={newAchievements} />
-      </Suspense>
+      <CelebrationQueue achievements={newAchievements} />
     </ErrorBoundary>
   );
 }

@@ -1,10 +1,10 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {AlertParamList} from './params';
 
 export const alertScreens: ScreenTable<AlertParamList> = {
   Inbox: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/alerts/InboxScreen'),
       'InboxScreen',
     ),

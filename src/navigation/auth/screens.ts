@@ -1,5 +1,5 @@
 import {SignInScreen} from '../../screens/auth/SignInScreen';
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {AuthParamList} from './params';
 
@@ -11,7 +11,7 @@ export const authScreens: ScreenTable<AuthParamList> = {
     phase: 'signedOut',
   },
   ProfileSetup: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/auth/ProfileSetupScreen'),
       'ProfileSetupScreen',
     ),

@@ -1,11 +1,11 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {ChatParamList} from './params';
 
 export const chatScreens: ScreenTable<ChatParamList> = {
   ClubChat: {
     path: 'clubs/:clubId/chat',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/chat/ClubChatScreen'),
       'ClubChatScreen',
     ),

@@ -1,45 +1,45 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {ClubParamList} from './params';
 
 export const clubScreens: ScreenTable<ClubParamList> = {
   ClubDetail: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/clubs/ClubDetailScreen'),
       'ClubDetailScreen',
     ),
     path: 'clubs/:clubId',
   },
   WriteReview: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/reviews/WriteReviewScreen'),
       'WriteReviewScreen',
     ),
     path: 'clubs/:clubId/review',
   },
   ClubForm: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/clubs/ClubFormScreen'),
       'ClubFormScreen',
     ),
     path: 'club-form',
   },
   ClubRequests: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/clubs/ClubRequestsScreen'),
       'ClubRequestsScreen',
     ),
     path: 'club-requests',
   },
   ClubsQueue: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/clubs/ClubsQueueScreen'),
       'ClubsQueueScreen',
     ),
     path: 'moderation/clubs',
   },
   ClubModeration: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/clubs/ClubModerationScreen'),
       'ClubModerationScreen',
     ),

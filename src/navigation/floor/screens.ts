@@ -1,24 +1,24 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {FloorParamList} from './params';
 
 export const floorScreens: ScreenTable<FloorParamList> = {
   Scanner: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/floor/ScannerScreen/ScannerScreen'),
       'ScannerScreen',
     ),
     path: 'scanner',
   },
   LiveControl: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/floor/LiveControlScreen/LiveControlScreen'),
       'LiveControlScreen',
     ),
     path: 'tournaments/:tournamentId/control',
   },
   FloorLog: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/floor/FloorLogScreen'),
       'FloorLogScreen',
     ),

@@ -1,4 +1,4 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {LiveParamList} from './params';
 
@@ -6,14 +6,14 @@ export const liveScreens: ScreenTable<LiveParamList> = {
   TvBoard: {
     path: 'tv/:token',
     phase: 'always',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/live/TvBoardScreen/TvBoardScreen'),
       'TvBoardScreen',
     ),
   },
   ClockStructure: {
     path: 'tournaments/:tournamentId/structure',
-    component: loadLazily(
+    component: loadScreen(
       () =>
         import('../../screens/live/ClockStructureScreen/ClockStructureScreen'),
       'ClockStructureScreen',
@@ -21,7 +21,7 @@ export const liveScreens: ScreenTable<LiveParamList> = {
   },
   ClubAnalytics: {
     path: 'clubs/:clubId/analytics',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/analytics/ClubAnalyticsScreen'),
       'ClubAnalyticsScreen',
     ),

@@ -1,24 +1,24 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {ProfileParamList} from './params';
 
 export const profileScreens: ScreenTable<ProfileParamList> = {
   EditProfile: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/profile/EditProfileScreen'),
       'EditProfileScreen',
     ),
     path: 'profile/edit',
   },
   Settings: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/profile/SettingsScreen'),
       'SettingsScreen',
     ),
     path: 'settings',
   },
   AddContact: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/profile/AddContactScreen'),
       'AddContactScreen',
     ),

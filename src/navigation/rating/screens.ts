@@ -1,53 +1,53 @@
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {RatingParamList} from './params';
 
 export const ratingScreens: ScreenTable<RatingParamList> = {
   Achievements: {
     path: 'achievements',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/players/AchievementsScreen'),
       'AchievementsScreen',
     ),
   },
   History: {
     path: 'history',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/players/HistoryScreen'),
       'HistoryScreen',
     ),
   },
   PlayerCard: {
     path: 'players/:userId',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/players/PlayerCardScreen'),
       'PlayerCardScreen',
     ),
   },
   Seasons: {
     path: 'seasons',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/seasons/SeasonsScreen'),
       'SeasonsScreen',
     ),
   },
   SeasonForm: {
     path: 'seasons/edit',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/seasons/SeasonFormScreen'),
       'SeasonFormScreen',
     ),
   },
   Results: {
     path: 'tournaments/:tournamentId/results',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/results/ResultsScreen'),
       'ResultsScreen',
     ),
   },
   ResultCorrection: {
     path: 'tournaments/:tournamentId/correction',
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/results/ResultCorrectionScreen'),
       'ResultCorrectionScreen',
     ),

@@ -1,11 +1,11 @@
 import {PassScreen} from '../../screens/tournaments/PassScreen';
-import {loadLazily} from '../../utils/loadLazily';
+import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {TournamentParamList} from './params';
 
 export const tournamentScreens: ScreenTable<TournamentParamList> = {
   TournamentDetail: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/tournaments/TournamentDetailScreen'),
       'TournamentDetailScreen',
     ),
@@ -14,21 +14,21 @@ export const tournamentScreens: ScreenTable<TournamentParamList> = {
   // Imported eagerly, because a pass must open with no network.
   Pass: {component: PassScreen, path: 'tournaments/:tournamentId/pass'},
   Participants: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/tournaments/ParticipantsScreen'),
       'ParticipantsScreen',
     ),
     path: 'tournaments/:tournamentId/players',
   },
   ClubTournaments: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/manage/ClubTournamentsScreen'),
       'ClubTournamentsScreen',
     ),
     path: 'manage',
   },
   TournamentForm: {
-    component: loadLazily(
+    component: loadScreen(
       () => import('../../screens/manage/TournamentFormScreen'),
       'TournamentFormScreen',
     ),
