@@ -37,6 +37,10 @@ export function useUndoFloorAction(): ApiMutation<'undoFloorAction'> {
   return useApiMutation('undoFloorAction', {invalidates: FLOOR_ROUTES});
 }
 
+export function useCheckOutPlayer(): ApiMutation<'checkOutPlayer'> {
+  return useApiMutation('checkOutPlayer', {invalidates: FLOOR_ROUTES});
+}
+
 /** A null `searchText` disables the query. */
 export function useWalkInCandidates(
   tournamentId: string,

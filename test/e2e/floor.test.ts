@@ -58,8 +58,9 @@ test('acceptance 9: a tournament of 4 awards no points, and says so first', asyn
 }) => {
   await createCurrentSeason(server);
   const floor = await createTestFloor(server, {playerCount: 4});
-  const page = await openLiveControl(openApp, floor);
+  const page = await openApp(floor.club.admin);
 
+  await pressButton(page, 'Live control');
   await tapPlayersOut(page, floor.players);
   await expect(await openFinishPreview(page)).toContainText(
     'Fewer than 6 players: no points are awarded',
@@ -72,7 +73,7 @@ test('acceptance 9: a tournament of 4 awards no points, and says so first', asyn
   expect(items.map(result => result.points)).toEqual([0, 0, 0, 0]);
 });
 
-test('an elimination shows before the response, moves no row, and is withdrawn on failure', async ({
+test('no row moves when an elimination shows early, is withdrawn on failure, or the network drops', async ({
   server,
   openApp,
 }) => {
@@ -99,4 +100,8 @@ test('an elimination shows before the response, moves no row, and is withdrawn o
   await expect(
     page.getByRole('button', {name: `Out: ${second.displayName}`}),
   ).toBeEnabled();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/The list may be out of date/)).toBeVisible();
+  expect(await lastButton.boundingBox()).toEqual(initialBox);
 });

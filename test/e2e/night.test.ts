@@ -1,4 +1,6 @@
-import {createUsers} from '../support/factories';
+import {MINUTE_MS} from '@finalka/domain/common/duration';
+import {shiftInstant} from '@finalka/domain/tournaments/times';
+import {createUser} from '../support/factories';
 import {createTestFloor} from '../support/testFloor';
 import {expect, test} from './fixtures';
 import {
@@ -11,9 +13,9 @@ import {
   tapPlayersOut,
 } from './floorHelpers';
 
-// Tall enough for the virtualised roster to render all 30 rows.
-const STAFF_VIEWPORT = {width: 1100, height: 2200};
-const TV_VIEWPORT = {width: 1920, height: 1080};
+// The roster is virtualised, so the test taps only players whose names sort near the top.
+const STAFF_VIEWPORT = {width: 1100, height: 800};
+const TV_VIEWPORT = {width: 960, height: 540};
 
 test('a 30-player night, watched by a player and the TV board', async ({
   server,
@@ -28,7 +30,8 @@ test('a 30-player night, watched by a player and the TV board', async ({
     allowsReentry: true,
   });
   const {club, tournament, params, players, absentPlayers} = floor;
-  const [watcher, guest] = await createUsers(server, 2);
+  const watcher = await createUser(server, {displayName: 'Anna'});
+  const guest = await createUser(server, {displayName: 'Boris'});
   const {token} = await club.admin.call('createBoardLink', {params});
   const [staff, phone, board] = await Promise.all([
     openLiveControl(openApp, floor, {viewport: STAFF_VIEWPORT}),
@@ -54,15 +57,16 @@ test('a 30-player night, watched by a player and the TV board', async ({
     ).toContainText(`Table ${tableNumber}, seat ${seatNumber}`);
   }
 
-  async function releaseSeat(player) {
+  async function releaseSeat(player, expectedHint) {
     await getPlayerRow(staff, player).click();
+    await expect(sheet).toContainText(expectedHint);
     await pressButton(sheet, /^Release the seat/);
     await expect(
       staff.getByText(`${player.displayName}: seat released`),
     ).toBeVisible();
   }
 
-  await test.step('staff open three tables of ten and start the clock', async () => {
+  await test.step('staff open three tables of ten and run the clock', async () => {
     await pressButton(staff, 'Set up tables');
     await pressButton(sheet, 'Seats at a table: increase');
     await pressButton(sheet, 'Tables: decrease');
@@ -71,7 +75,8 @@ test('a 30-player night, watched by a player and the TV board', async ({
     await pressButton(staff, /Set up the clock/);
     await sheet.getByText('Standard').click();
     await pressButton(staff, 'Start the clock');
-    await expect(board.getByRole('timer')).toBeVisible();
+    await pressButton(staff, /^Pause/);
+    await expect(board.getByText('Paused')).toBeVisible();
   });
 
   await test.step('a released seat goes to the waiting list', async () => {
@@ -80,7 +85,11 @@ test('a 30-player night, watched by a player and the TV board', async ({
       phone.getByText('You are number 1 on the waiting list'),
     ).toBeVisible();
     await pressButton(staff, 'Absent 2');
-    await releaseSeat(absentPlayers[0]);
+    await expect(staff.getByText('On the waiting list: 1')).toBeVisible();
+    await releaseSeat(
+      absentPlayers[0],
+      `The seat goes at once to ${watcher.displayName}`,
+    );
     await expect(phone.getByRole('button', {name: 'Show QR'})).toBeVisible();
     await pressButton(staff, `Check in: ${watcher.displayName}`);
     await expect(staff.getByText('In play 29')).toBeVisible();
@@ -88,7 +97,7 @@ test('a 30-player night, watched by a player and the TV board', async ({
   });
 
   await test.step('a walk-in takes the last seat', async () => {
-    await releaseSeat(absentPlayers[1]);
+    await releaseSeat(absentPlayers[1], 'Cancels the registration');
     await pressButton(staff, /^Add a player.+/);
     await pressButton(sheet, 'By code');
     await sheet
@@ -115,9 +124,29 @@ test('a 30-player night, watched by a player and the TV board', async ({
     await expectWatcherSeat();
   });
 
+  await test.step('late registration is extended in one tap', async () => {
+    await pressButton(staff, '+15 min');
+    await expect
+      .poll(async () => (await floor.getFloor()).tournament.lateRegEndAt)
+      .toBe(shiftInstant(tournament.lateRegEndAt, 15 * MINUTE_MS));
+  });
+
+  await test.step('a chosen player moves to a freed seat in two taps', async () => {
+    const [eliminated, ...others] = await floor.getPlayers(players);
+    const moved = others.find(
+      player => player.tableNumber !== eliminated.tableNumber,
+    );
+    await floor.eliminatePlayers([players[0]]);
+    await getPlayerRow(staff, moved).first().click();
+    await pressButton(sheet, `To table ${eliminated.tableNumber}`);
+    await expect(getPlayerRow(staff, moved).first()).toContainText(
+      `Table ${eliminated.tableNumber} · seat ${eliminated.seatNumber}`,
+    );
+  });
+
   await test.step('a table breaks at 20 players', async () => {
-    await floor.eliminatePlayers(players.slice(0, 9));
-    await tapPlayersOut(staff, [players[9]]);
+    await floor.eliminatePlayers(players.slice(2, 10));
+    await tapPlayersOut(staff, [players[1]]);
     await staff
       .getByRole('button', {name: /^Break table/})
       .last()
@@ -139,7 +168,8 @@ test('a 30-player night, watched by a player and the TV board', async ({
 
   const winnerOnBoard = board.getByRole('group', {name: '1st place'});
   await test.step('Finish puts the last player standing on the podium', async () => {
-    await tapPlayersOut(staff, [...players.slice(20), watcher]);
+    await floor.eliminatePlayers(players.slice(20));
+    await tapPlayersOut(staff, [watcher]);
     await openFinishPreview(staff);
     await confirmFinish(staff);
     await expect(winnerOnBoard).toContainText(guest.displayName);

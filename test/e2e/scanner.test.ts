@@ -91,7 +91,7 @@ test("acceptance 6: another club's admin gets no name, and offline no verdict", 
   await expect(result).toContainText('Cannot verify offline');
 });
 
-test('a walk-in code scanned from Profile survives a lost response', async ({
+test('a walk-in code scanned from Profile survives a lost response, and Undo frees its seat', async ({
   server,
   openApp,
   startCamera,
@@ -118,6 +118,9 @@ test('a walk-in code scanned from Profile survives a lost response', async ({
   expect(await listLog()).toMatchObject([
     {kind: 'walk_in', playerName: guest.displayName},
   ]);
+
+  await page.getByRole('button', {name: 'Undo'}).click();
+  await expect(page.getByText('0 of 0 here')).toBeVisible();
 });
 
 test('without a camera, staff check a player in by name', async ({

@@ -2,7 +2,7 @@ import {ApiError} from '../api/errors';
 import {MIN_RATED_PLAYER_COUNT} from '../rating/points';
 import {listFreePlaces} from './places';
 import {countCheckedIn, isCheckedIn, setStatus, updatePlayers} from './roster';
-import {MAX_TABLE_SIZE, type Floor} from './schemas';
+import {MAX_TABLE_SIZE, type Floor, type FloorPlayer} from './schemas';
 import {NO_SEAT} from './seats';
 
 export type FinishWarning =
@@ -35,6 +35,15 @@ export function finishTournament(floor: Floor): Floor {
   return setStatus(placed, 'finished');
 }
 
+export function areFinalistsOnTop(
+  players: Pick<FloorPlayer, 'place' | 'finalTable'>[],
+): boolean {
+  const finalists = players.filter(
+    player => player.finalTable || player.place === 1,
+  );
+  return finalists.every(player => Number(player.place) <= finalists.length);
+}
+
 /** What staff should check before Finish. Requires `canFinish(floor)`. */
 export function listFinishWarnings(floor: Floor): FinishWarning[] {
   const finalists = finishTournament(floor).players.filter(
@@ -44,10 +53,7 @@ export function listFinishWarnings(floor: Floor): FinishWarning[] {
     ['unrated', countCheckedIn(floor) < MIN_RATED_PLAYER_COUNT],
     ['noFinalists', !floor.players.some(player => player.finalTable)],
     ['tooManyFinalists', finalists.length > MAX_TABLE_SIZE],
-    [
-      'finalistsNotOnTop',
-      finalists.some(player => Number(player.place) > finalists.length),
-    ],
+    ['finalistsNotOnTop', !areFinalistsOnTop(finalists)],
   ];
   return checks.filter(([, applies]) => applies).map(([warning]) => warning);
 }

@@ -15,6 +15,7 @@ const ALWAYS_COPIED_KINDS: AlertKind[] = [
   'cancelled',
   'final_table',
   'promoted',
+  'waitlisted',
 ];
 
 interface NewAlerts {

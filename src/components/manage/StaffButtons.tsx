@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import PlayCircle from 'iconsax-react-nativejs/dist/esm/PlayCircle';
+import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import Scan from 'iconsax-react-nativejs/dist/esm/Scan';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,8 +43,10 @@ export function StaffButtons({
       <Button
         variant="tonal"
         size="medium"
-        icon={PlayCircle}
-        label={t('manage.liveControl')}
+        icon={status === 'finished' ? Ranking : PlayCircle}
+        label={t(
+          status === 'finished' ? 'results.title' : 'manage.liveControl',
+        )}
         className="flex-1"
         onPress={() => navigation.navigate('LiveControl', {tournamentId})}
       />

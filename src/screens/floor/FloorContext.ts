@@ -7,6 +7,7 @@ export type FloorSheet =
       name:
         | 'menu'
         | 'byName'
+        | 'waitlist'
         | 'byCode'
         | 'newcomer'
         | 'tables'

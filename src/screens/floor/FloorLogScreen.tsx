@@ -77,6 +77,13 @@ function LogList({
   const [selectedEntry, setSelectedEntry] = useState<LogEntry | null>(null);
   const closeSheet = (): void => setSelectedEntry(null);
 
+  function describeUndo(entry: LogEntry): string {
+    const action = describeAction(entry, timeZone);
+    return entry.kind === 'release'
+      ? t('floor.log.undoRelease', {action})
+      : action;
+  }
+
   return (
     <>
       <PagedList
@@ -102,7 +109,7 @@ function LogList({
         isOpen={selectedEntry !== null}
         onClose={closeSheet}
         title={t('floor.log.undoTitle')}
-        message={selectedEntry ? describeAction(selectedEntry, timeZone) : ''}
+        message={selectedEntry ? describeUndo(selectedEntry) : ''}
         confirmLabel={t('floor.log.undoConfirm')}
         cancelLabel={t('floor.log.undoCancel')}
         isLoading={undo.isPending}

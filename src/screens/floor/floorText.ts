@@ -65,7 +65,7 @@ export function describePlayer(player: FloorPlayer): string {
     return t(
       player.state === 'cancelled'
         ? 'floor.player.released'
-        : 'floor.player.notCheckedIn',
+        : 'floor.door.registered',
     );
   }
   return joinDetails([

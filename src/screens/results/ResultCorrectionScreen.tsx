@@ -1,4 +1,5 @@
 import {matchesSearch} from '@finalka/domain/common/searchText';
+import {areFinalistsOnTop} from '@finalka/domain/floor/finish';
 import {calculatePoints} from '@finalka/domain/rating/points';
 import type {PlayerResult} from '@finalka/domain/results/schemas';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
@@ -142,6 +143,11 @@ export function ResultCorrectionScreen({
         action="correction"
         isOpen={openSheet === 'correction'}
         isLoading={correctResults.isPending}
+        warning={
+          areFinalistsOnTop(order.placements)
+            ? undefined
+            : t('floor.finish.warnings.finalistsNotOnTop')
+        }
         onSubmit={reason =>
           correctResults.mutate(
             {params, body: {places: buildPlaces(), reason}},

@@ -11,6 +11,8 @@ import {Notice} from '../../../components/Notice';
 import {QueryView} from '../../../components/QueryView';
 import {TournamentResults} from '../../../components/rating/TournamentResults';
 import {Screen} from '../../../components/Screen';
+import {SkeletonList} from '../../../components/Skeleton';
+import {useLiveState} from '../../../hooks/useClock';
 import {useFloor} from '../../../hooks/useFloor';
 import type {ScreenProps} from '../../../navigation/types';
 import {LogLinkRow} from './components/FloorMenu';
@@ -51,6 +53,15 @@ export function LiveControlScreen({
   const {tournamentId} = route.params;
   const floorQuery = useFloor(tournamentId);
   const floor = floorQuery.data;
+  // The clock's card is above the roster, so its height must be known before any row is shown.
+  const liveQuery = useLiveState(tournamentId);
+  if (liveQuery.isLoading && !liveQuery.isFetched) {
+    return (
+      <Screen title={t('floor.title')}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
   if (floor && !isTerminalStatus(floor.tournament.status)) {
     return <OpenFloor key={tournamentId} floor={floor} query={floorQuery} />;
   }

@@ -1,4 +1,5 @@
 import {findCheckInError} from '@finalka/domain/floor/door';
+import {hasStarted} from '@finalka/domain/tournaments/status';
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import PlayCircle from 'iconsax-react-nativejs/dist/esm/PlayCircle';
@@ -20,6 +21,7 @@ import {formatZonedTime} from '../floorText';
 import {CameraPanel, isCameraUnavailable} from './components/CameraPanel';
 import {DoorTools} from './components/DoorTools';
 import {ScanResult} from './components/ScanResult';
+import {UndoCheckInButton} from './components/UndoCheckInButton';
 import {useScanner} from './hooks/useScanner';
 
 interface ClubScannerProps {
@@ -45,11 +47,11 @@ function ClubScanner({
   );
   const tournament =
     doorTournaments.find(({id}) => id === requestedTournamentId) ??
-    doorTournaments[0];
-  const {scan, handleFrame, verifyCode, showAccepted, scanNext} = useScanner(
-    tournament,
-    scheduleQuery.isLoading,
-  );
+    doorTournaments[0] ??
+    // Its door has closed, and staff may need Live control to reopen it.
+    schedule.filter(candidate => hasStarted(candidate, now)).at(-1);
+  const {scan, handleFrame, verifyCode, showAccepted, clearResult, scanNext} =
+    useScanner(tournament, scheduleQuery.isLoading);
   const showsScan = scan.status !== 'idle' || !isCameraUnavailable(camera);
 
   return (
@@ -79,6 +81,13 @@ function ClubScanner({
                 label={t('kit.retry')}
                 variant="inverse"
                 onPress={() => verifyCode(scan.text)}
+              />
+            )}
+            {scan.status === 'accepted' && scan.pass && (
+              <UndoCheckInButton
+                pass={scan.pass}
+                entryId={scan.entryId}
+                onUndone={clearResult}
               />
             )}
             <Button

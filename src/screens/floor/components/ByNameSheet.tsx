@@ -14,8 +14,9 @@ import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useWalkInCandidates} from '../../../hooks/useFloor';
 import {useFloorContext} from '../FloorContext';
-import {describeAdmissionError} from '../floorText';
+import {describeAdmissionError, joinDetails} from '../floorText';
 import {useStableRows} from '../hooks/useStableRows';
+import {buildNamesakeLabels} from '../namesakes';
 import {PlayerStatusTag} from './PlayerStatusTag';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -23,6 +24,7 @@ const MAX_SEARCH_LENGTH = 100;
 interface Arrival extends Person {
   /** Null for a walk-in. */
   player: FloorPlayer | null;
+  waitlistPosition?: number | null;
   note: string;
 }
 
@@ -38,7 +40,8 @@ export function ByNameSheet(): ReactElement {
     pendingCommands,
   } = useFloorContext();
   const {id, registeredCount, capacity} = floor.tournament;
-  const isOpen = sheet?.name === 'byName';
+  const isWaitlistOnly = sheet?.name === 'waitlist';
+  const isOpen = sheet?.name === 'byName' || isWaitlistOnly;
   const [searchText, setSearchText] = useState('');
   const candidatesQuery = useWalkInCandidates(id, isOpen ? searchText : null);
   // `isOpen` makes a new filter, and so a freshly sorted list, each time the sheet opens.
@@ -55,14 +58,15 @@ export function ByNameSheet(): ReactElement {
       player,
       note: t('floor.door.registered'),
     })),
-    ...candidates.map(({waitlistPosition, ...person}) => ({
-      ...person,
+    ...candidates.map(candidate => ({
+      ...candidate,
       player: null,
-      note: waitlistPosition
-        ? t('floor.door.waiting', {position: waitlistPosition})
+      note: candidate.waitlistPosition
+        ? t('floor.door.waiting', {position: candidate.waitlistPosition})
         : t('floor.door.pastPlayer'),
     })),
   ];
+  const namesakeLabels = buildNamesakeLabels(isOpen ? arrivals : []);
 
   function handleClose(): void {
     setSearchText('');
@@ -90,7 +94,10 @@ export function ByNameSheet(): ReactElement {
       <ListRow
         leading={<PersonAvatar person={arrival} size={40} />}
         title={arrival.displayName}
-        subtitle={arrival.note}
+        subtitle={joinDetails([
+          namesakeLabels.get(arrival.userId),
+          arrival.note,
+        ])}
         action={
           arrival.player && arrival.player.state !== 'registered' ? (
             <PlayerStatusTag player={arrival.player} />
@@ -115,7 +122,7 @@ export function ByNameSheet(): ReactElement {
     <ListSheet
       isOpen={isOpen}
       onClose={handleClose}
-      title={t('floor.door.title')}
+      title={t(isWaitlistOnly ? 'floor.door.waitlist' : 'floor.door.title')}
       search={{
         label: t('floor.search'),
         value: searchText,
@@ -139,7 +146,11 @@ export function ByNameSheet(): ReactElement {
           />
         </View>
       }
-      items={arrivals}
+      items={
+        isWaitlistOnly
+          ? arrivals.filter(arrival => arrival.waitlistPosition)
+          : arrivals
+      }
       getKey={arrival => `${arrival.userId}:${arrival.player !== null}`}
       renderItem={renderArrival}
       empty={
@@ -155,6 +166,7 @@ export function ByNameSheet(): ReactElement {
       }
       onEndReached={() =>
         candidatesQuery.hasNextPage &&
+        (!isWaitlistOnly || candidates.at(-1)?.waitlistPosition) &&
         candidatesQuery.fetchNextPage({cancelRefetch: false})
       }
       footer={

@@ -73,11 +73,14 @@ function RepeatRuleEditor({
 interface RepeatFieldsProps {
   form: TournamentFormState;
   timeZone: string;
+  /** Called once the weekday and week fields are laid out. */
+  onExpand: () => void;
 }
 
 export function RepeatFields({
   form: {control},
   timeZone,
+  onExpand,
 }: RepeatFieldsProps): ReactElement {
   const {t} = useTranslation();
   const {field} = useController({control, name: 'repeat'});
@@ -96,12 +99,14 @@ export function RepeatFields({
         onChange={isRepeated => field.onChange(isRepeated ? defaultRule : null)}
       />
       {field.value && (
-        <RepeatRuleEditor
-          rule={field.value}
-          startAt={startAt}
-          timeZone={timeZone}
-          onChange={field.onChange}
-        />
+        <View onLayout={onExpand}>
+          <RepeatRuleEditor
+            rule={field.value}
+            startAt={startAt}
+            timeZone={timeZone}
+            onChange={field.onChange}
+          />
+        </View>
       )}
     </>
   );

@@ -3,10 +3,10 @@ import {
   MAX_TITLE_LENGTH,
   type TournamentDetail,
 } from '@finalka/domain/tournaments/schemas';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormTextField';
 import {ListGroup} from '../../../components/ListGroup';
@@ -38,6 +38,7 @@ export function TournamentForm({
 }: TournamentFormProps): ReactElement {
   const {t} = useTranslation();
   const form = useSchemaForm(tournamentFormSchema, initialValues);
+  const scrollRef = useRef<ScrollView>(null);
   const {control, reset} = form;
   const {saveTournament, isPending, isSuccess} = useSaveTournament(
     form,
@@ -74,6 +75,7 @@ export function TournamentForm({
   return (
     <Screen
       title={title}
+      scrollRef={scrollRef}
       footer={
         <Button
           label={t(edited ? 'common.save' : 'manage.form.publish')}
@@ -121,7 +123,13 @@ export function TournamentForm({
       <ListGroup>
         {renderSwitch('allowsReentry')}
         {edited?.seriesId ? renderSwitch('includesFollowing') : null}
-        {!edited && <RepeatFields form={form} timeZone={timeZone} />}
+        {!edited && (
+          <RepeatFields
+            form={form}
+            timeZone={timeZone}
+            onExpand={() => scrollRef.current?.scrollToEnd()}
+          />
+        )}
       </ListGroup>
       <DiscardGuard hasUnsavedInput={hasChanges && !isPending && !isSuccess} />
     </Screen>

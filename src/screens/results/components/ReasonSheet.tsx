@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormTextField';
+import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -14,6 +15,7 @@ interface ReasonSheetProps {
   action: 'correction' | 'void';
   isOpen: boolean;
   isLoading: boolean;
+  warning?: string;
   onSubmit: (reason: string) => void;
   onClose: () => void;
 }
@@ -21,6 +23,7 @@ interface ReasonSheetProps {
 export function ReasonSheet({
   action,
   isLoading,
+  warning,
   onSubmit,
   ...sheet
 }: ReasonSheetProps): ReactElement {
@@ -42,6 +45,7 @@ export function ReasonSheet({
       <Text variant="small" tone="secondary">
         {t(`results.${action}.effect`)}
       </Text>
+      {warning ? <Notice tone="warning" message={warning} /> : null}
       <FormTextField
         control={control}
         name="reason"

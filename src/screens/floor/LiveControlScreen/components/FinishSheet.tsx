@@ -59,6 +59,9 @@ function FinishNotices({floor}: {floor: Floor}): ReactElement {
           }
         />
       )}
+      {floor.tournament.seasonId === null && !warnings.includes('unrated') && (
+        <Notice message={t('floor.finish.noSeason')} />
+      )}
       <Text variant="caption" tone="secondary">
         {joinDetails([
           t('floor.finish.playerCount', {count: playerCount}),

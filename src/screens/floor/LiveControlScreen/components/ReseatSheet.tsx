@@ -1,4 +1,3 @@
-import {findPlayer} from '@finalka/domain/floor/roster';
 import {isRegistrationOpen} from '@finalka/domain/registrations/rules';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,8 +21,13 @@ export function ReseatSheet(): ReactElement {
   const reseat = sheet?.name === 'reseat' ? sheet : null;
   const tableNumber = reseat?.tableNumber;
   const isCompleted = reseat !== null && reseat === completedSheet;
-  const players =
-    reseat?.userIds.flatMap(userId => findPlayer(floor, userId) ?? []) ?? [];
+  const players = floor.players
+    .filter(player => reseat?.userIds.includes(player.userId))
+    .sort(
+      (first, second) =>
+        Number(first.tableNumber) - Number(second.tableNumber) ||
+        Number(first.seatNumber) - Number(second.seatNumber),
+    );
   const drawHint = t(
     floor.seating ? 'floor.finalTable.drawHint' : 'floor.finalTable.alertHint',
   );

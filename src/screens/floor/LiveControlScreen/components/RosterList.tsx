@@ -17,10 +17,12 @@ import {
   type RosterGroup,
 } from '../../rosterGroups';
 import {useStableRows, type RosterFilter} from '../../hooks/useStableRows';
+import {buildNamesakeLabels} from '../../namesakes';
 import {EmptyRoster} from './EmptyRoster';
 import {RosterRow} from './RosterRow';
 import {TableCard} from './TableCard';
 import {NoTables, TableTools} from './TableList';
+import {WaitlistLink} from './WaitlistLink';
 
 interface RosterListProps {
   query: ApiQuery<'getFloor'>;
@@ -53,6 +55,10 @@ export function RosterList({
     [filter, isReseating],
   );
   const players = useStableRows(floor, rowFilter);
+  const namesakeLabels = useMemo(
+    () => buildNamesakeLabels(floor.players),
+    [floor.players],
+  );
   const tables = useMemo(
     () => (showsTables ? listTables(floor) : null),
     [floor, showsTables],
@@ -67,6 +73,7 @@ export function RosterList({
     return 'userId' in item ? (
       <RosterRow
         player={item}
+        namesakeLabel={namesakeLabels.get(item.userId)}
         listGroup={filter.group}
         isReentryOpen={isReentryOpen(floor.tournament, now)}
         isPending={pendingCommands.some(({userId}) => userId === item.userId)}
@@ -125,6 +132,9 @@ export function RosterList({
           </View>
           {showsTables && <TableTools />}
         </>
+      }
+      footer={
+        !showsTables && filter.group === 'absent' ? <WaitlistLink /> : undefined
       }
       empty={
         showsTables ? (

@@ -9,7 +9,7 @@ import {showToast} from '../../../../components/Toast';
 import type {RunCommand} from '../../../../hooks/useFloorActions';
 import {PlayerStatusTag} from '../../components/PlayerStatusTag';
 import type {FloorSheet} from '../../FloorContext';
-import {describePlayer} from '../../floorText';
+import {describePlayer, joinDetails} from '../../floorText';
 import {getRosterGroup, type RosterGroup} from '../../rosterGroups';
 
 const QUICK_ACTIONS = {
@@ -20,6 +20,7 @@ const QUICK_ACTIONS = {
 
 interface RosterRowProps {
   player: FloorPlayer;
+  namesakeLabel: string | undefined;
   /** The group that the list shows, which the player may have just left. */
   listGroup: RosterGroup;
   isReentryOpen: boolean;
@@ -65,7 +66,7 @@ function RowAction({
 export const RosterRow = memo(function RosterRow(
   props: RosterRowProps,
 ): ReactElement {
-  const {player, openSheet} = props;
+  const {player, namesakeLabel, openSheet} = props;
   return (
     <View className="flex-row items-center gap-2">
       <Pressable
@@ -78,7 +79,10 @@ export const RosterRow = memo(function RosterRow(
             {player.displayName}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {describePlayer(player)}
+            {joinDetails([
+              player.seatNumber === null && namesakeLabel,
+              describePlayer(player),
+            ])}
           </Text>
         </View>
       </Pressable>

@@ -1,6 +1,5 @@
 import {summarizePass} from '@finalka/domain/floor/door';
 import {countCheckedIn} from '@finalka/domain/floor/roster';
-import type {PassSummary} from '@finalka/domain/floor/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,6 +9,7 @@ import {Text} from '../../../../components/Text';
 import {useFloor} from '../../../../hooks/useFloor';
 import {FloorProvider} from '../../components/FloorProvider';
 import {useFloorContext} from '../../FloorContext';
+import type {Admission} from '../hooks/useScanner';
 
 const DOOR_SHEETS = ['byName', 'byCode', 'newcomer'] as const;
 
@@ -37,14 +37,14 @@ function DoorButtons({onChooseTournament}: DoorButtonsProps): ReactElement {
             {title}
           </Text>
         )}
-        <Text variant="small" tone="secondary">
+        <Text variant="small" tone="secondary" className="shrink-0">
           {t('floor.door.arrived', {
             checkedInCount: countCheckedIn(floor),
             registeredCount,
           })}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-x-1">
         {DOOR_SHEETS.map(name => (
           <Button
             key={name}
@@ -62,7 +62,7 @@ function DoorButtons({onChooseTournament}: DoorButtonsProps): ReactElement {
 
 interface DoorToolsProps extends DoorButtonsProps {
   tournamentId: string;
-  onAdmitted: (pass: PassSummary | null) => void;
+  onAdmitted: (admission: Admission) => void;
 }
 
 /** The ways in without a pass. Scanning does not depend on them, so they appear once the roster has loaded. */
@@ -76,8 +76,11 @@ export function DoorTools({
     floor && (
       <FloorProvider
         floor={floor}
-        onResult={({player}) =>
-          onAdmitted(player && summarizePass(floor.tournament, player))
+        onResult={({player, entry}) =>
+          onAdmitted({
+            pass: player && summarizePass(floor.tournament, player),
+            entryId: entry?.id,
+          })
         }>
         <DoorButtons onChooseTournament={onChooseTournament} />
       </FloorProvider>

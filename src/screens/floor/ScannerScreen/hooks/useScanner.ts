@@ -11,16 +11,24 @@ import {createIdempotentSender} from '../../../../services/createIdempotentSende
 import {useServerClient} from '../../../../services/ServerClient';
 import {createScanGate} from '../createScanGate';
 
+export interface Admission {
+  pass: PassSummary | null;
+  /** Absent for a scanned pass, whose response names no log entry. */
+  entryId?: number;
+}
+
 export type ScanState =
   | {status: 'idle' | 'checking'}
-  | {status: 'accepted'; pass: PassSummary | null}
+  | ({status: 'accepted'} & Admission)
   | {status: 'rejected'; error: RequestError; text: string};
 
 interface Scanner {
   scan: ScanState;
   handleFrame: (text: string) => void;
   verifyCode: (text: string) => void;
-  showAccepted: (pass: PassSummary | null) => void;
+  showAccepted: (admission: Admission) => void;
+  /** Unlike `scanNext`, does not scan a pass that is still in view again. */
+  clearResult: () => void;
   scanNext: () => void;
 }
 
@@ -41,23 +49,23 @@ export function useScanner(
   // Frames arrive faster than the screen renders, so state would be stale here.
   const isCheckingRef = useRef(false);
 
-  async function sendCode(
-    text: string,
-    scanId: string,
-  ): Promise<PassSummary | null> {
+  async function sendCode(text: string, scanId: string): Promise<Admission> {
     if (!tournament || !isWalkInCode(text)) {
-      return api.call('checkIn', {body: {token: text, scanId}});
+      return {pass: await api.call('checkIn', {body: {token: text, scanId}})};
     }
-    const {player} = await api.call('admitWalkIn', {
+    const {player, entry} = await api.call('admitWalkIn', {
       params: {id: tournament.id},
       body: {code: text, actionId: scanId},
     });
-    return player && summarizePass(tournament, player);
+    return {
+      pass: player && summarizePass(tournament, player),
+      entryId: entry?.id,
+    };
   }
 
-  function showAccepted(pass: PassSummary | null): void {
+  function showAccepted(admission: Admission): void {
     vibrate('success');
-    setScan({status: 'accepted', pass});
+    setScan({status: 'accepted', ...admission});
   }
 
   function verifyCode(text: string): void {
@@ -84,6 +92,7 @@ export function useScanner(
         verifyCode(text);
       }
     },
+    clearResult: () => setScan({status: 'idle'}),
     scanNext() {
       gate.reset();
       setScan({status: 'idle'});
