@@ -13,11 +13,19 @@ const DEV_OR_TEST_SOURCE = /^(dev|test)\/|\.test\.tsx?$/;
 async function listWebSources() {
   const compiler = webpack(createWebpackConfig({}, {mode: 'production'}));
   compiler.hooks.shouldEmit.tap('listWebSources', () => false);
-  const {compilation} = await promisify(compiler.run).call(compiler);
-  await promisify(compiler.close).call(compiler);
-  return Array.from(compilation.fileDependencies, filePath =>
-    path.relative('.', filePath),
+  const sources = [];
+  compiler.hooks.compilation.tap('listWebSources', compilation =>
+    compilation.hooks.finishModules.tap('listWebSources', modules => {
+      sources.push(
+        ...Array.from(modules, ({resource = ''}) =>
+          path.relative('.', resource),
+        ),
+      );
+    }),
   );
+  await promisify(compiler.run).call(compiler);
+  await promisify(compiler.close).call(compiler);
+  return sources;
 }
 
 test('the server build contains no dev or test code', () => {
