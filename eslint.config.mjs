@@ -9,24 +9,31 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const DEV_AND_TEST = '^(\\.{1,2}/)+(dev|test)/';
 const SERVER = '^(@finalka/server|(\\.{1,2}/)+server/)';
 const APP = '^(\\.\\./)+(src/|App$)';
-const DEVICE_IMPLEMENTATIONS = '/device/(phone|browser)';
+const DEVICE_IMPLEMENTATIONS =
+  '(/device|^(\\.{1,2}/)*\\.{1,2})/(phone|browser)/';
+// The domain runs under Node, Hermes and browsers.
+const PLATFORM_MODULES = '^(node:|react)';
 const matchAppLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
 
 function forbidImports(files, patterns) {
   const message =
     'Imports run one way: screens → hooks → services → domain, and server → domain.';
+  const regexes = [DEV_AND_TEST, ...patterns];
   return {
     files,
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',
-        {
-          patterns: [DEV_AND_TEST, ...patterns].map(regex => ({
-            regex,
-            message,
-          })),
-        },
+        {patterns: regexes.map(regex => ({regex, message}))},
+      ],
+      // no-restricted-imports does not check import().
+      'no-restricted-syntax': [
+        'error',
+        ...regexes.map(regex => ({
+          selector: `ImportExpression[source.value=${new RegExp(regex)}]`,
+          message,
+        })),
       ],
     },
   };
@@ -77,11 +84,11 @@ export default defineConfig(
   },
   forbidImports(['index.js', 'index.web.js'], [SERVER]),
   forbidImports(['App.tsx', 'src/**'], [SERVER, DEVICE_IMPLEMENTATIONS]),
-  forbidAppImports(['src/{components,hooks}/**'], ['screens']),
+  forbidAppImports(['src/{components,device,hooks,providers}/**'], ['screens']),
   forbidAppImports(
     ['src/{services,store,utils,constants}/**'],
     ['screens', 'hooks', 'components', 'navigation'],
   ),
-  forbidImports(['domain/**'], [SERVER, APP]),
+  forbidImports(['domain/**'], [SERVER, APP, PLATFORM_MODULES]),
   forbidImports(['server/**'], [APP]),
 );

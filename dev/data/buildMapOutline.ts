@@ -108,12 +108,12 @@ function simplifyPath(path: Point[]): Point[] {
 
 /** Each point is `latitude,longitude` as an integer difference from the previous point. */
 function encodePath(path: Point[]): string {
-  const quantize = (degrees: number): number =>
+  const quantizeDegrees = (degrees: number): number =>
     Math.round(degrees * UNITS_PER_DEGREE);
   return path
     .map(({x, y}, index) => {
       const previous = path[index - 1] ?? {x: 0, y: 0};
-      return `${quantize(y) - quantize(previous.y)},${quantize(x) - quantize(previous.x)}`;
+      return `${quantizeDegrees(y) - quantizeDegrees(previous.y)},${quantizeDegrees(x) - quantizeDegrees(previous.x)}`;
     })
     .join(' ');
 }

@@ -35,7 +35,10 @@ export async function seedAlerts(
   {clubs, regular}: DemoPeople,
 ): Promise<void> {
   const club = pickItem(clubs, 2);
-  const publish = (title: string, dayOffset: number): Promise<{id: string}> =>
+  const publishOnDay = (
+    title: string,
+    dayOffset: number,
+  ): Promise<{id: string}> =>
     publishTournament(rewindClock(context, 2 * DAY_MS), club, {
       title,
       startAt: getClubInstant(context, club, dayOffset, '18:00'),
@@ -51,7 +54,7 @@ export async function seedAlerts(
     club.admin,
     'cancelTournament',
     {
-      params: await publish('Хедз-ап лига', 2),
+      params: await publishOnDay('Хедз-ап лига', 2),
       body: {},
     },
   );
@@ -61,7 +64,7 @@ export async function seedAlerts(
     club.admin,
     'updateTournament',
     {
-      params: await publish('Кубок Казани', 4),
+      params: await publishOnDay('Кубок Казани', 4),
       body: {startAt: getClubInstant(context, club, 4, '19:00').toISOString()},
     },
   );

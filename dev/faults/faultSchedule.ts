@@ -42,7 +42,7 @@ function drawFaultRound(
   return drawSample(random, faults, faults.length);
 }
 
-/** Faults follow the work's progress instead of time, so each one meets a busy system on a machine of any speed. */
+/** Faults follow the work's progress instead of time, so each one is injected under load on a machine of any speed. */
 export function drawFaults(
   cluster: Cluster,
   random: Random,

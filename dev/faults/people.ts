@@ -19,7 +19,7 @@ export interface Club {
   admin: Person;
 }
 
-/** Concurrent calls that meet an expired access token share one refresh. */
+/** Concurrent calls that fail with an expired access token share one refresh. */
 function createSession(
   network: Network,
   firstTokens: RouteResponse<'refreshSession'>,

@@ -181,7 +181,7 @@ const requestNewcomerCode: Stage = night => [
     const request = night.network.createClient('')('requestCode', {
       body: {contact},
     });
-    // After a lost response, the retry meets the resend delay.
+    // After a lost response, the retry is rejected by the resend delay.
     if ((await allowRejection('code_already_sent', request)) !== null) {
       night.dueMails.push({contact, pattern: /\d{6}/, dueAtMs: Date.now()});
     }

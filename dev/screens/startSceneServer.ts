@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {fileURLToPath} from 'node:url';
 import {createSession} from '../../server/src/auth/sessions';
 import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
@@ -10,11 +9,10 @@ import type {SignedInUser} from '../createAppContext';
 import {createDatabase, dropDatabase, getDatabaseUrl} from '../database/admin';
 import {LOCAL_ENVIRONMENT} from '../environment';
 import {FakeSender} from '../fakes/FakeSender';
+import {WEB_DIRECTORY} from '../paths';
 import {applyLongestValues, eraseActivity} from './datasets';
 import {seedScenes, type SceneIds, type SceneUser} from './seedScenes';
 import type {Dataset} from './types';
-
-const WEB_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 export interface SceneServer {
   url: string;

@@ -12,7 +12,7 @@ export interface UnavailableStateProps {
   title?: string;
 }
 
-/** Offers the way back instead of a retry, which would get the same response. */
+/** Offers a back button instead of a retry, which would get the same response. */
 export function UnavailableState({
   kind,
   title,

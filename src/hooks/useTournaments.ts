@@ -47,7 +47,7 @@ export function useTournament(
   );
 }
 
-/** What the device already knows of a tournament, from a saved pass or any cached schedule. */
+/** A tournament's cached summary, from a saved pass or any cached schedule. */
 export function useCachedTournamentSummary(
   tournamentId: string,
 ): TournamentSummary | undefined {

@@ -3,7 +3,7 @@ import type {ApiClient} from './ApiClient';
 import type {PushGateway} from './PushGateway';
 import type {SocketClient} from './SocketClient';
 
-/** Every way in which the app talks to the server. Each entry point supplies one. */
+/** All of the app's interfaces to the server. Each entry point supplies one. */
 export interface ServerClient {
   serverUrl: string;
   api: ApiClient;

@@ -12,12 +12,12 @@ export type IdempotentSender = <Result>(
 
 /** A request that is repeated after a lost response reuses its key, so the server applies it once. */
 export function createIdempotentSender(): IdempotentSender {
-  const unanswered = new Map<string, {key: string; expiresAtMs: number}>();
+  const pendingKeys = new Map<string, {key: string; expiresAtMs: number}>();
 
   return async (request, send) => {
     const fingerprint = JSON.stringify(request);
-    const previous = unanswered.get(fingerprint);
-    unanswered.delete(fingerprint);
+    const previous = pendingKeys.get(fingerprint);
+    pendingKeys.delete(fingerprint);
     const key =
       previous && Date.now() < previous.expiresAtMs
         ? previous.key
@@ -26,7 +26,7 @@ export function createIdempotentSender(): IdempotentSender {
       return await send(key);
     } catch (error) {
       if (error instanceof RequestError && error.isRetryable) {
-        unanswered.set(fingerprint, {
+        pendingKeys.set(fingerprint, {
           key,
           expiresAtMs: Date.now() + RETRY_WINDOW_MS,
         });

@@ -126,3 +126,10 @@ export function formatZoneIfDifferent(
   }
   return formatZoneName(instant, timeZone, getLanguage());
 }
+
+export function formatZonedTime(
+  instant: Date | string,
+  timeZone: string,
+): string {
+  return `${formatClubTime(instant, timeZone)} ${formatZoneIfDifferent(instant, timeZone) ?? ''}`.trim();
+}

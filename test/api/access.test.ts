@@ -18,7 +18,7 @@ import {
 const server = await startTestServer();
 after(() => server.close());
 
-// Deleting the account would end the caller's session in the middle of the walk.
+// Deleting the account would end the caller's session before the remaining routes are called.
 const ROUTE_NAMES = [
   ...Object.keys(routes).filter(name => name !== 'deleteMe'),
   'deleteMe',
@@ -48,7 +48,7 @@ test('only the public routes answer without a token', async () => {
     server.anonymous,
     status => status !== 401,
   );
-  // The refresh route is public too, and answers the sample's made-up token with 401.
+  // The refresh route is public too, and answers the sample's invalid token with 401.
   assert.deepEqual(names, PUBLIC_ROUTES.toSorted());
 });
 

@@ -89,10 +89,12 @@ for (const [description, sendRequest, expectedStatus, expectedCode] of [
 }
 
 test('a reason names the field in the language of Accept-Language', async () => {
-  const request = language =>
+  const requestInLanguage = language =>
     demo.users.regular.call('listCities', {query: {limit: 101}, language});
-  await assert.rejects(request('en-US,en;q=0.9'), {
+  await assert.rejects(requestInLanguage('en-US,en;q=0.9'), {
     reason: 'limit: At most 100',
   });
-  await assert.rejects(request('de'), {reason: 'limit: Не больше 100'});
+  await assert.rejects(requestInLanguage('de'), {
+    reason: 'limit: Не больше 100',
+  });
 });

@@ -22,7 +22,7 @@ async function submitContact(page, server, contact) {
   return getLastCode(server, contact);
 }
 
-async function proveContact(page, server, contact) {
+async function verifyContact(page, server, contact) {
   await getCodeField(page).fill(await submitContact(page, server, contact));
 }
 
@@ -41,7 +41,7 @@ test('acceptance 1: a new phone number signs in, finishes setup and sees the emp
   openApp,
 }) => {
   const page = await openApp(null);
-  await proveContact(page, server, PHONE_NUMBER);
+  await verifyContact(page, server, PHONE_NUMBER);
   await finishSetup(page);
   await expect(
     page.getByRole('heading', {name: 'Tournaments', exact: true}),
@@ -55,7 +55,7 @@ test('a link survives sign-in, a reload and setup', async ({
 }) => {
   const tournament = await createTournament(server, await createClub(server));
   const page = await openApp(null, `/tournaments/${tournament.id}`);
-  await proveContact(page, server, 'Lis@Finalka.test');
+  await verifyContact(page, server, 'Lis@Finalka.test');
   await expect(
     page.getByRole('heading', {name: 'Profile setup'}),
   ).toBeVisible();
@@ -185,13 +185,13 @@ test("a second contact is added, unless it is another account's", async ({
   const otherUser = await createUser(server);
   const page = await openApp(await createUser(server), '/settings');
   await getButton(page, /^Add a second contact/).click();
-  await proveContact(page, server, otherUser.contact);
+  await verifyContact(page, server, otherUser.contact);
   await expect(page.getByRole('alert')).toHaveText(
     'This contact belongs to another account',
   );
 
   await getButton(page, 'Change').click();
-  await proveContact(page, server, PHONE_NUMBER);
+  await verifyContact(page, server, PHONE_NUMBER);
   await expect(getButton(page, 'Remove +7 912 345-67-89')).toBeVisible();
 });
 
@@ -233,7 +233,7 @@ test('after deleting the account, its contact starts a new one', async ({
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete permanently').click();
   await expect(page.getByText('Account deleted')).toBeVisible();
-  await proveContact(page, server, user.contact);
+  await verifyContact(page, server, user.contact);
   await expect(
     page.getByRole('heading', {name: 'Profile setup'}),
   ).toBeVisible();

@@ -1,12 +1,10 @@
 import {test as base, expect} from '@playwright/test';
-import {fileURLToPath} from 'node:url';
 import {createAppContext} from '../../dev/createAppContext';
+import {WEB_DIRECTORY} from '../../dev/paths';
 import {FakeClock} from '../support/FakeClock';
 import {startTestServer} from '../support/testServer';
 
 export {expect};
-
-const WEB_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server with the built web app, its job worker and a running clock. */
 export function startWebServer(options = {}) {

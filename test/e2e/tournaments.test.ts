@@ -8,10 +8,8 @@ import {
   createUsers,
   registerPlayer,
 } from '../support/factories';
+import {getButton} from '../support/page';
 import {expect, test} from './fixtures';
-
-const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
 
 async function fillTournamentForm(page, {title, capacity, buyIn}) {
   await page.getByRole('textbox', {name: 'Title'}).fill(title);

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import {existsSync, readFileSync} from 'node:fs';
 import {basename, dirname, parse} from 'node:path';
 import {test} from 'node:test';
-import {FONT_DIRECTORY, listFiles, readJson, readText, readXml} from './nativeFiles';
+import {
+  FONT_DIRECTORY,
+  listFiles,
+  readJson,
+  readText,
+  readXml,
+} from './nativeFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const SOURCE_DIRECTORY = `${MAIN_DIRECTORY}/java/ru/finalka/app`;
@@ -13,7 +19,8 @@ const [manifest] = readXml(MANIFEST_PATH).manifest;
 const [application] = manifest.application;
 const xmlPaths = listFiles(RESOURCE_DIRECTORY, '.xml');
 
-const findMatches = (path: string, pattern: RegExp) => readText(path).match(pattern) ?? [];
+const findMatches = (path: string, pattern: RegExp) =>
+  readText(path).match(pattern) ?? [];
 
 /** Returns the `@type/name` of each resource that the file defines. */
 function listResourceIds(path: string) {
@@ -33,11 +40,18 @@ test('every XML resource is well formed', () => {
 });
 
 test('every referenced resource exists', () => {
-  const definedIds = [...xmlPaths, ...listFiles(RESOURCE_DIRECTORY, '.png')].flatMap(listResourceIds);
+  const definedIds = [
+    ...xmlPaths,
+    ...listFiles(RESOURCE_DIRECTORY, '.png'),
+  ].flatMap(listResourceIds);
   // Names that start with abc_ belong to AppCompat.
-  const referencedIds = [MANIFEST_PATH, ...xmlPaths].flatMap(path => findMatches(path, /@\w+\/(?!abc_)\w+/g));
+  const referencedIds = [MANIFEST_PATH, ...xmlPaths].flatMap(path =>
+    findMatches(path, /@\w+\/(?!abc_)\w+/g),
+  );
   assert.deepEqual(
-    [...referencedIds, '@drawable/ic_notification'].filter(id => !definedIds.includes(id)),
+    [...referencedIds, '@drawable/ic_notification'].filter(
+      id => !definedIds.includes(id),
+    ),
     [],
   );
 });
@@ -50,9 +64,14 @@ test('the manifest names classes that exist', () => {
 });
 
 test('the Gradle files name npm directories that exist', () => {
-  const paths = ['android/settings.gradle', 'android/build.gradle'].flatMap(path => findMatches(path, /node_modules\/[^"]+/g));
+  const paths = ['android/settings.gradle', 'android/build.gradle'].flatMap(
+    path => findMatches(path, /node_modules\/[^"]+/g),
+  );
   assert.notEqual(paths.length, 0);
-  assert.deepEqual(paths.filter(path => !existsSync(path)), []);
+  assert.deepEqual(
+    paths.filter(path => !existsSync(path)),
+    [],
+  );
 });
 
 test('every permission of the app and its libraries is documented or removed', () => {
@@ -75,10 +94,15 @@ test('every permission of the app and its libraries is documented or removed', (
 });
 
 test('backups and device transfers exclude the files directory, where the tokens are', () => {
-  const [rules] = readXml(`${RESOURCE_DIRECTORY}/${application['android:dataExtractionRules'].slice(1)}.xml`)['data-extraction-rules'];
+  const [rules] = readXml(
+    `${RESOURCE_DIRECTORY}/${application['android:dataExtractionRules'].slice(1)}.xml`,
+  )['data-extraction-rules'];
   assert.equal(application['android:allowBackup'], 'false');
   for (const section of ['cloud-backup', 'device-transfer']) {
-    assert.ok(rules[section][0].exclude.some(({domain}) => domain === 'file'), section);
+    assert.ok(
+      rules[section][0].exclude.some(({domain}) => domain === 'file'),
+      section,
+    );
   }
 });
 
@@ -86,7 +110,9 @@ test('the Android assets hold an identical copy of every font', () => {
   const fontPaths = listFiles(FONT_DIRECTORY, '.ttf');
   assert.notEqual(fontPaths.length, 0);
   for (const path of fontPaths) {
-    const copy = readFileSync(`${MAIN_DIRECTORY}/assets/fonts/${basename(path)}`);
+    const copy = readFileSync(
+      `${MAIN_DIRECTORY}/assets/fonts/${basename(path)}`,
+    );
     assert.ok(copy.equals(readFileSync(path)), path);
   }
 });

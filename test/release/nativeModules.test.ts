@@ -14,26 +14,39 @@ const EXPECTED_UNLINKED = {
 const runJsonCommand = (...args: string[]) =>
   JSON.parse(execFileSync('npx', args, {encoding: 'utf8'}));
 
-const nativePackages = Object.keys(readJson('package.json').dependencies).filter(name =>
-  existsSync(`node_modules/${name}/android`),
-);
+const nativePackages = Object.keys(
+  readJson('package.json').dependencies,
+).filter(name => existsSync(`node_modules/${name}/android`));
 const expoPackages = nativePackages.filter(name => name.startsWith('expo-'));
-const reactNativePackages = nativePackages.filter(name => !expoPackages.includes(name));
+const reactNativePackages = nativePackages.filter(
+  name => !expoPackages.includes(name),
+);
 
 for (const platform of PLATFORMS) {
   test(`React Native autolinks every native library on ${platform}`, () => {
     const {dependencies} = runJsonCommand('react-native', 'config');
     assert.deepEqual(
-      reactNativePackages.filter(name => !dependencies[name]?.platforms[platform]),
+      reactNativePackages.filter(
+        name => !dependencies[name]?.platforms[platform],
+      ),
       EXPECTED_UNLINKED[platform],
     );
   });
 
   test(`Expo autolinks every Expo module on ${platform}`, () => {
-    const {modules} = runJsonCommand('expo-modules-autolinking', 'resolve', '--json', '--platform', platform === 'ios' ? 'apple' : platform);
+    const {modules} = runJsonCommand(
+      'expo-modules-autolinking',
+      'resolve',
+      '--json',
+      '--platform',
+      platform === 'ios' ? 'apple' : platform,
+    );
     const linkedNames = modules.map(module => module.packageName);
     assert.ok(expoPackages.includes('expo-keep-awake'));
-    assert.deepEqual(expoPackages.filter(name => !linkedNames.includes(name)), []);
+    assert.deepEqual(
+      expoPackages.filter(name => !linkedNames.includes(name)),
+      [],
+    );
   });
 
   test(`codegen generates every library's headers on ${platform}`, context => {
@@ -44,10 +57,24 @@ for (const platform of PLATFORMS) {
       .filter(config => config && !config.includesGeneratedCode)
       .map(config => config.name);
 
-    execFileSync('node', ['node_modules/react-native/scripts/generate-codegen-artifacts.js', '--path=.', `--targetPlatform=${platform}`, `--outputPath=${outputDirectory}`], {stdio: 'pipe'});
+    execFileSync(
+      'node',
+      [
+        'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+        '--path=.',
+        `--targetPlatform=${platform}`,
+        `--outputPath=${outputDirectory}`,
+      ],
+      {stdio: 'pipe'},
+    );
 
     const headerPaths = listFiles(outputDirectory, '.h');
     assert.ok(specNames.includes('rnscreens'));
-    assert.deepEqual(specNames.filter(name => !headerPaths.some(path => path.includes(`/${name}`))), []);
+    assert.deepEqual(
+      specNames.filter(
+        name => !headerPaths.some(path => path.includes(`/${name}`)),
+      ),
+      [],
+    );
   });
 }

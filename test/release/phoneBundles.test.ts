@@ -21,8 +21,18 @@ for (const platform of PLATFORMS) {
     test('compiles to Hermes bytecode', () => {
       const bundlePath = `build/${platform}/index.bundle`;
       const bytecodePath = `${bundlePath}.hbc`;
-      execFileSync(HERMES_COMPILER, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
-      assert.equal(readFileSync(bytecodePath).readBigUInt64LE(), HERMES_MAGIC_NUMBER);
+      execFileSync(HERMES_COMPILER, [
+        '-emit-binary',
+        '-O',
+        '-w',
+        '-out',
+        bytecodePath,
+        bundlePath,
+      ]);
+      assert.equal(
+        readFileSync(bytecodePath).readBigUInt64LE(),
+        HERMES_MAGIC_NUMBER,
+      );
     });
 
     test('contains the release entry point', () => {
@@ -30,7 +40,10 @@ for (const platform of PLATFORMS) {
     });
 
     test('contains no dev, test or server code', () => {
-      assert.deepEqual(findSources(platform, /^(dev|test|server)\/|\.test\.tsx?$/), []);
+      assert.deepEqual(
+        findSources(platform, /^(dev|test|server)\/|\.test\.tsx?$/),
+        [],
+      );
     });
 
     test('contains no browser code', () => {

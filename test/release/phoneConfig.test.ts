@@ -9,7 +9,9 @@ const directory = mkdtempSync(join(tmpdir(), 'finalka-phone-config-'));
 after(() => rmSync(directory, {recursive: true}));
 
 const runCheck = (...args: string[]) =>
-  spawnSync('node', ['scripts/checkPhoneConfig.mjs', ...args], {encoding: 'utf8'});
+  spawnSync('node', ['scripts/checkPhoneConfig.mjs', ...args], {
+    encoding: 'utf8',
+  });
 
 function checkReleaseConfig(configText: string) {
   const configPath = join(directory, '.env.phone');
@@ -22,7 +24,9 @@ test('a debug build accepts the example config', () => {
 });
 
 test('a release accepts HTTPS and prints the host for share links', () => {
-  const {status, stdout} = checkReleaseConfig('SERVER_URL="https://finalka.example:8443/"');
+  const {status, stdout} = checkReleaseConfig(
+    'SERVER_URL="https://finalka.example:8443/"',
+  );
   assert.deepEqual({status, stdout}, {status: 0, stdout: 'finalka.example\n'});
 });
 
@@ -35,10 +39,26 @@ test('a missing config file fails the build', () => {
 const INVALID_CONFIGS = [
   ['HTTP', 'SERVER_URL=http://finalka.example', /SERVER_URL must use HTTPS/],
   ['an unset URL', 'GOOGLE_MAPS_API_KEY=', /SERVER_URL must be/],
-  ['a URL without a scheme', 'SERVER_URL=finalka.example', /SERVER_URL must be/],
-  ['a URL with a path', 'SERVER_URL=https://finalka.example/api', /SERVER_URL must be/],
-  ['a trailing comment', 'SERVER_URL=https://finalka.example # main', /own line/],
-  ['a server secret', 'SERVER_URL=https://finalka.example\nJWT_SECRET=x', /unknown setting JWT_SECRET/],
+  [
+    'a URL without a scheme',
+    'SERVER_URL=finalka.example',
+    /SERVER_URL must be/,
+  ],
+  [
+    'a URL with a path',
+    'SERVER_URL=https://finalka.example/api',
+    /SERVER_URL must be/,
+  ],
+  [
+    'a trailing comment',
+    'SERVER_URL=https://finalka.example # main',
+    /own line/,
+  ],
+  [
+    'a server secret',
+    'SERVER_URL=https://finalka.example\nJWT_SECRET=x',
+    /unknown setting JWT_SECRET/,
+  ],
 ] as const;
 
 for (const [name, configText, expectedError] of INVALID_CONFIGS) {

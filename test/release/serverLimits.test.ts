@@ -33,7 +33,7 @@ const demo = await loadDemo(server);
 const listDistinct = values => [...new Set(values)].sort();
 
 /** Also asserts that the server is healthy afterwards, and on Linux that its resident memory never reached the cap. */
-function testUnderCap(name: string, runTest) {
+function testWithinMemoryLimit(name: string, runTest) {
   test(name, async t => {
     await runTest();
     assert.equal((await fetch(`${server.url}/health`)).status, 200);
@@ -80,7 +80,7 @@ async function uploadPhotos(image: Buffer, uploadCount: number) {
   );
 }
 
-testUnderCap(
+testWithinMemoryLimit(
   'generated invalid frames never cause an internal error',
   async () => {
     const errorCodes = [];
@@ -114,7 +114,7 @@ for (const [description, frame, expectedCode] of [
   ['deep nesting', '['.repeat(8000) + ']'.repeat(8000), 'invalid_input'],
   ['200 KB', 'a'.repeat(200_000), 'frame_too_large'],
 ]) {
-  testUnderCap(
+  testWithinMemoryLimit(
     `a frame of ${description} on 200 sockets is answered with ${expectedCode}`,
     async () => {
       const sockets = await Promise.all(
@@ -132,33 +132,39 @@ for (const [description, frame, expectedCode] of [
   );
 }
 
-testUnderCap('a frame of 10 MB closes the socket with 1009', async () => {
-  const {socket, closeCode} = await openTestSocket(server);
-  socket.send('a'.repeat(10_000_000));
-  assert.equal(await closeCode, 1009);
-});
+testWithinMemoryLimit(
+  'a frame of 10 MB closes the socket with 1009',
+  async () => {
+    const {socket, closeCode} = await openTestSocket(server);
+    socket.send('a'.repeat(10_000_000));
+    assert.equal(await closeCode, 1009);
+  },
+);
 
-testUnderCap('generated invalid requests never get a 5xx', async () => {
-  for (const [name, route] of listRoutesWithInput()) {
-    const user = getPermittedUser(route, demo);
-    const responses = await Promise.all(
-      generateInvalidInputs(route, demo).map(({input}) =>
-        user.request(name, input),
-      ),
-    );
-    assert.deepEqual(
-      responses.filter(({status}) => status >= 500),
-      [],
-      name,
-    );
-  }
-});
+testWithinMemoryLimit(
+  'generated invalid requests never get a 5xx',
+  async () => {
+    for (const [name, route] of listRoutesWithInput()) {
+      const user = getPermittedUser(route, demo);
+      const responses = await Promise.all(
+        generateInvalidInputs(route, demo).map(({input}) =>
+          user.request(name, input),
+        ),
+      );
+      assert.deepEqual(
+        responses.filter(({status}) => status >= 500),
+        [],
+        name,
+      );
+    }
+  },
+);
 
 for (const [description, headers] of [
   ['declared as 1 GB', {'content-length': 10 ** 9}],
   ['of undeclared length', {}],
 ]) {
-  testUnderCap(
+  testWithinMemoryLimit(
     `a body ${description} is answered with 413 before it ends`,
     async () => {
       const request = http.request(
@@ -176,7 +182,7 @@ for (const [description, headers] of [
   );
 }
 
-testUnderCap(
+testWithinMemoryLimit(
   'a picture that would unpack to 10 GB is answered with photo_too_large',
   async () => {
     const png = await createImage(8).png().toBuffer();
@@ -190,7 +196,7 @@ testUnderCap(
   },
 );
 
-testUnderCap(
+testWithinMemoryLimit(
   'concurrent pictures of the costliest allowed kind are accepted',
   async () => {
     const png = await createImage(4096)
@@ -201,7 +207,7 @@ testUnderCap(
   },
 );
 
-testUnderCap(
+testWithinMemoryLimit(
   '150 concurrent photos of almost 3 MB are accepted or shed',
   async () => {
     const noise = {type: 'gaussian', mean: 128, sigma: 60};
@@ -213,7 +219,7 @@ testUnderCap(
   },
 );
 
-testUnderCap(
+testWithinMemoryLimit(
   'a burst against a stalled database is shed with 503',
   async () => {
     const player = await createUser(server);

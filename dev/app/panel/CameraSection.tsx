@@ -7,12 +7,12 @@ import {usePolledList} from './usePolledList';
 
 interface CameraSectionProps {
   serverUrl: string;
-  onPassHeld: () => void;
+  onPassSelected: () => void;
 }
 
 export function CameraSection({
   serverUrl,
-  onPassHeld,
+  onPassSelected,
 }: CameraSectionProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const passes = usePolledList<PanelPass>(
@@ -26,7 +26,7 @@ export function CameraSection({
       return;
     }
     useDevStore.setState({heldPassToken: token});
-    onPassHeld();
+    onPassSelected();
   }
 
   return (

@@ -27,7 +27,7 @@ export function DevPanel({
     await axios.post(`${serverUrl}/dev/demo`, {});
   }
 
-  function revealApp(): void {
+  function closePanelIfCoveringApp(): void {
     if (isCoveringApp) {
       closePanel();
     }
@@ -48,8 +48,14 @@ export function DevPanel({
         />
       </View>
       <SwitchSection />
-      <LoginSection serverUrl={serverUrl} onSignedIn={revealApp} />
-      <CameraSection serverUrl={serverUrl} onPassHeld={revealApp} />
+      <LoginSection
+        serverUrl={serverUrl}
+        onSignedIn={closePanelIfCoveringApp}
+      />
+      <CameraSection
+        serverUrl={serverUrl}
+        onPassSelected={closePanelIfCoveringApp}
+      />
       <OutboxSection serverUrl={serverUrl} />
     </ScrollView>
   );

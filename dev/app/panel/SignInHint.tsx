@@ -31,7 +31,7 @@ function Hint({
   );
 }
 
-/** Shows the requested code over the app or, while signed out, the way to the test logins. */
+/** Shows the requested code over the app or, while signed out, a hint about the test logins. */
 export function SignInHint(): ReactElement | null {
   const {oneTimeCode, isPanelOpen} = useDevStore();
   const isSignedIn = useUserId() !== undefined;

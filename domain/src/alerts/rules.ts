@@ -36,7 +36,7 @@ export function getStartAlertTime(startAt: Date | string): Date {
   return new Date(new Date(startAt).getTime() - START_ALERT_LEAD_MS);
 }
 
-/** False once the alert is untrue, or too late to act on. */
+/** False once the alert is outdated, or too late to act on. */
 function isAlertCurrent(alert: AlertState, now: Date): boolean {
   const ageMs = now.getTime() - Date.parse(alert.createdAt);
   const isRecent = ageMs < IN_PLAY_ALERT_LIFETIME_MS;
@@ -76,7 +76,7 @@ function isAlertCurrent(alert: AlertState, now: Date): boolean {
 }
 
 /**
- * Picks what is still worth delivering from one player's `alerts`, which are oldest first:
+ * Selects the deliverable alerts from one player's `alerts`, which are oldest first:
  * the newest current alert of each kind per tournament, with the tournament's present start.
  */
 export function selectDeliverableAlerts<State extends AlertState>(

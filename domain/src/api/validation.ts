@@ -40,7 +40,7 @@ function classifyIssue(issue: Issue): [ErrorCode, ErrorDetails?] {
   }
 }
 
-/** Words schema violations for forms and for the server. A refinement names its text with `params.errorCode`. */
+/** Formats schema violations for forms and for the server. A refinement names its text with `params.errorCode`. */
 export function createErrorMap(language: Language): (issue: Issue) => string {
   return issue => {
     const [code, details] = classifyIssue(issue);

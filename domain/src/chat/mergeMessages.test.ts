@@ -4,11 +4,11 @@ import {test} from 'node:test';
 import {mergeMessages} from './mergeMessages';
 
 const createMessage = (sequence, revision = 0) => ({sequence, revision});
-const createRange = (first, count) =>
+const createMessages = (first, count) =>
   Array.from({length: count}, (_, index) => createMessage(first + index));
 
 test('any order and repetition of frames gives each message once, in order', () => {
-  const channel = createRange(10, 20);
+  const channel = createMessages(10, 20);
   fc.assert(
     fc.property(
       fc.integer({min: 1, max: 20}),
@@ -26,8 +26,8 @@ test('any order and repetition of frames gives each message once, in order', () 
 
 test('a message beyond a gap is withheld', () => {
   assert.deepEqual(
-    mergeMessages(createRange(1, 2), [createMessage(4)]),
-    createRange(1, 2),
+    mergeMessages(createMessages(1, 2), [createMessage(4)]),
+    createMessages(1, 2),
   );
 });
 
@@ -37,8 +37,8 @@ test('the first message of an empty channel is shown', () => {
 
 test('a change to a message older than the loaded history is ignored', () => {
   assert.deepEqual(
-    mergeMessages(createRange(5, 2), [createMessage(2, 1)]),
-    createRange(5, 2),
+    mergeMessages(createMessages(5, 2), [createMessage(2, 1)]),
+    createMessages(5, 2),
   );
 });
 

@@ -2,7 +2,7 @@ import type {ChatMessage} from './schemas';
 
 /**
  * Combines loaded history with messages from the socket, given in any order and with repeats.
- * Returns an unbroken run of sequences, oldest first: what lies beyond a gap waits until the gap is loaded.
+ * Returns contiguous sequences, oldest first: messages after a gap are omitted until the gap is loaded.
  */
 export function mergeMessages(
   history: readonly ChatMessage[],

@@ -1,4 +1,4 @@
-/** Folds what people vary when they type a name: letter case, ё, hyphens, quotes and spacing. */
+/** Normalizes letter case, ё, hyphens, quotes and spacing. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFC')

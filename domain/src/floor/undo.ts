@@ -138,7 +138,7 @@ function revertPlayerAction(
   {kind, snapshot, earlierReturnCount, now, pickIndex}: UndoContext,
 ): Floor {
   const {userId, finalTable, reentryCount} = subject;
-  const reseat = (unseated: Floor): Floor =>
+  const reseatPlayers = (unseated: Floor): Floor =>
     restoreSeats(unseated, snapshot.movedPlayers, pickIndex);
   // Arrivals, departures and returns since the action would have shifted the place.
   const playerCount = countCheckedIn(floor);
@@ -163,18 +163,18 @@ function revertPlayerAction(
         userId,
         subject.checkedInAt ?? now.toISOString(),
       );
-      return reseat(
+      return reseatPlayers(
         syncFinalTableStatus(
           updatePlayer(added, userId, {finalTable, reentryCount}),
         ),
       );
     }
     case 'elimination':
-      return reseat(returnToPlay(floor, userId));
+      return reseatPlayers(returnToPlay(floor, userId));
     case 'place': {
       // A typed place says nothing of the order of exits, so no other place shifts.
       if (subject.place === null) {
-        return reseat(updatePlayer(floor, userId, {place: null}));
+        return reseatPlayers(updatePlayer(floor, userId, {place: null}));
       }
       const swapWithUserId = floor.players.find(
         player => player.place === place,
@@ -190,7 +190,7 @@ function revertPlayerAction(
         snapshot,
       );
     default:
-      return reseat(floor);
+      return reseatPlayers(floor);
   }
 }
 

@@ -6,15 +6,13 @@ import {calculatePoints, MAX_POINTS} from './points';
 const getBase = (place, playerCount) =>
   calculatePoints({place, playerCount, finalTable: false}).base;
 
-const ratedPlacement = fc
-  .integer({min: 6, max: 500})
-  .chain(playerCount =>
-    fc.record({
-      playerCount: fc.constant(playerCount),
-      place: fc.integer({min: 1, max: playerCount}),
-      finalTable: fc.boolean(),
-    }),
-  );
+const ratedPlacement = fc.integer({min: 6, max: 500}).chain(playerCount =>
+  fc.record({
+    playerCount: fc.constant(playerCount),
+    place: fc.integer({min: 1, max: playerCount}),
+    finalTable: fc.boolean(),
+  }),
+);
 const assertForAllPlacements = predicate =>
   fc.assert(fc.property(ratedPlacement, predicate), {seed: 1, numRuns: 1000});
 

@@ -9,7 +9,7 @@ export type TournamentTiming = Pick<
   'status' | 'startAt' | 'lateRegEndAt'
 >;
 
-/** What a player reads as the status. */
+/** The status displayed to players. */
 export type TournamentPhase =
   | Exclude<TournamentStatus, 'scheduled'>
   | 'registration_open'

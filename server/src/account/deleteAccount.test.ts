@@ -193,11 +193,11 @@ test("none of the person's private records remain", async () => {
 });
 
 test("nobody's points or rank change", async () => {
-  const summarize = standings =>
+  const summarizeStandings = standings =>
     standings.map(({userId, points, rank}) => ({userId, points, rank}));
   assert.deepEqual(
-    summarize(await readStandings(rival, season)),
-    summarize(originalStandings),
+    summarizeStandings(await readStandings(rival, season)),
+    summarizeStandings(originalStandings),
   );
 });
 

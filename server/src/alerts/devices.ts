@@ -14,7 +14,7 @@ async function lockSession(
   );
 }
 
-/** A session that loses its token to another has left the device, and its reminders went with it. */
+/** A session whose token is reassigned is no longer on the device, so its reminders are invalid. */
 export async function saveDeviceToken(
   transaction: Transaction,
   {userId, sessionId}: Caller,

@@ -1,7 +1,7 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
 import type {Config} from '../config';
 
-/** `parts` starts with a purpose, so that a hash made for one use is worthless for another. */
+/** `parts` starts with a purpose, so that a hash made for one use is invalid for another. */
 export function createKeyedHash(
   config: Config,
   parts: (string | number)[],

@@ -31,7 +31,7 @@ async function lockValidCode(
   return code;
 }
 
-/** Uses up the code and runs `work` in the same transaction. If `work` throws, the code stays valid. */
+/** Consumes the code and runs `work` in the same transaction. If `work` throws, the code stays valid. */
 export async function redeemCode<Result>(
   context: ServerContext,
   proof: ContactProof,

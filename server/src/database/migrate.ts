@@ -4,7 +4,7 @@ import type {ServerContext} from '../context';
 import {createWorkerOptions} from '../jobs/worker';
 import {MIGRATIONS_DIRECTORY} from '../paths';
 
-/** Applies pending migrations in one transaction. Servers that start together take turns. */
+/** Applies pending migrations in one transaction. Concurrent server starts are serialized. */
 export async function migrateDatabase(
   context: Pick<ServerContext, 'sql' | 'config' | 'log'>,
 ): Promise<void> {

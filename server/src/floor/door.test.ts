@@ -224,12 +224,14 @@ test('a full tournament rejects a walk-in and keeps the code valid', async () =>
 test("the name search finds only the club's own past players", async () => {
   const {club, params} = await createTestFloor(server);
   const regular = await createUser(server, {displayName: 'Пётр Ёлкин'});
-  const stranger = await createUser(server, {displayName: 'Пётр Чужой'});
+  const otherClubPlayer = await createUser(server, {displayName: 'Пётр Чужой'});
   await createFinishedTournament(server, club, [
     regular,
     await createUser(server),
   ]);
-  await createFinishedTournament(server, await createClub(server), [stranger]);
+  await createFinishedTournament(server, await createClub(server), [
+    otherClubPlayer,
+  ]);
   const {items} = await club.admin.call('listWalkInCandidates', {
     params,
     query: {q: ' ПЕТР'},

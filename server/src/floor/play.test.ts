@@ -110,12 +110,15 @@ test('two admins who eliminate the same players at once give each one place', as
     await createUser(server, {clubId: floor.club.id}),
     floor.tournament,
   );
-  const losers = floor.players.slice(1);
+  const eliminatedPlayers = floor.players.slice(1);
   await Promise.all([
-    floor.eliminatePlayers(losers),
-    colleague.eliminatePlayers(losers.toReversed()),
+    floor.eliminatePlayers(eliminatedPlayers),
+    colleague.eliminatePlayers(eliminatedPlayers.toReversed()),
   ]);
-  assert.deepEqual((await floor.getPlaces(losers)).sort(), [2, 3, 4, 5]);
+  assert.deepEqual(
+    (await floor.getPlaces(eliminatedPlayers)).sort(),
+    [2, 3, 4, 5],
+  );
 });
 
 test('marking the final table sets the status and alerts each finalist once', async () => {

@@ -24,13 +24,13 @@ before(async () => {
 });
 after(() => server.close());
 
-const smallNumber = max => fc.integer({min: 1, max});
+const createIntegerArbitrary = max => fc.integer({min: 1, max});
 const stepArbitrary = fc.record({
   actionIndex: fc.nat(1000),
   userIndex: fc.nat(USER_COUNT - 1),
   otherIndex: fc.nat(USER_COUNT - 1),
-  number: smallNumber(CAPACITY),
-  tableNumber: smallNumber(3),
+  number: createIntegerArbitrary(CAPACITY),
+  tableNumber: createIntegerArbitrary(3),
   isUndone: fc.boolean(),
 });
 

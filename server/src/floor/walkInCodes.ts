@@ -41,7 +41,7 @@ export async function issueWalkInCode(
   }
 }
 
-/** Uses a code up and returns its owner's id. */
+/** Consumes a code and returns its owner's id. */
 export async function redeemWalkInCode(
   {sql, now}: Transaction,
   code: string,

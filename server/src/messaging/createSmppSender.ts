@@ -43,7 +43,7 @@ export function createSmppSender(
   async function getBoundConnection(): Promise<SmppConnection> {
     if (!current?.connection.isOpen()) {
       const connection = openSmppConnection(url, timeoutMs);
-      const binding = connection.request('bind_transmitter', bindFields);
+      const binding = connection.sendRequest('bind_transmitter', bindFields);
       binding.catch(connection.destroy);
       current = {connection, binding};
     }
@@ -56,7 +56,7 @@ export function createSmppSender(
     async send({to, text}) {
       const connection = await getBoundConnection();
       for (const part of encodeSms(text)) {
-        await connection.request('submit_sm', {
+        await connection.sendRequest('submit_sm', {
           ...sourceFields,
           ...part,
           destination_addr: to.replace('+', ''),

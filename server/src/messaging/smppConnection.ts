@@ -6,7 +6,7 @@ const IDLE_TIMEOUT_MS = 25_000;
 export interface SmppConnection {
   isOpen(): boolean;
   /** Rejects on an error status, a timeout or a lost connection. */
-  request(command: string, parameters: object): Promise<void>;
+  sendRequest(command: string, parameters: object): Promise<void>;
   destroy(error: Error): void;
 }
 
@@ -23,7 +23,7 @@ export function openSmppConnection(
     pendingRejections.forEach(rejectRequest => rejectRequest(error));
   }
 
-  function request(command: string, parameters: object): Promise<void> {
+  function sendRequest(command: string, parameters: object): Promise<void> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
         () =>
@@ -69,5 +69,5 @@ export function openSmppConnection(
   // An idle connection must not delay the process's exit. A pending request holds it with its timer.
   session.socket.unref();
 
-  return {isOpen: () => session.socket.writable, request, destroy};
+  return {isOpen: () => session.socket.writable, sendRequest, destroy};
 }

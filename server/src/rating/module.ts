@@ -26,7 +26,7 @@ export const ratingModule: ServerModule<typeof ratingRoutes> = {
     async listStandings(context, {params, query, language}) {
       const page = await listStandings(context, params.id, query, language);
       if (page.items.length === 0) {
-        // Tells an unknown season from an empty one, at no cost to the usual call.
+        // Distinguishes an unknown season from an empty one, at no cost to the usual call.
         await getSeason(context.sql, params.id, context.clock.now());
       }
       return page;

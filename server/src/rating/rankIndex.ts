@@ -41,7 +41,7 @@ export async function updateRankIndex(
 }
 
 /**
- * Cuts anew each tie that has a segment, or a remainder, of more than twice the intended size.
+ * Re-segments each tie that has a segment, or a remainder, of more than twice the intended size.
  * Ranks are exact without this; it bounds the rows that one rank has to count.
  */
 export async function segmentLargeTies(sql: Queryable): Promise<void> {

@@ -69,7 +69,7 @@ export const PAGE_WITH_PREVIOUS_ROWS = `(
 ) as page`;
 
 /** National ranks for one city's `PAGE_WITH_PREVIOUS_ROWS`. Each row sums only the counts since the previous row. */
-export function selectScatteredRank(): string {
+export function selectNonConsecutiveRank(): string {
   const segmentsSincePreviousRow = `${matchEarlierSegments('page', 'national')}
     and last_sort_key >= coalesce(page.previous_sort_key, '')`;
   return `

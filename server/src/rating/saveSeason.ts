@@ -10,7 +10,7 @@ import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../database/transaction';
 import {enqueueJob} from '../jobs/job';
 import {logModeratorAction} from '../moderation/logModeratorAction';
-import {adoptTournaments, lockSeasonDates} from './adoptTournaments';
+import {lockSeasonDates, syncTournamentSeasons} from './syncTournamentSeasons';
 import {settleSeasonsJob} from './jobs';
 import {getSeason} from './seasonQueries';
 
@@ -31,7 +31,7 @@ async function saveSeason(
     insert into seasons ${sql({id, name, startDate, endDate})}
     on conflict (id) do update
     set name = excluded.name, start_date = excluded.start_date, end_date = excluded.end_date`;
-  await adoptTournaments(transaction);
+  await syncTournamentSeasons(transaction);
 
   // A tournament that is being published right now cannot see these dates, nor be seen from here.
   await enqueueJob(

@@ -154,7 +154,7 @@ test('finishes that race with the creation of their season count once', async ()
       return {id};
     }),
   );
-  const finishAll = batch =>
+  const finishTournaments = batch =>
     Promise.all(
       batch.map(params => club.admin.call('finishTournament', {params})),
     );
@@ -164,9 +164,9 @@ test('finishes that race with the creation of their season count once', async ()
     endDate: `${year}-05-31`,
   };
   const [, season] = await Promise.all([
-    finishAll(tournaments.slice(0, 3)),
+    finishTournaments(tournaments.slice(0, 3)),
     moderator.call('createSeason', {body}),
-    finishAll(tournaments.slice(3)),
+    finishTournaments(tournaments.slice(3)),
   ]);
   assert.deepEqual(
     await readPoints(season),

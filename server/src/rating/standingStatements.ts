@@ -2,7 +2,7 @@ import {
   PAGE_WITH_PREVIOUS_ROWS,
   selectConsecutiveRank,
   selectRank,
-  selectScatteredRank,
+  selectNonConsecutiveRank,
 } from './rankSql';
 
 const COLUMNS =
@@ -53,7 +53,7 @@ function buildPageStatement(shape: PageShape): string {
       ? 'row_number() over (order by sort_key)'
       : selectConsecutiveRank(shape.hasCity ? 'city' : 'national');
   const ranksFromPage = shape.hasCity
-    ? `(${selectScatteredRank()})::integer as rank, (${rankInScope})::integer as city_rank from ${PAGE_WITH_PREVIOUS_ROWS}`
+    ? `(${selectNonConsecutiveRank()})::integer as rank, (${rankInScope})::integer as city_rank from ${PAGE_WITH_PREVIOUS_ROWS}`
     : `(${rankInScope})::integer as rank, null as city_rank from page`;
   // With the row count as a parameter, PostgreSQL would plan the statement again on every call.
   return `

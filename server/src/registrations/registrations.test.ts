@@ -4,7 +4,14 @@ import {tournamentStatusSchema} from '@finalka/domain/tournaments/schemas';
 import {shiftInstant} from '@finalka/domain/tournaments/times';
 import assert from 'node:assert/strict';
 import {after, beforeEach, describe, test} from 'node:test';
-import {createClub, createLiveTournament, createTournament, createUser, createUsers, registerPlayer} from '../../../test/support/factories';
+import {
+  createClub,
+  createLiveTournament,
+  createTournament,
+  createUser,
+  createUsers,
+  registerPlayer,
+} from '../../../test/support/factories';
 import {startTestServer} from '../../../test/support/testServer';
 import {openTestSocket} from '../../../test/support/testSocket';
 
@@ -17,7 +24,8 @@ beforeEach(async () => {
   player = await createUser(server);
 });
 
-const cancelRegistration = ({id}) => player.call('cancelRegistration', {params: {id}});
+const cancelRegistration = ({id}) =>
+  player.call('cancelRegistration', {params: {id}});
 
 async function getRegisteredCount({id}) {
   return (await player.call('getTournament', {params: {id}})).registeredCount;
@@ -27,18 +35,28 @@ describe('Register', () => {
   test('300 players racing for 50 seats get exactly 50', async () => {
     const tournament = await createTournament(server, club, {capacity: 50});
     const players = await createUsers(server, 300);
-    const responses = await Promise.all(players.map(racer => racer.request('register', {params: tournament})));
-    const [{count}] = await server.sql`select count(*) from registrations where tournament_id = ${tournament.id}`;
+    const responses = await Promise.all(
+      players.map(concurrentPlayer =>
+        concurrentPlayer.request('register', {params: tournament}),
+      ),
+    );
+    const [{count}] =
+      await server.sql`select count(*) from registrations where tournament_id = ${tournament.id}`;
 
     assert.equal(responses.filter(({status}) => status === 200).length, 50);
-    assert.equal(responses.filter(({body}) => body.reason === 'Tournament full').length, 250);
+    assert.equal(
+      responses.filter(({body}) => body.reason === 'Tournament full').length,
+      250,
+    );
     assert.equal(count, 50);
     assert.equal(await getRegisteredCount(tournament), 50);
   });
 
   test('concurrent requests by one player take one seat', async () => {
     const tournament = await createTournament(server, club);
-    const registrations = await Promise.all(Array.from({length: 10}, () => registerPlayer(player, tournament)));
+    const registrations = await Promise.all(
+      Array.from({length: 10}, () => registerPlayer(player, tournament)),
+    );
     assert.equal(new Set(registrations.map(({token}) => token)).size, 1);
     assert.equal(await getRegisteredCount(tournament), 1);
   });
@@ -53,13 +71,18 @@ describe('Register', () => {
   test('stays open in a running tournament after the start', async () => {
     const tournament = await createLiveTournament(server, club, [club.admin]);
     server.clock.set(shiftInstant(tournament.lateRegEndAt, -1));
-    assert.equal((await registerPlayer(player, tournament)).state, 'registered');
+    assert.equal(
+      (await registerPlayer(player, tournament)).state,
+      'registered',
+    );
   });
 
   test('closes by the clock when the job is late', async () => {
     const tournament = await createTournament(server, club);
     server.clock.set(tournament.lateRegEndAt);
-    await assert.rejects(registerPlayer(player, tournament), {code: 'registration_closed'});
+    await assert.rejects(registerPlayer(player, tournament), {
+      code: 'registration_closed',
+    });
   });
 
   test('the SQL condition agrees with isRegistrationOpen in every status', async () => {
@@ -69,9 +92,20 @@ describe('Register', () => {
       for (const status of tournamentStatusSchema.options) {
         await server.sql`update tournaments set status = ${status} where id = ${tournament.id}`;
         const newcomer = await createUser(server);
-        const response = await newcomer.request('register', {params: tournament});
-        const expectedStatus = isRegistrationOpen({...tournament, status}, server.clock.now()) ? 200 : 409;
-        assert.equal(response.status, expectedStatus, `${status} at ${offsetMs} ms`);
+        const response = await newcomer.request('register', {
+          params: tournament,
+        });
+        const expectedStatus = isRegistrationOpen(
+          {...tournament, status},
+          server.clock.now(),
+        )
+          ? 200
+          : 409;
+        assert.equal(
+          response.status,
+          expectedStatus,
+          `${status} at ${offsetMs} ms`,
+        );
       }
     }
   });
@@ -89,7 +123,10 @@ describe('Register', () => {
     socket.send({type: 'watch', tournamentId: tournament.id});
     await socket.receive('watching');
     await registerPlayer(player, tournament);
-    assert.equal((await socket.receive('tournament_changed')).tournamentId, tournament.id);
+    assert.equal(
+      (await socket.receive('tournament_changed')).tournamentId,
+      tournament.id,
+    );
     socket.close();
   });
 });
@@ -108,36 +145,57 @@ describe('Cancel', () => {
     const tournament = await createTournament(server, club);
     await registerPlayer(player, tournament);
     server.clock.set(tournament.startAt);
-    await assert.rejects(cancelRegistration(tournament), {code: 'cancellation_closed'});
+    await assert.rejects(cancelRegistration(tournament), {
+      code: 'cancellation_closed',
+    });
   });
 
   test('undoes a check-in', async () => {
     const tournament = await createLiveTournament(server, club, [player]);
     const {state, checkedInAt} = await cancelRegistration(tournament);
-    assert.deepEqual({state, checkedInAt}, {state: 'cancelled', checkedInAt: null});
+    assert.deepEqual(
+      {state, checkedInAt},
+      {state: 'cancelled', checkedInAt: null},
+    );
     assert.equal(await getRegisteredCount(tournament), 0);
   });
 
   test('is rejected once the player has a place', async () => {
-    const tournament = await createLiveTournament(server, club, [player, ...(await createUsers(server, 2))]);
-    await club.admin.call('eliminatePlayer', {params: tournament, body: {userId: player.id}});
-    await assert.rejects(cancelRegistration(tournament), {code: 'cancellation_after_elimination'});
+    const tournament = await createLiveTournament(server, club, [
+      player,
+      ...(await createUsers(server, 2)),
+    ]);
+    await club.admin.call('eliminatePlayer', {
+      params: tournament,
+      body: {userId: player.id},
+    });
+    await assert.rejects(cancelRegistration(tournament), {
+      code: 'cancellation_after_elimination',
+    });
   });
 });
 
 test('passes are the active registrations on the schedule, by start', async () => {
   const tournaments = [];
   for (const hourCount of [4, 3, 2, 1]) {
-    tournaments.push(await createTournament(server, club, {startsInMs: hourCount * HOUR_MS}));
+    tournaments.push(
+      await createTournament(server, club, {startsInMs: hourCount * HOUR_MS}),
+    );
   }
-  const [later, earlier] = await Promise.all(tournaments.map(tournament => registerPlayer(player, tournament)));
+  const [later, earlier] = await Promise.all(
+    tournaments.map(tournament => registerPlayer(player, tournament)),
+  );
   await cancelRegistration(tournaments[2]);
   await club.admin.call('cancelTournament', {params: tournaments[3]});
 
   const {items} = await player.call('listMyPasses');
   assert.deepEqual(
     items.map(({id, token, tournament}) => [id, token, tournament.id]),
-    [earlier, later].map(({id, token, tournamentId}) => [id, token, tournamentId]),
+    [earlier, later].map(({id, token, tournamentId}) => [
+      id,
+      token,
+      tournamentId,
+    ]),
   );
 });
 
@@ -150,10 +208,20 @@ test('participants are paged in order of registration, with no private fields', 
   }
   await cancelRegistration(tournament);
 
-  const firstPage = await player.call('listParticipants', {params: tournament, query: {limit: 2}});
-  const lastPage = await player.call('listParticipants', {params: tournament, query: {cursor: firstPage.nextCursor}});
+  const firstPage = await player.call('listParticipants', {
+    params: tournament,
+    query: {limit: 2},
+  });
+  const lastPage = await player.call('listParticipants', {
+    params: tournament,
+    query: {cursor: firstPage.nextCursor},
+  });
   assert.deepEqual(
     [...firstPage.items, ...lastPage.items],
-    players.map(({id, displayName}) => ({userId: id, displayName, photoUrl: null})),
+    players.map(({id, displayName}) => ({
+      userId: id,
+      displayName,
+      photoUrl: null,
+    })),
   );
 });

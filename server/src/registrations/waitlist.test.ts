@@ -80,10 +80,10 @@ test('a promoted player gets an alert and a pass', async () => {
 
 test('players who race a cancellation do not jump the line', async () => {
   const {params, seated, waiting} = await createWaitlist();
-  const racers = await createUsers(server, 20);
+  const concurrentPlayers = await createUsers(server, 20);
   await Promise.all([
     ...seated.map(player => player.call('cancelRegistration', {params})),
-    ...[waiting[2], ...racers].map(player =>
+    ...[waiting[2], ...concurrentPlayers].map(player =>
       player.request('register', {params}),
     ),
   ]);

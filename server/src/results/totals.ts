@@ -32,7 +32,7 @@ export async function addToStatistics(
       place_sum = totals.place_sum + excluded.place_sum`;
 }
 
-/** Updates national and club standings. The caller keeps the rank index in step. */
+/** Updates national and club standings. The caller updates the rank index. */
 export async function addToStandings(
   sql: Queryable,
   deltas: SqlFragment,

@@ -16,7 +16,7 @@ import {clearWaitlist} from '../registrations/waitlist';
 import {lockActiveTournaments, lockSeries} from './queries';
 import {setLateRegistrationEnd} from './setLateRegistrationEnd';
 
-// Registrations stay, so that the door answers a pass with "Tournament cancelled".
+// Registrations stay, so that check-in rejects a pass with "Tournament cancelled".
 async function cancelLockedTournaments(
   transaction: Transaction,
   tournaments: Tournament[],

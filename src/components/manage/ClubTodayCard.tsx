@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSchedule} from '../../hooks/useTournaments';
+import {joinDetails} from '../../utils/joinDetails';
 import {HeroCard} from '../HeroCard';
 import {ListRow} from '../ListRow';
 import {Text} from '../Text';
@@ -14,7 +15,6 @@ import {
   formatSeatCount,
   formatStartTime,
   getStartDay,
-  joinDetails,
 } from '../tournaments/tournamentText';
 import {StaffButtons} from './StaffButtons';
 
@@ -56,7 +56,7 @@ export function ClubTodayCard({clubId, now}: ClubTodayCardProps): ReactElement {
         <View key={tournament.id} className="gap-1 border-t border-line py-2.5">
           <View className="flex-row items-center gap-2">
             <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-              {joinDetails(formatStartTime(tournament), tournament.title)}
+              {joinDetails([formatStartTime(tournament), tournament.title])}
             </Text>
             <Text variant="small" tone="secondary">
               {formatSeatCount(tournament)}

@@ -23,7 +23,7 @@ export interface UserContent {
   isHidden?: boolean;
 }
 
-/** The actions that ask a question first. */
+/** The actions that open a prompt first. */
 export type ContentPrompt = 'report' | 'block' | 'ban';
 
 interface ContentActionListProps {

@@ -18,7 +18,7 @@ export function AchievementCelebration(): ReactElement | null {
     return null;
   }
   return (
-    // A chunk that fails to download must not take the app, and its passes, with it.
+    // A chunk that fails to download must not crash the app, which also shows the passes.
     <ErrorBoundary fallback={null}>
       <CelebrationQueue achievements={newAchievements} />
     </ErrorBoundary>

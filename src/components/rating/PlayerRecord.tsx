@@ -97,7 +97,7 @@ function WinsSection({
 }: SectionProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showAll = {
+  const showAllAction = {
     label: t('players.history.all'),
     onPress: () => navigation.navigate('History', {filter: 'wins'}),
   };
@@ -106,7 +106,9 @@ function WinsSection({
       <SectionHeader
         title={t('players.tournamentsWon')}
         action={
-          isOwn && statistics.wins > recentWins.length ? showAll : undefined
+          isOwn && statistics.wins > recentWins.length
+            ? showAllAction
+            : undefined
         }
       />
       <ListGroup>

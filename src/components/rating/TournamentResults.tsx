@@ -61,7 +61,7 @@ function ResultsPreview({
     return null;
   }
   const topResults = items.slice(0, PREVIEW_PLACE_COUNT);
-  const showAll = {
+  const showAllAction = {
     label: t('common.showAll'),
     onPress: () =>
       navigation.navigate('Results', {tournamentId: tournament.id}),
@@ -70,7 +70,9 @@ function ResultsPreview({
     <View className="gap-3">
       <SectionHeader
         title={t('results.title')}
-        action={summary.playerCount > PREVIEW_PLACE_COUNT ? showAll : undefined}
+        action={
+          summary.playerCount > PREVIEW_PLACE_COUNT ? showAllAction : undefined
+        }
       />
       <ResultNotice summary={summary} />
       <PlayerGroup

@@ -8,11 +8,12 @@ import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePass} from '../../hooks/usePasses';
 import {useIsWaitlisted} from '../../hooks/useRegistrations';
 import {formatClubTime, formatZoneIfDifferent} from '../../utils/format';
+import {joinDetails} from '../../utils/joinDetails';
 import {Card} from '../Card';
 import {Text} from '../Text';
 import {SeatProgress} from './SeatProgress';
 import {TournamentTags} from './TournamentTags';
-import {formatBuyIn, formatSeatCount, joinDetails} from './tournamentText';
+import {formatBuyIn, formatSeatCount} from './tournamentText';
 
 export interface TournamentCardProps {
   tournament: TournamentSummary;
@@ -82,7 +83,7 @@ export function TournamentCard({
             </Text>
             {hasClubName && (
               <Text variant="caption" tone="secondary" numberOfLines={2}>
-                {joinDetails(clubName, city)}
+                {joinDetails([clubName, city])}
               </Text>
             )}
             {isNarrow && (

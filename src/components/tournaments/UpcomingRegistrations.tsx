@@ -8,11 +8,12 @@ import {View} from 'react-native';
 import {useWaitlistedTournaments} from '../../hooks/useRegistrations';
 import {useServerNow} from '../../hooks/useServerNow';
 import {usePassStore} from '../../store/passStore';
+import {joinDetails} from '../../utils/joinDetails';
 import {IconButton} from '../IconButton';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
 import {SectionHeader} from '../SectionHeader';
-import {formatStart, joinDetails} from './tournamentText';
+import {formatStart} from './tournamentText';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -58,11 +59,11 @@ export function UpcomingRegistrations(): ReactElement {
           <ListRow
             key={tournament.id}
             title={tournament.title}
-            subtitle={joinDetails(
+            subtitle={joinDetails([
               formatStart(tournament),
               tournament.clubName,
               hasPass(tournament.id) ? null : t('tournaments.waitlist.tag'),
-            )}
+            ])}
             onPress={() =>
               navigation.navigate('TournamentDetail', {
                 tournamentId: tournament.id,

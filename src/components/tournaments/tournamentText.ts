@@ -3,16 +3,11 @@ import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
 import {t} from 'i18next';
 import {
   formatClubDate,
-  formatClubTime,
   formatDay,
   formatDayHeading,
   formatRoubles,
-  formatZoneIfDifferent,
+  formatZonedTime,
 } from '../../utils/format';
-
-export function joinDetails(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function getStartDay({startAt, timeZone}: TournamentSummary): string {
   return toClubTime(startAt, timeZone).day;
@@ -34,12 +29,7 @@ export function formatStartTime({
   startAt,
   timeZone,
 }: TournamentSummary): string {
-  return [
-    formatClubTime(startAt, timeZone),
-    formatZoneIfDifferent(startAt, timeZone),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  return formatZonedTime(startAt, timeZone);
 }
 
 /** "7 January, 19:00". */

@@ -13,7 +13,7 @@ import {usePermissionStatus} from '../useAlertPermission';
 import {useIsAppActive, useIsOnline} from '../useAppStatus';
 import {useCurrentUser} from '../useCurrentUser';
 
-/** Keeps the device's start reminders in step with the saved passes and the start toggle. */
+/** Keeps the device's start reminders in sync with the saved passes and the start toggle. */
 export function useDeviceReminders(): void {
   const {api} = useServerClient();
   const {notifications} = useDevice();

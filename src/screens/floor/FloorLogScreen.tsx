@@ -13,7 +13,8 @@ import {Text} from '../../components/Text';
 import {useFloorLog, useUndoFloorAction} from '../../hooks/useFloor';
 import {useTournament} from '../../hooks/useTournaments';
 import type {ScreenProps} from '../../navigation/types';
-import {describeAction, formatZonedTime, joinDetails} from './floorText';
+import {formatZonedTime} from '../../utils/format';
+import {describeAction, joinDetails} from './floorText';
 
 interface LogRowProps {
   entry: LogEntry;

@@ -6,12 +6,7 @@ import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
 import {t} from 'i18next';
 import type {RequestError} from '../../services/ApiClient';
-import {
-  formatClubDate,
-  formatClubTime,
-  formatPlace,
-  formatZoneIfDifferent,
-} from '../../utils/format';
+import {formatClubDate, formatPlace, formatZonedTime} from '../../utils/format';
 
 export function joinDetails(
   parts: (string | false | null | undefined)[],
@@ -26,13 +21,6 @@ export function formatSeat({
   return tableNumber && seatNumber
     ? t('floor.seat', {tableNumber, seatNumber})
     : undefined;
-}
-
-export function formatZonedTime(
-  instant: Date | string,
-  timeZone: string,
-): string {
-  return `${formatClubTime(instant, timeZone)} ${formatZoneIfDifferent(instant, timeZone) ?? ''}`.trim();
 }
 
 export function describeAction(
@@ -93,10 +81,13 @@ export function describeAdmissionError(error: RequestError): string {
   return [error.message, findAdmissionHint(error)].filter(Boolean).join('. ');
 }
 
-export function describeDoor(tournament: Tournament, now: Date): string {
+export function describeCheckInWindow(
+  tournament: Tournament,
+  now: Date,
+): string {
   const {lateRegEndAt, timeZone} = tournament;
   if (now < getCheckInOpensAt(tournament)) {
-    return describeDoorOpening(tournament);
+    return describeCheckInOpening(tournament);
   }
   const time = formatZonedTime(lateRegEndAt, timeZone);
   return t(
@@ -107,7 +98,7 @@ export function describeDoor(tournament: Tournament, now: Date): string {
   );
 }
 
-export function describeDoorOpening({
+export function describeCheckInOpening({
   startAt,
   timeZone,
 }: Pick<Tournament, 'startAt' | 'timeZone'>): string {

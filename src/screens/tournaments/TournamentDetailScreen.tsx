@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {joinDetails} from '../../components/tournaments/tournamentText';
 import {invalidateRoutes} from '../../hooks/useApi';
 import {usePass} from '../../hooks/usePasses';
 import {useServerNow} from '../../hooks/useServerNow';
@@ -16,6 +15,7 @@ import {
 } from '../../hooks/useTournaments';
 import {useTournamentUpdates} from '../../hooks/useTournamentUpdates';
 import type {ScreenProps} from '../../navigation/types';
+import {joinDetails} from '../../utils/joinDetails';
 import {RegistrationActions} from './components/RegistrationActions';
 import {ShareButton} from './components/ShareButton';
 import {TournamentFacts} from './components/TournamentFacts';
@@ -73,7 +73,7 @@ export function TournamentDetailScreen({
       {!detail && cachedSummary && (
         <>
           <Text variant="smallStrong">
-            {joinDetails(cachedSummary.clubName, cachedSummary.city)}
+            {joinDetails([cachedSummary.clubName, cachedSummary.city])}
           </Text>
           <TournamentFacts tournament={cachedSummary} />
         </>

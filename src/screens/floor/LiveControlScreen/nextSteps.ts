@@ -46,7 +46,7 @@ function isExpectingArrivals({tournament, players}: Floor, now: Date): boolean {
   );
 }
 
-/** The most urgent thing that the state of the game calls for. */
+/** The highest-priority staff action for the current floor state. */
 export function findNextStep(floor: Floor, now: Date): Step | null {
   const hasEliminations = floor.players.some(player => player.place !== null);
   if (hasEliminations && canFinish(floor)) {

@@ -17,7 +17,7 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useServerNow} from '../../../hooks/useServerNow';
 import {useSchedule} from '../../../hooks/useTournaments';
 import type {ScreenProps} from '../../../navigation/types';
-import {formatZonedTime} from '../floorText';
+import {formatZonedTime} from '../../../utils/format';
 import {CameraPanel, isCameraUnavailable} from './components/CameraPanel';
 import {DoorTools} from './components/DoorTools';
 import {ScanResult} from './components/ScanResult';

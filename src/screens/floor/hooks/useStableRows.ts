@@ -31,7 +31,7 @@ function refreshRows(
 }
 
 /**
- * No row moves under a finger: a player who leaves the group keeps their row, and one who joins it is
+ * Row positions are stable: a player who leaves the group keeps their row, and one who joins it is
  * appended. Each new `filter` object sorts the list afresh.
  */
 export function useStableRows(

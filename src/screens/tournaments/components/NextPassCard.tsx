@@ -16,14 +16,12 @@ import {ChevronRight} from '../../../components/glyphs';
 import {HeroCard} from '../../../components/HeroCard';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {
-  formatStartTime,
-  joinDetails,
-} from '../../../components/tournaments/tournamentText';
+import {formatStartTime} from '../../../components/tournaments/tournamentText';
 import {usePassStore} from '../../../store/passStore';
 import {formatClubDate} from '../../../utils/format';
+import {joinDetails} from '../../../utils/joinDetails';
 
-function formatCountdown(
+function formatTimeUntilStart(
   t: TFunction,
   {startAt, timeZone}: TournamentSummary,
   now: Date,
@@ -46,7 +44,7 @@ function formatCountdown(
     : t('tournaments.nextPass.inHoursMinutes', {hours, minutes});
 }
 
-function isPlaying({state, tournament}: Pass, now: Date): boolean {
+function isAtTable({state, tournament}: Pass, now: Date): boolean {
   return (
     state === 'checked_in' &&
     hasStarted(tournament, now) &&
@@ -62,7 +60,7 @@ export function NextPassCard({now}: {now: Date}): ReactElement | null {
     passes.find(
       candidate =>
         candidate.place === null &&
-        (isPlaying(candidate, now) ||
+        (isAtTable(candidate, now) ||
           !hasLateRegistrationEnded(candidate.tournament, now)),
     ),
   );
@@ -71,7 +69,7 @@ export function NextPassCard({now}: {now: Date}): ReactElement | null {
   }
 
   const {tournament, tournamentId} = pass;
-  const opensPass = !isPlaying(pass, now);
+  const opensPass = !isAtTable(pass, now);
   return (
     <HeroCard
       className="flex-row items-center gap-3"
@@ -82,16 +80,16 @@ export function NextPassCard({now}: {now: Date}): ReactElement | null {
       }>
       <View className="flex-1">
         <Text variant="caption" tone="secondary">
-          {joinDetails(
+          {joinDetails([
             t('tournaments.nextPass.title'),
-            formatCountdown(t, tournament, now),
-          )}
+            formatTimeUntilStart(t, tournament, now),
+          ])}
         </Text>
         <Text variant="title2" numberOfLines={2}>
           {tournament.title}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1}>
-          {joinDetails(formatStartTime(tournament), tournament.clubName)}
+          {joinDetails([formatStartTime(tournament), tournament.clubName])}
         </Text>
       </View>
       <View

@@ -10,13 +10,13 @@ import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {QrCode} from '../../../components/tournaments/QrCode';
-import {joinDetails} from '../../../components/tournaments/tournamentText';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {
   formatClubDate,
   formatClubTime,
   formatZoneIfDifferent,
 } from '../../../utils/format';
+import {joinDetails} from '../../../utils/joinDetails';
 
 const MAX_QR_SIZE = 300;
 /** The screen's gutters plus the card's border and padding. */
@@ -58,7 +58,7 @@ export function PassCard({pass}: {pass: Pass}): ReactElement {
               {title}
             </Text>
             <Text variant="caption" tone="secondary">
-              {joinDetails(clubName, formatClubDate(startAt, timeZone))}
+              {joinDetails([clubName, formatClubDate(startAt, timeZone)])}
             </Text>
           </View>
           <View className="items-end">

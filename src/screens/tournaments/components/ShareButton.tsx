@@ -5,13 +5,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {showToast} from '../../../components/Toast';
-import {
-  formatStart,
-  joinDetails,
-} from '../../../components/tournaments/tournamentText';
+import {formatStart} from '../../../components/tournaments/tournamentText';
 import {useDevice} from '../../../device/DeviceContext';
 import {useClientConfig} from '../../../hooks/useSystem';
 import {useServerClient} from '../../../services/ServerClient';
+import {joinDetails} from '../../../utils/joinDetails';
 
 export function ShareButton({
   tournament,
@@ -26,11 +24,11 @@ export function ShareButton({
   async function shareTournament(): Promise<void> {
     try {
       const outcome = await sharing.shareLink({
-        title: joinDetails(
+        title: joinDetails([
           tournament.title,
           formatStart(tournament),
           tournament.clubName,
-        ),
+        ]),
         url: buildTournamentUrl(publicUrl, tournament.id),
       });
       if (outcome === 'copied') {

@@ -6,12 +6,10 @@ import {View} from 'react-native';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {TournamentTags} from '../../../components/tournaments/TournamentTags';
-import {
-  formatStartDay,
-  joinDetails,
-} from '../../../components/tournaments/tournamentText';
+import {formatStartDay} from '../../../components/tournaments/tournamentText';
 import {useIsWaitlisted} from '../../../hooks/useRegistrations';
 import {formatZoneIfDifferent} from '../../../utils/format';
+import {joinDetails} from '../../../utils/joinDetails';
 
 const MAX_HEADLINE_LENGTH = 32;
 
@@ -54,10 +52,10 @@ export function TournamentHeading({
         {title}
       </Text>
       <Text variant="small" tone="secondary">
-        {joinDetails(
+        {joinDetails([
           formatStartDay(tournament, now),
           zone && t('tournaments.detail.clubTime', {zone}),
-        )}
+        ])}
       </Text>
     </View>
   );

@@ -115,7 +115,7 @@ function ResultRow({
   );
 }
 
-/** The results to be, or the players who still need a place. */
+/** A preview of the results, or the players who still need a place. */
 function listPreviewRows(floor: Floor): FloorPlayer[] {
   return canFinish(floor)
     ? listGroupPlayers(finishTournament(floor), 'out')

@@ -9,7 +9,7 @@ import {Button} from '../../../../components/Button';
 import {ListRow} from '../../../../components/ListRow';
 import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
-import {describeDoor} from '../../floorText';
+import {describeCheckInWindow} from '../../floorText';
 
 const EXTENSION_MINUTES = [15, 30];
 
@@ -27,7 +27,7 @@ export function LateRegistrationRow(): ReactElement {
     now,
   ).getTime();
 
-  // A closed door reopens for the full `minutes`, counted from now.
+  // Closed late registration reopens for the full `minutes`, counted from now.
   function extendRegistration(minutes: number): void {
     const endMs = Math.max(now.getTime(), currentEndMs) + minutes * MINUTE_MS;
     closeAndRun({
@@ -41,7 +41,7 @@ export function LateRegistrationRow(): ReactElement {
       <ListRow
         icon={Clock}
         title={t('floor.late.title')}
-        subtitle={describeDoor(tournament, now)}
+        subtitle={describeCheckInWindow(tournament, now)}
       />
       <View className="-mt-2 flex-row flex-wrap gap-x-1.5">
         {EXTENSION_MINUTES.map(minutes => (

@@ -11,11 +11,11 @@ import {useIsOnline} from '../../../../hooks/useAppStatus';
 import {useUndoFloorAction} from '../../../../hooks/useFloor';
 import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
-import {describeAction, describeDoor} from '../../floorText';
+import {describeAction, describeCheckInWindow} from '../../floorText';
 
 /**
  * This device's latest action, never another admin's. The bar keeps its size when there is nothing to undo,
- * so it cannot appear under a finger.
+ * so that no layout shift causes an accidental press.
  */
 export function UndoBar({
   lastResult,
@@ -44,7 +44,7 @@ export function UndoBar({
       return t('floor.saving');
     }
     if (!entry) {
-      return describeDoor(tournament, now);
+      return describeCheckInWindow(tournament, now);
     }
     const action = describeAction(
       {...entry, playerName: lastResult.player?.displayName ?? null},

@@ -14,7 +14,7 @@ import type {Admission} from '../hooks/useScanner';
 const DOOR_SHEETS = ['byName', 'byCode', 'newcomer'] as const;
 
 interface DoorButtonsProps {
-  /** Present when the club has more than one tournament at the door. */
+  /** Present when the club has more than one tournament open for check-in. */
   onChooseTournament?: () => void;
 }
 
@@ -65,7 +65,7 @@ interface DoorToolsProps extends DoorButtonsProps {
   onAdmitted: (admission: Admission) => void;
 }
 
-/** The ways in without a pass. Scanning does not depend on them, so they appear once the roster has loaded. */
+/** Admission without a pass. Scanning does not depend on them, so they appear once the roster has loaded. */
 export function DoorTools({
   tournamentId,
   onAdmitted,

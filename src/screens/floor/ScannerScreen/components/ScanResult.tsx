@@ -18,12 +18,11 @@ import {TINTS, type Tint} from '../../../../constants/themeTones';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../../hooks/useAppStatus';
 import type {RequestError} from '../../../../services/ApiClient';
-import {formatClubDate} from '../../../../utils/format';
+import {formatClubDate, formatZonedTime} from '../../../../utils/format';
 import {
-  describeDoorOpening,
+  describeCheckInOpening,
   findAdmissionHint,
   formatSeat,
-  formatZonedTime,
   joinDetails,
 } from '../../floorText';
 import type {ScanState} from '../hooks/useScanner';
@@ -62,7 +61,7 @@ function describeRejection(error: RequestError): Verdict {
     return {...verdict, tint: 'warning', icon: Danger, hint};
   }
   if (code === 'check_in_too_early' && pass) {
-    return {...verdict, hint: describeDoorOpening(pass)};
+    return {...verdict, hint: describeCheckInOpening(pass)};
   }
   return code === 'no_connection' ? describeOffline() : verdict;
 }

@@ -70,7 +70,7 @@ async function reassignTournaments(
  * Moves every tournament to the season that contains its start in club time, with its points.
  * The row locks order this against Finish: either the result is moved here, or Finish sees the new season.
  */
-export async function adoptTournaments(
+export async function syncTournamentSeasons(
   transaction: Transaction,
 ): Promise<void> {
   const reassignments = await lockMisassignedTournaments(transaction);
