@@ -13,7 +13,7 @@ export const BROWSER_ARGUMENTS = [
 
 const LOCALES = {ru: 'ru-RU', en: 'en-GB'};
 const KAZAN_CENTRE = {latitude: 55.7887, longitude: 49.1321};
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 40_000;
 const IDLE_INTERVAL_MS = 250;
 /** Chromium's own reports of what this module simulates. The server itself never responds with 502. */
 const SIMULATED_FAULT =

@@ -13,10 +13,10 @@ const GAP = 20 * SCALE;
 
 const FRAMES: [Scene, 'light' | 'dark'][] = [
   [SCREENS.schedule, 'light'],
-  [SCREENS.pass, 'dark'],
-  [SCREENS.rating, 'light'],
-  [SCREENS.liveControl, 'dark'],
-  [SCREENS.clubReviews, 'light'],
+  [SCREENS.tournamentRegistered, 'dark'],
+  [SCREENS.pass, 'light'],
+  [SCREENS.rating, 'dark'],
+  [SCREENS.liveControl, 'light'],
 ];
 
 function drawRoundedFrame(attributes: string): Buffer {
@@ -53,9 +53,14 @@ async function captureFrame(
 
 export async function writeReadmeStrip(browser: Browser): Promise<void> {
   const server = await startSceneServer('demo');
-  const frames = await Promise.all(
-    FRAMES.map(frame => captureFrame(browser, server, frame)),
-  ).finally(server.close);
+  const frames: Buffer[] = [];
+  try {
+    for (const frame of FRAMES) {
+      frames.push(await captureFrame(browser, server, frame));
+    }
+  } finally {
+    await server.close();
+  }
   const {size} = await sharp({
     create: {
       width: frames.length * (WIDTH + GAP) - GAP,
