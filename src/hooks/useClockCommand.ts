@@ -16,8 +16,8 @@ export function useClockCommand(
   const {api} = useServerClient();
   const queryClient = useQueryClient();
   const [sendOnce] = useState(createIdempotentSender);
-  return useMutation<void, Error, ClockCommand>({
-    mutationFn: command =>
+  return useMutation({
+    mutationFn: (command: ClockCommand) =>
       sendOnce(command, actionId =>
         api.call('controlClock', {
           params: {id: tournamentId},

@@ -14,7 +14,8 @@ import {useFloorLog, useUndoFloorAction} from '../../hooks/useFloor';
 import {useTournament} from '../../hooks/useTournaments';
 import type {ScreenProps} from '../../navigation/types';
 import {formatZonedTime} from '../../utils/format';
-import {describeAction, joinDetails} from './floorText';
+import {joinDetails} from '../../utils/joinDetails';
+import {describeAction} from './floorText';
 
 interface LogRowProps {
   entry: LogEntry;

@@ -7,12 +7,7 @@ import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
 import {t} from 'i18next';
 import type {RequestError} from '../../services/ApiClient';
 import {formatClubDate, formatPlace, formatZonedTime} from '../../utils/format';
-
-export function joinDetails(
-  parts: (string | false | null | undefined)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import {joinDetails} from '../../utils/joinDetails';
 
 export function formatSeat({
   tableNumber,

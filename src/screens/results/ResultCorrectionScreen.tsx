@@ -19,6 +19,7 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useCorrectResults, useVoidResults} from '../../hooks/useResults';
 import type {ScreenProps} from '../../navigation/types';
 import {formatPlace} from '../../utils/format';
+import {joinDetails} from '../../utils/joinDetails';
 import {PlaceEditor} from './components/PlaceEditor';
 import {ReasonSheet} from './components/ReasonSheet';
 import {useCorrectionDraft} from './hooks/useCorrectionDraft';
@@ -67,7 +68,7 @@ export function ResultCorrectionScreen({
           calculatePoints({...result, playerCount: order.placements.length})
             .total
         }
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={() => setEditedPlayer(result)}
       />
     );

@@ -1,4 +1,5 @@
 import type {Person} from '@finalka/domain/common/person';
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
 import {useMemo, useState, type ReactElement} from 'react';
@@ -13,13 +14,12 @@ import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useWalkInCandidates} from '../../../hooks/useFloor';
+import {joinDetails} from '../../../utils/joinDetails';
 import {useFloorContext} from '../FloorContext';
-import {describeAdmissionError, joinDetails} from '../floorText';
+import {describeAdmissionError} from '../floorText';
 import {useStableRows} from '../hooks/useStableRows';
 import {buildNamesakeLabels} from '../namesakes';
 import {PlayerStatusTag} from './PlayerStatusTag';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface Arrival extends Person {
   /** Null for a walk-in. */

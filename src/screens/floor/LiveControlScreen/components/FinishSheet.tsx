@@ -17,8 +17,9 @@ import {Notice} from '../../../../components/Notice';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
 import {formatPointsSum} from '../../../../utils/formatPointsSum';
+import {joinDetails} from '../../../../utils/joinDetails';
 import {useFloorContext} from '../../FloorContext';
-import {describePlayer, joinDetails} from '../../floorText';
+import {describePlayer} from '../../floorText';
 import {listGroupPlayers} from '../../rosterGroups';
 import {NumberBadge} from './NumberBadge';
 

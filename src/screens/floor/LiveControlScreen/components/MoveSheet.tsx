@@ -9,8 +9,9 @@ import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/Sheet';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
+import {joinDetails} from '../../../../utils/joinDetails';
 import {useFloorContext} from '../../FloorContext';
-import {formatSeat, joinDetails} from '../../floorText';
+import {formatSeat} from '../../floorText';
 import {NumberBadge} from './NumberBadge';
 
 function SeatChoices({player}: {player: FloorPlayer}): ReactElement {

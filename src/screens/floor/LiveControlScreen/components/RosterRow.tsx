@@ -7,9 +7,10 @@ import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
 import {Text} from '../../../../components/Text';
 import {showToast} from '../../../../components/Toast';
 import type {RunCommand} from '../../../../hooks/useFloorActions';
+import {joinDetails} from '../../../../utils/joinDetails';
 import {PlayerStatusTag} from '../../components/PlayerStatusTag';
 import type {FloorSheet} from '../../FloorContext';
-import {describePlayer, joinDetails} from '../../floorText';
+import {describePlayer} from '../../floorText';
 import {getRosterGroup, type RosterGroup} from '../../rosterGroups';
 
 const QUICK_ACTIONS = {

@@ -19,11 +19,11 @@ import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../../hooks/useAppStatus';
 import type {RequestError} from '../../../../services/ApiClient';
 import {formatClubDate, formatZonedTime} from '../../../../utils/format';
+import {joinDetails} from '../../../../utils/joinDetails';
 import {
   describeCheckInOpening,
   findAdmissionHint,
   formatSeat,
-  joinDetails,
 } from '../../floorText';
 import type {ScanState} from '../hooks/useScanner';
 
