@@ -33,11 +33,11 @@ test('a 30-player night, watched by a player and the TV board', async ({
   const watcher = await createUser(server, {displayName: 'Anna'});
   const guest = await createUser(server, {displayName: 'Boris'});
   const {token} = await club.admin.call('createBoardLink', {params});
-  const [staff, phone, board] = await Promise.all([
-    openLiveControl(openApp, floor, {viewport: STAFF_VIEWPORT}),
-    openApp(watcher, `/tournaments/${tournament.id}`),
-    openApp(null, `/tv/${token}`, {viewport: TV_VIEWPORT}),
-  ]);
+  const staff = await openLiveControl(openApp, floor, {
+    viewport: STAFF_VIEWPORT,
+  });
+  const phone = await openApp(watcher, `/tournaments/${tournament.id}`);
+  const board = await openApp(null, `/tv/${token}`, {viewport: TV_VIEWPORT});
   const sheet = staff.getByRole('dialog');
   const boardTables = board.getByRole('group', {name: /^Table \d/});
 
