@@ -52,7 +52,6 @@ export function TournamentCard({
   hasClubName = true,
   actions,
 }: TournamentCardProps): ReactElement {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {id, title, startAt, timeZone, buyIn, clubName, city} = tournament;
   const isRegistered = usePass(id) !== undefined;
