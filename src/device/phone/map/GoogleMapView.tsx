@@ -9,8 +9,10 @@ import {type LayoutRectangle, StyleSheet, View} from 'react-native';
 import MapView, {
   type Camera,
   type MapPressEvent,
+  Marker,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
+import {MARKER_COLORS} from '../../shared/mapTheme';
 import {
   convertCameraToViewport,
   convertRegionToViewport,
@@ -95,8 +97,6 @@ export function GoogleMapView({
           }
           minZoomLevel={MIN_ZOOM}
           maxZoomLevel={MAX_ZOOM}
-          showsUserLocation={ownPosition !== null}
-          showsMyLocationButton={false}
           moveOnMarkerPress={false}
           pitchEnabled={false}
           rotateEnabled={false}
@@ -112,6 +112,16 @@ export function GoogleMapView({
             onViewportChange?.(convertRegionToViewport(region, layout.width))
           }
           onPress={handlePress}>
+          {/* showsUserLocation would track the device; the position is read only once. */}
+          {ownPosition && (
+            <Marker
+              coordinate={{
+                latitude: ownPosition.lat,
+                longitude: ownPosition.lng,
+              }}
+              pinColor={MARKER_COLORS.selectedPin}
+            />
+          )}
           {markers.map(marker => (
             <GoogleMapMarker
               // A marker is rasterised once, so a new appearance needs a new instance.
