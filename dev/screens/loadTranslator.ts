@@ -1,19 +1,14 @@
 import type {Language} from '@finalka/domain/common/language';
 import {createInstance, type TFunction} from 'i18next';
-import {readdirSync, readFileSync} from 'node:fs';
-import {basename} from 'node:path';
+import {readFileSync} from 'node:fs';
 
 /** Steps name controls by translation key, so that one scene serves both languages. */
 export function loadTranslator(language: Language): Promise<TFunction> {
-  const directory = new URL(`../../translations/${language}/`, import.meta.url);
-  const translation = Object.fromEntries(
-    readdirSync(directory)
-      .filter(fileName => fileName.endsWith('.json'))
-      .map(fileName => [
-        basename(fileName, '.json'),
-        JSON.parse(readFileSync(new URL(fileName, directory), 'utf8')),
-      ]),
+  const fileUrl = new URL(
+    `../../translations/${language}.json`,
+    import.meta.url,
   );
+  const translation = JSON.parse(readFileSync(fileUrl, 'utf8'));
   return createInstance().init({
     lng: language,
     resources: {[language]: {translation}},

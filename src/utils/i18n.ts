@@ -3,8 +3,8 @@ import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
 const TRANSLATION_LOADERS = {
-  en: () => import('../../translations/en'),
-  ru: () => import('../../translations/ru'),
+  en: () => import('../../translations/en.json'),
+  ru: () => import('../../translations/ru.json'),
 };
 
 i18next.use(initReactI18next).init({

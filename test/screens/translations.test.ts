@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import en from '../../translations/en';
-import ru from '../../translations/ru';
+import en from '../../translations/en.json';
+import ru from '../../translations/ru.json';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const PLURAL_SUFFIX = /(_ordinal)?_(one|two|few|many|other)$/;
