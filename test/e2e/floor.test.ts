@@ -1,3 +1,4 @@
+import {pressButton} from '../support/page';
 import {createTestFloor} from '../support/testFloor';
 import {expect, test} from './fixtures';
 import {
@@ -6,8 +7,7 @@ import {
   getPlayerRow,
   openFinishPreview,
   openLiveControl,
-  pressButton,
-  tapPlayersOut,
+  eliminatePlayers,
 } from './floorHelpers';
 
 async function typePlace(page, place) {
@@ -28,7 +28,7 @@ test('acceptance 8: the winner of 8 gets 130 points, the top rank and "First win
   await pressButton(page, /^Final table/);
   await pressButton(page, 'Everyone in play');
   await pressButton(page, 'Save');
-  await tapPlayersOut(page, others.toReversed());
+  await eliminatePlayers(page, others.toReversed());
   await getPlayerRow(page, runnerUp).click();
   await typePlace(page, '3');
   await expect(
@@ -61,7 +61,7 @@ test('acceptance 9: a tournament of 4 awards no points, and says so first', asyn
   const page = await openApp(floor.club.admin);
 
   await pressButton(page, 'Live control');
-  await tapPlayersOut(page, floor.players);
+  await eliminatePlayers(page, floor.players);
   await expect(await openFinishPreview(page)).toContainText(
     'Fewer than 6 players: no points are awarded',
   );
@@ -91,7 +91,7 @@ test('no row moves when an elimination shows early, is withdrawn on failure, or 
 
   await floor.eliminatePlayers([first]);
   await expect(getPlayerRow(page, first)).toContainText('3rd place');
-  await tapPlayersOut(page, [second]);
+  await eliminatePlayers(page, [second]);
   await expect(getPlayerRow(page, second)).toContainText('2nd place');
   expect(await lastButton.boundingBox()).toEqual(initialBox);
 

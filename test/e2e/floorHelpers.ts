@@ -1,10 +1,7 @@
 import {addDays} from '@finalka/domain/common/clubTime';
 import {getModerator} from '../support/factories';
+import {pressButton} from '../support/page';
 import {expect} from './fixtures';
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
 
 export async function createCurrentSeason(server) {
   const today = server.clock.now().toISOString().slice(0, 10);
@@ -30,7 +27,7 @@ export function openLiveControl(
   );
 }
 
-export async function tapPlayersOut(page, players) {
+export async function eliminatePlayers(page, players) {
   for (const player of players) {
     await pressButton(page, `Out: ${player.displayName}`);
   }

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@finalka/domain/common/duration';
 import {shiftInstant} from '@finalka/domain/tournaments/times';
 import {createUser} from '../support/factories';
+import {pressButton} from '../support/page';
 import {createTestFloor} from '../support/testFloor';
 import {expect, test} from './fixtures';
 import {
@@ -9,8 +10,7 @@ import {
   getPlayerRow,
   openFinishPreview,
   openLiveControl,
-  pressButton,
-  tapPlayersOut,
+  eliminatePlayers,
 } from './floorHelpers';
 
 // The roster is virtualised, so the test taps only players whose names sort near the top.
@@ -108,7 +108,7 @@ test('a 30-player night, watched by a player and the TV board', async ({
 
   await test.step('the first player out re-enters', async () => {
     await pressButton(staff, 'In play 30');
-    await tapPlayersOut(staff, [players[0]]);
+    await eliminatePlayers(staff, [players[0]]);
     await expectPlayersLeft(29);
     await pressButton(staff, 'Eliminated 1');
     await pressButton(staff, `Re-entry: ${players[0].displayName}`);
@@ -117,7 +117,7 @@ test('a 30-player night, watched by a player and the TV board', async ({
 
   await test.step('a wrong elimination is undone', async () => {
     await pressButton(staff, 'In play 30');
-    await tapPlayersOut(staff, [watcher]);
+    await eliminatePlayers(staff, [watcher]);
     await expect(phone.getByText('30th place')).toBeVisible();
     await pressButton(staff, 'Undo');
     await expectPlayersLeft(30);
@@ -146,7 +146,7 @@ test('a 30-player night, watched by a player and the TV board', async ({
 
   await test.step('a table breaks at 20 players', async () => {
     await floor.eliminatePlayers(players.slice(2, 10));
-    await tapPlayersOut(staff, [players[1]]);
+    await eliminatePlayers(staff, [players[1]]);
     await staff
       .getByRole('button', {name: /^Break table/})
       .last()
@@ -169,7 +169,7 @@ test('a 30-player night, watched by a player and the TV board', async ({
   const winnerOnBoard = board.getByRole('group', {name: '1st place'});
   await test.step('Finish puts the last player standing on the podium', async () => {
     await floor.eliminatePlayers(players.slice(20));
-    await tapPlayersOut(staff, [watcher]);
+    await eliminatePlayers(staff, [watcher]);
     await openFinishPreview(staff);
     await confirmFinish(staff);
     await expect(winnerOnBoard).toContainText(guest.displayName);

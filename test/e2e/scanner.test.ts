@@ -36,7 +36,7 @@ const test = base.extend({
   },
 });
 
-async function photographPass(openApp, player, tournament) {
+async function screenshotPass(openApp, player, tournament) {
   const page = await openApp(player, `/tournaments/${tournament.id}/pass`);
   await expect(page.getByRole('img', {name: 'QR pass'})).toBeVisible();
   return page.screenshot();
@@ -52,7 +52,7 @@ test('acceptance 4 and 5: a pass scanned an hour before the start checks in once
   const [player] = absentPlayers;
   await runAction('setTables', {tableCount: 1, tableSize: 9});
   const openScanner = await startCamera(
-    await photographPass(openApp, player, tournament),
+    await screenshotPass(openApp, player, tournament),
   );
   const {page, result} = await openScanner(club.admin);
 
@@ -79,7 +79,7 @@ test("acceptance 6: another club's admin gets no name, and offline no verdict", 
   });
   const [player] = absentPlayers;
   const openScanner = await startCamera(
-    await photographPass(openApp, player, tournament),
+    await screenshotPass(openApp, player, tournament),
   );
   const {page, result} = await openScanner((await createClub(server)).admin);
 
