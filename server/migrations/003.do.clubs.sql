@@ -30,6 +30,7 @@ create table favourites (
   created_at timestamptz(3) not null,
   primary key (user_id, club_id)
 );
+create index on favourites (club_id);
 
 create table reviews (
   id uuid primary key default gen_random_uuid(),

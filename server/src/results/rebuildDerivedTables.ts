@@ -19,6 +19,8 @@ async function rebuildStandings(transaction: Transaction): Promise<void> {
   await lockStandings(transaction);
   // With the default 4 MB, grouping a national season's results spills to disk.
   await sql`set local work_mem = '128MB'`;
+  // The connection's lower value would read every registration through an index.
+  await sql`set local random_page_cost = 4`;
   for (const table of SEASON_TABLES) {
     await sql`delete from ${sql(table)}`;
   }
