@@ -115,7 +115,14 @@ export const STATES: SceneTable = {
       press('floor.player.checkIn'),
     ],
   },
-  'schedule.waiting': {user: 'waitingPlayer', path: '/'},
+  'schedule.waiting': {
+    user: 'waitingPlayer',
+    path: '/',
+    steps: [
+      (page, t) =>
+        page.getByText(t('tournaments.waitlist.tag')).scrollIntoViewIfNeeded(),
+    ],
+  },
   'liveControl.tables': {
     ...SCREENS.liveControl,
     layout: 'phone',
