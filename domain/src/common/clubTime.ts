@@ -1,4 +1,5 @@
-import {fromZonedTime, getTimezoneOffset} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {getTimezoneOffset} from 'date-fns-tz/getTimezoneOffset';
 import {DAY_MS, HOUR_MS} from './duration';
 import type {Language, LocalizedText} from './language';
 
