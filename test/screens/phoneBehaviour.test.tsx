@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Keyboard, TextInput} from 'react-native';
 import {CLUB, createId, TOURNAMENT, USER} from '../fakes/records';
 import {createPage} from '../fakes/responses';
-import {pressButton, renderApp} from './support/renderApp';
+import {advanceTime, pressButton, renderApp} from './support/renderApp';
 
 test('Russian counts take their plural forms from the polyfill', async () => {
   const clubs = [1, 3, 11, 21].map(reviewCount => ({
@@ -36,6 +36,21 @@ test("a screen reader speaks a field's error", async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     screen.getByRole('alert').props.children,
   );
+});
+
+test('the player search is cleared when staff switch to a walk-in code', async () => {
+  await renderApp(`scanner?tournamentId=${TOURNAMENT.id}`);
+  await pressButton('By name');
+  fireEvent.changeText(screen.getByPlaceholderText('Find a player'), 'Ivan');
+  await advanceTime();
+
+  const [, sheetButton] = screen.getAllByRole('button', {name: 'By code'});
+  fireEvent.press(sheetButton);
+  await advanceTime();
+  await pressButton('Close');
+  await pressButton('By name');
+
+  expect(screen.getByPlaceholderText('Find a player')).toHaveProp('value', '');
 });
 
 describe('a sheet', () => {

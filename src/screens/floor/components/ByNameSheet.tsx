@@ -73,6 +73,11 @@ export function ByNameSheet(): ReactElement {
     closeSheet();
   }
 
+  function switchSheet(name: 'byCode' | 'newcomer'): void {
+    setSearchText('');
+    openSheet({name});
+  }
+
   async function admitArrival({userId, player}: Arrival): Promise<void> {
     if (
       await runCommand(
@@ -175,13 +180,13 @@ export function ByNameSheet(): ReactElement {
             label={t('floor.door.byCode')}
             variant="tonal"
             className="flex-1"
-            onPress={() => openSheet({name: 'byCode'})}
+            onPress={() => switchSheet('byCode')}
           />
           <Button
             label={t('floor.door.newcomer')}
             variant="tonal"
             className="flex-1"
-            onPress={() => openSheet({name: 'newcomer'})}
+            onPress={() => switchSheet('newcomer')}
           />
         </View>
       }
