@@ -4,7 +4,13 @@ import {createLaunchOptions} from './dev/chromium';
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
-  workers: 2,
+  // Tests often wait on the server or an animation, so three keep two cores busy.
+  workers: 3,
+  globalSetup: './test/support/prepareTemplateDatabase.ts',
+  projects: [
+    {name: 'flows', testIgnore: 'accessibility.test.ts'},
+    {name: 'accessibility', testMatch: 'accessibility.test.ts'},
+  ],
   timeout: 60_000,
   expect: {timeout: 10_000},
   reporter: 'list',

@@ -35,10 +35,13 @@ export async function hasDatabase(databaseName: string): Promise<boolean> {
   return rows.length > 0;
 }
 
-export async function createDatabase(databaseName: string): Promise<void> {
+export async function createDatabase(
+  databaseName: string,
+  templateName: string = 'template0',
+): Promise<void> {
   await runAsAdmin(
     sql =>
-      sql`create database ${sql(databaseName)} encoding 'UTF8' template template0`,
+      sql`create database ${sql(databaseName)} encoding 'UTF8' template ${sql(templateName)}`,
   );
 }
 

@@ -144,6 +144,8 @@ test('a player blocks a sender from the keyboard, then unblocks them', async ({
   ).click();
   await expect(page.getByText('No messages yet')).toBeVisible();
 
+  // A closing sheet still traps the focus.
+  await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Chat rules').press('Enter');
   await getButton(page, 'Blocked players').click();
   await getButton(page, 'Unblock: Boris').click();

@@ -11,10 +11,10 @@ import {createServer} from '../../server/src/createServer';
 import {createTestClient} from './testClient';
 import {FakeClock} from './FakeClock';
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName = undefined) {
   const name = `finalka_test_${randomUUID().replaceAll('-', '')}`;
-  await createDatabase(name);
-  return {url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
+  await createDatabase(name, templateName);
+  return {name, url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
 }
 
 /** Starts the real server on a free port. Without `databaseUrl` it creates a database and drops it on close. */
@@ -27,7 +27,9 @@ export async function startTestServer({
   webDirectory = undefined,
   runsJobs = false,
 } = {}) {
-  const ownDatabase = databaseUrl ? null : await createTestDatabase();
+  const ownDatabase = databaseUrl
+    ? null
+    : await createTestDatabase(process.env.TEST_DATABASE_TEMPLATE);
   const config = parseConfig({
     ...LOCAL_ENVIRONMENT,
     DATABASE_URL: databaseUrl ?? ownDatabase.url,

@@ -41,6 +41,11 @@ function compileSchemas(route: RouteDefinition): RouteDefinition {
   };
 }
 
+const COMPILED_ROUTES = (Object.keys(routes) as RouteName[]).map(name => ({
+  name,
+  route: compileSchemas(routes[name]),
+}));
+
 /** Serves the route table: access control, input validation, then the handler and its response schema. */
 export function registerRoutes(
   app: FastifyInstance,
@@ -132,10 +137,7 @@ export function registerRoutes(
   }
 
   app.decorateRequest('actor', null);
-  for (const name of Object.keys(routes) as RouteName[]) {
-    registerRoute(
-      compileSchemas(routes[name]),
-      handlers[name] as UntypedHandler,
-    );
+  for (const {name, route} of COMPILED_ROUTES) {
+    registerRoute(route, handlers[name] as UntypedHandler);
   }
 }
