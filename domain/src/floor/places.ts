@@ -75,14 +75,22 @@ export function eliminatePlayer(
   return updatePlayer(eliminated, holder.userId, {place: player.place});
 }
 
-/** Takes a player's place away. Those who went out after them each drop one place. */
-export function returnToPlay(floor: Floor, userId: string): Floor {
+/** Takes a player's place away. Those who went out after them each drop one place; `earlierIds` went out before. */
+export function returnToPlay(
+  floor: Floor,
+  userId: string,
+  earlierIds: string[] = [],
+): Floor {
   const {place} = requireCheckedInPlayer(floor, userId);
   if (place === null) {
     return floor;
   }
+  const earlierPlaces = floor.players
+    .filter(player => earlierIds.includes(player.userId))
+    .flatMap(player => player.place ?? [])
+    .filter(earlierPlace => earlierPlace < place);
   return shiftPlaces(updatePlayer(floor, userId, {place: null}), 1, {
-    after: findFreePlaceUpTo(floor, place),
+    after: Math.max(findFreePlaceUpTo(floor, place) ?? 0, ...earlierPlaces),
     before: place,
   });
 }

@@ -6,6 +6,7 @@ import {syncFinalTableStatus} from './finalTable';
 import {
   eliminatePlayer,
   findFreePlaceUpTo,
+  listFreePlaces,
   returnToPlay,
   shiftPlaces,
 } from './places';
@@ -36,6 +37,8 @@ export interface FloorSnapshot {
   subject: PlayerSnapshot | null;
   movedPlayers: PlayerSnapshot[];
   finalistIds: string[];
+  eliminatedIds: string[];
+  bestFreePlace: number;
 }
 
 function toSnapshot({
@@ -71,6 +74,10 @@ export function takeSnapshot(
           !isSameSeat(player, playerAfterById.get(player.userId) ?? player),
       )
       .map(toSnapshot),
+    eliminatedIds: before.players
+      .filter(player => player.place !== null)
+      .map(player => player.userId),
+    bestFreePlace: listFreePlaces(before)[0] ?? 1,
     finalistIds: before.players
       .filter(player => player.finalTable)
       .map(player => player.userId),
@@ -163,14 +170,18 @@ function revertPlayerAction(
         userId,
         subject.checkedInAt ?? now.toISOString(),
       );
+      // The check-out did not shift the places above the best free one.
+      const restored = shiftPlaces(added, -1, {
+        before: snapshot.bestFreePlace + 1,
+      });
       return reseatPlayers(
         syncFinalTableStatus(
-          updatePlayer(added, userId, {finalTable, reentryCount}),
+          updatePlayer(restored, userId, {finalTable, reentryCount}),
         ),
       );
     }
     case 'elimination':
-      return reseatPlayers(returnToPlay(floor, userId));
+      return reseatPlayers(returnToPlay(floor, userId, snapshot.eliminatedIds));
     case 'place': {
       // A typed place says nothing of the order of exits, so no other place shifts.
       if (subject.place === null) {

@@ -102,3 +102,22 @@ test('check-ins that are undone at once in several tournaments withdraw the badg
   });
   assert.deepEqual(achievementCodes, []);
 });
+
+for (const [routeName, typedPlace] of [
+  ['eliminatePlayer', 5],
+  ['checkOutPlayer', 1],
+]) {
+  test(`undoing ${routeName} keeps a place ${typedPlace} that was typed before it`, async () => {
+    const {players, runAction, undoEntry, getPlaces} = await createTestFloor(
+      server,
+      {playerCount: 6},
+    );
+    await runAction('eliminatePlayer', {
+      userId: players[0].id,
+      place: typedPlace,
+    });
+    const {entry} = await runAction(routeName, {userId: players[1].id});
+    await undoEntry(entry);
+    assert.deepEqual(await getPlaces(players.slice(0, 2)), [typedPlace, null]);
+  });
+}
