@@ -84,7 +84,8 @@ export default defineConfig(
   },
   forbidImports(['index.js', 'index.web.js'], [SERVER]),
   forbidImports(['App.tsx', 'src/**'], [SERVER, DEVICE_IMPLEMENTATIONS]),
-  forbidAppImports(['src/{components,device,hooks,providers}/**'], ['screens']),
+  forbidAppImports(['src/{components,device,providers}/**'], ['screens']),
+  forbidAppImports(['src/hooks/**'], ['screens', 'components', 'navigation']),
   forbidAppImports(
     ['src/{services,store,utils,constants}/**'],
     ['screens', 'hooks', 'components', 'navigation'],

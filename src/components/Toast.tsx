@@ -1,10 +1,11 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
-import {create} from 'zustand';
+import {showToast} from '../services/toasts';
+import {useToastStore, type ToastOptions} from '../store/toastStore';
 import {ChevronRight, Info} from './glyphs';
 import {Icon} from './Icon';
 import {OptionalPressable} from './internal/OptionalPressable';
@@ -18,35 +19,6 @@ const TOAST_TONES = {
 } as const;
 
 const TOP_MARGIN = 12;
-const DURATIONS_MS = {success: 3000, error: 5000, info: 6000};
-
-interface ToastOptions {
-  tone: keyof typeof TOAST_TONES;
-  message: string;
-  title?: string;
-  onPress?: () => void;
-}
-
-let visibleToast: ToastOptions | null = null;
-
-/** The height that the visible toast takes below the status bar, or 0 without one. */
-export const useToastInset = create<number>(() => 0);
-
-export function showToast(toast: ToastOptions): void {
-  visibleToast = toast;
-  AccessibilityInfo.announceForAccessibility(toast.message);
-  Toast.show({
-    type: 'card',
-    props: toast,
-    visibilityTime: DURATIONS_MS[toast.tone],
-    onHide: () => {
-      if (visibleToast === toast) {
-        visibleToast = null;
-        useToastInset.setState(0);
-      }
-    },
-  });
-}
 
 function renderToast({
   isVisible,
@@ -66,7 +38,7 @@ function renderToast({
       className="w-full max-w-column px-5"
       style={styles.pointerEventsBoxNone}
       onLayout={({nativeEvent}) =>
-        useToastInset.setState(TOP_MARGIN + nativeEvent.layout.height)
+        useToastStore.setState({inset: TOP_MARGIN + nativeEvent.layout.height})
       }>
       <OptionalPressable
         onPress={handlePress}
@@ -89,8 +61,9 @@ export function ToastHost(): ReactElement {
 
   // When a modal closes, its toast moves to the host underneath.
   useEffect(() => {
-    const toastBeforeMount = visibleToast;
+    const toastBeforeMount = useToastStore.getState().visibleToast;
     return () => {
+      const {visibleToast} = useToastStore.getState();
       if (visibleToast && visibleToast !== toastBeforeMount) {
         showToast(visibleToast);
       }

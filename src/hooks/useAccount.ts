@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../components/Toast';
+import {showToast} from '../services/toasts';
 import {setSession} from '../store/sessionStore';
 import {useApiMutation, type ApiMutation} from './useApi';
 import {ignoreError} from './useAuth';

@@ -9,10 +9,10 @@ import {
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../components/Toast';
 import {useDevice} from '../device/DeviceContext';
 import {RequestError} from '../services/ApiClient';
 import {useServerClient} from '../services/ServerClient';
+import {showToast} from '../services/toasts';
 import {useApiQuery, type ApiQuery} from './useApi';
 
 const EXPORT_ROUTES = {

@@ -16,9 +16,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {showToast} from '../components/Toast';
 import type {RequestError} from '../services/ApiClient';
 import {useServerClient} from '../services/ServerClient';
+import {showToast} from '../services/toasts';
 
 type PagedRouteName = {
   [Name in RouteName]: RouteResponse<Name> extends Page<unknown> ? Name : never;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../components/Toast';
 import {useDevice} from '../device/DeviceContext';
+import {showToast} from '../services/toasts';
 
 /** Copies to the clipboard and reports the result in a toast. Call it straight from a press handler. */
 export function useCopyText(): (text: string) => void {

@@ -1,7 +1,7 @@
 import type {RouteName} from '@finalka/domain/api/routes';
 import type {ReportStatus} from '@finalka/domain/moderation/schemas';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../components/Toast';
+import {showToast} from '../services/toasts';
 import {
   useApiMutation,
   useApiPagedQuery,

@@ -1,8 +1,8 @@
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {showToast} from '../../services/toasts';
 import {Notice} from '../Notice';
-import {showToast} from '../Toast';
 import {useDevice} from '../../device/DeviceContext';
 import {
   usePermissionStatus,

@@ -3,8 +3,8 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
+import {showToast} from '../../services/toasts';
 import {Button} from '../Button';
-import {showToast} from '../Toast';
 
 interface RouteButtonProps {
   club: Club;

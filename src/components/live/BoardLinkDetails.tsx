@@ -7,11 +7,11 @@ import {useDevice} from '../../device/DeviceContext';
 import {useRevokeBoardLink} from '../../hooks/useBoard';
 import {useClientConfig} from '../../hooks/useSystem';
 import {useServerClient} from '../../services/ServerClient';
+import {showToast} from '../../services/toasts';
 import {Button} from '../Button';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
-import {showToast} from '../Toast';
 import {QrCode} from '../tournaments/QrCode';
 
 interface BoardLinkDetailsProps {

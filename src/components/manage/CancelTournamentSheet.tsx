@@ -2,9 +2,9 @@ import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTournament, useTournamentMutation} from '../../hooks/useTournaments';
+import {showToast} from '../../services/toasts';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {SwitchRow} from '../SwitchRow';
-import {showToast} from '../Toast';
 import {formatStart} from '../tournaments/tournamentText';
 
 interface CancelTournamentSheetProps {

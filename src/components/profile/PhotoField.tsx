@@ -3,11 +3,11 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
+import {showToast} from '../../services/toasts';
 import {Avatar} from '../Avatar';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {PersonAvatar} from '../shared/PersonAvatar';
-import {showToast} from '../Toast';
 
 interface PhotoFieldProps {
   displayName: string;

@@ -7,9 +7,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
+import {showToast} from '../../services/toasts';
 import {getLanguage} from '../../utils/i18n';
 import {SectionHeader} from '../SectionHeader';
-import {showToast} from '../Toast';
 import {AchievementBadge} from './AchievementBadge';
 
 const MIN_WIDTH_FOR_LARGE_BADGES = 375;

@@ -10,11 +10,11 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../../device/DeviceContext';
+import {useToastInset} from '../../store/toastStore';
 import {Cross} from '../glyphs';
 import {HeroCard} from '../HeroCard';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
-import {useToastInset} from '../Toast';
 import {AchievementBadge} from './AchievementBadge';
 import {ConfettiBurst} from './ConfettiBurst';
 

@@ -5,10 +5,10 @@ import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
-import {showToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
 import {presentAlert} from '../../services/alerts/presentAlert';
 import {useServerClient} from '../../services/ServerClient';
+import {showToast} from '../../services/toasts';
 import {invalidateRoutes} from '../useApi';
 import {useSocketFrame} from '../useSocket';
 

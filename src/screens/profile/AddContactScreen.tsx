@@ -4,9 +4,9 @@ import {ContactProofFlow} from '../../components/auth/ContactProofFlow';
 import type {StepFrameProps} from '../../components/auth/types';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {showToast} from '../../components/Toast';
 import {useAddContact} from '../../hooks/useAccount';
 import type {ScreenProps} from '../../navigation/types';
+import {showToast} from '../../services/toasts';
 
 function AddContactFrame({
   step,

@@ -9,10 +9,10 @@ import {showProfileError} from '../../components/profile/showProfileError';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {DiscardGuard} from '../../components/shared/DiscardGuard';
-import {showToast} from '../../components/Toast';
 import {useUpdateProfile} from '../../hooks/useAccount';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {showToast} from '../../services/toasts';
 
 function ProfileEditor({user}: {user: User}): ReactElement {
   const {t} = useTranslation();

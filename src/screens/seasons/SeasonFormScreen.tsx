@@ -15,7 +15,6 @@ import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {DiscardGuard} from '../../components/shared/DiscardGuard';
-import {showToast} from '../../components/Toast';
 import {
   useCreateSeason,
   useSeasons,
@@ -23,6 +22,7 @@ import {
 } from '../../hooks/useRating';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import type {ScreenProps} from '../../navigation/types';
+import {showToast} from '../../services/toasts';
 import {getServerNow} from '../../store/serverClockStore';
 
 interface SeasonFormProps {

@@ -1,9 +1,9 @@
 import type {Club, ClubFields} from '@finalka/domain/clubs/schemas';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../../components/Toast';
 import {useClubRequestMutation, useUpdateClub} from '../../../hooks/useClubs';
 import type {ScreenProps} from '../../../navigation/types';
+import {showToast} from '../../../services/toasts';
 
 interface ClubSaver {
   saveClub: (fields: ClubFields) => void;

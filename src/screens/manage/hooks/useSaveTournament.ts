@@ -5,10 +5,10 @@ import type {
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../../components/Toast';
 import {showErrorToast} from '../../../hooks/useApi';
 import {useTournamentMutation} from '../../../hooks/useTournaments';
 import type {RequestError} from '../../../services/ApiClient';
+import {showToast} from '../../../services/toasts';
 import {createRequestId} from '../../../utils/createRequestId';
 import {
   pickChangedFields,

@@ -23,10 +23,10 @@ import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {DiscardGuard} from '../../../components/shared/DiscardGuard';
 import {StarsField} from '../../../components/Stars';
-import {showToast} from '../../../components/Toast';
 import {useDeleteReview, useSaveReview} from '../../../hooks/useReviews';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import type {ScreenProps} from '../../../navigation/types';
+import {showToast} from '../../../services/toasts';
 import {formatClubAddress} from '../../../utils/formatClubAddress';
 
 function toReviewFields(review: Review | null): ReviewFields {

@@ -6,8 +6,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
-import {showToast} from '../../../components/Toast';
 import {useServerClient} from '../../../services/ServerClient';
+import {showToast} from '../../../services/toasts';
 import {getLanguage} from '../../../utils/i18n';
 
 /** Opens the event by link, so that the system offers its calendar and the app needs no calendar permission. */

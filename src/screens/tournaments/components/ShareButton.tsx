@@ -4,11 +4,11 @@ import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
-import {showToast} from '../../../components/Toast';
 import {formatStart} from '../../../components/tournaments/tournamentText';
 import {useDevice} from '../../../device/DeviceContext';
 import {useClientConfig} from '../../../hooks/useSystem';
 import {useServerClient} from '../../../services/ServerClient';
+import {showToast} from '../../../services/toasts';
 import {joinDetails} from '../../../utils/joinDetails';
 
 export function ShareButton({

@@ -2,11 +2,11 @@ import type {PassSummary} from '@finalka/domain/floor/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button';
-import {showToast} from '../../../../components/Toast';
 import {
   useCheckOutPlayer,
   useUndoFloorAction,
 } from '../../../../hooks/useFloor';
+import {showToast} from '../../../../services/toasts';
 
 interface UndoCheckInButtonProps {
   pass: PassSummary;

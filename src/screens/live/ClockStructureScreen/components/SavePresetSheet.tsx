@@ -6,11 +6,11 @@ import {ConfirmSheet} from '../../../../components/ConfirmSheet';
 import {PresetList} from '../../../../components/live/PresetList';
 import {Sheet} from '../../../../components/Sheet';
 import {Text} from '../../../../components/Text';
-import {showToast} from '../../../../components/Toast';
 import {
   useResetClockPreset,
   useSaveClockPreset,
 } from '../../../../hooks/useClock';
+import {showToast} from '../../../../services/toasts';
 
 interface SavePresetSheetProps {
   /** Null closes the sheet. */

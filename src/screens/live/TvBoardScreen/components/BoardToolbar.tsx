@@ -9,9 +9,9 @@ import {Button} from '../../../../components/Button';
 import {ChevronLeft} from '../../../../components/glyphs';
 import {IconButton} from '../../../../components/IconButton';
 import {Text} from '../../../../components/Text';
-import {showToast} from '../../../../components/Toast';
 import {useDevice} from '../../../../device/DeviceContext';
 import {useIsOnline} from '../../../../hooks/useAppStatus';
+import {showToast} from '../../../../services/toasts';
 import type {BoardSound} from '../hooks/useBoardSound';
 
 export function BoardToolbar({sound}: {sound: BoardSound}): ReactElement {
