@@ -1,22 +1,26 @@
-import {setTimeout} from 'node:timers/promises';
+import assert from 'node:assert/strict';
+import pRetry from 'p-retry';
 
 const POLL_INTERVAL_MS = 100;
 const STARTUP_TIMEOUT_MS = 120_000;
 
-export async function waitUntilHealthy(
+export function waitUntilHealthy(
   serverUrl: string,
   signal?: AbortSignal,
 ): Promise<void> {
-  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    signal?.throwIfAborted();
-    const response = await fetch(`${serverUrl}/health`).catch(() => null);
-    if (response?.ok) {
-      return;
-    }
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-  throw new Error(
-    `${serverUrl}/health was not ready within ${STARTUP_TIMEOUT_MS} ms`,
+  return pRetry(
+    async () => {
+      const response = await fetch(`${serverUrl}/health`).catch(() => null);
+      assert.ok(
+        response?.ok,
+        `${serverUrl}/health was not ready within ${STARTUP_TIMEOUT_MS} ms`,
+      );
+    },
+    {
+      retries: STARTUP_TIMEOUT_MS / POLL_INTERVAL_MS,
+      minTimeout: POLL_INTERVAL_MS,
+      factor: 1,
+      signal,
+    },
   );
 }

@@ -6,7 +6,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 import WebSocket from 'ws';
 import {CLIENT_TIMEOUT_MS, type Network} from './network';
 import type {Person} from './people';
-import {pollUntil} from './pollUntil';
+import {pollUntil} from '../pollUntil';
 
 const RETRY_INTERVAL_MS = 5000;
 

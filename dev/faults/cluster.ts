@@ -2,7 +2,7 @@ import {
   connectDatabase,
   type Database,
 } from '../../server/src/database/connect';
-import {createRange} from '../bench/createRange';
+import {createRange} from '../createRange';
 import {createDatabase, dropDatabase, getDatabaseUrl} from '../database/admin';
 import {startMailbox, type Mailbox} from '../mailbox';
 import {startSupervisedServer, type SupervisedServer} from './supervisedServer';

@@ -1,5 +1,5 @@
-import {createRange} from '../bench/createRange';
-import type {Random} from '../bench/random';
+import {createRange} from '../createRange';
+import type {Random} from '../random';
 
 /** Draws `sampleSize` of `items` without replacement. */
 export function drawSample<Item>(

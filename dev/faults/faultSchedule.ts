@@ -1,5 +1,5 @@
-import {createRange} from '../bench/createRange';
-import type {Random} from '../bench/random';
+import {createRange} from '../createRange';
+import type {Random} from '../random';
 import {pickItem} from '../pickItem';
 import type {Cluster} from './cluster';
 import {drawSample} from './drawSample';

@@ -1,7 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import * as z from 'zod';
-import {logProgress} from '../bench/report';
+import {logProgress} from '../logProgress';
 import {exitUnlessDatabaseIsReachable} from '../database/admin';
 import {parseOptions, seedSchema} from '../parseOptions';
 import {auditRun} from './auditRun';

@@ -1,7 +1,7 @@
 import type {ErrorCode} from '@finalka/domain/api/errors';
-import {buildRequest, type CallRoute, type HttpRequest} from '../bench/client';
+import {buildRequest, type CallRoute, type HttpRequest} from '../client';
 import {pickItem} from '../pickItem';
-import {pollUntil} from './pollUntil';
+import {pollUntil} from '../pollUntil';
 
 /** The app's timeout for a request and for a chat message. */
 export const CLIENT_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
 import type {RouteResponse} from '@finalka/domain/api/routes';
-import type {CallRoute} from '../bench/client';
+import type {CallRoute} from '../client';
 import type {Mailbox} from '../mailbox';
 import {allowRejection, type Network} from './network';
 

@@ -1,7 +1,7 @@
 import {addDays} from '@finalka/domain/common/clubTime';
 import {setTimeout} from 'node:timers/promises';
-import {createRange} from '../bench/createRange';
-import {createRandom, type Random} from '../bench/random';
+import {createRange} from '../createRange';
+import {createRandom, type Random} from '../random';
 import {MODERATOR_CONTACT} from '../environment';
 import type {Cluster} from './cluster';
 import {drawSample} from './drawSample';

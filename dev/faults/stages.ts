@@ -10,7 +10,7 @@ import {
   listSeatedPlayers,
   type Night,
 } from './night';
-import {pollUntil} from './pollUntil';
+import {pollUntil} from '../pollUntil';
 
 const CHAT_MEMBER_COUNT = 3;
 /** Under 30 minutes, so the start alert is due at once. */

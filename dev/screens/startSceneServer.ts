@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {createSession} from '../../server/src/auth/sessions';
 import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
@@ -34,7 +34,13 @@ export async function startSceneServer(dataset: Dataset): Promise<SceneServer> {
   });
   const sender = new FakeSender();
   const server = await createServer(
-    {config, clock: systemClock, mailer: sender, smsSender: sender},
+    {
+      config,
+      clock: systemClock,
+      pickRandomIndex: randomInt,
+      mailer: sender,
+      smsSender: sender,
+    },
     {webDirectory: WEB_DIRECTORY, runsJobs: false},
   );
   const {context} = server;

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import {randomInt} from 'node:crypto';
 import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
 import {createServer} from '../../server/src/createServer';
@@ -11,6 +12,7 @@ const server = await createServer(
   {
     config: parseConfig(process.env),
     clock: systemClock,
+    pickRandomIndex: randomInt,
     mailer: sender,
     smsSender: sender,
   },

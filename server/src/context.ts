@@ -1,3 +1,4 @@
+import type {PickIndex} from '@finalka/domain/floor/seats';
 import type {Logger} from 'pino';
 import type {AccessTokens} from './auth/accessTokens';
 import type {Clock} from './clock';
@@ -10,6 +11,8 @@ import type {CityDirectory} from './system/cities';
 export interface ServerDependencies {
   config: Config;
   clock: Clock;
+  /** The random source of seat draws. */
+  pickRandomIndex: PickIndex;
   mailer: Mailer;
   smsSender: SmsSender | null;
 }

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import {randomInt} from 'node:crypto';
 import {systemClock} from './clock';
 import {parseConfig} from './config';
 import {createServer} from './createServer';
@@ -14,6 +15,7 @@ async function startServer(): Promise<void> {
     {
       config,
       clock: systemClock,
+      pickRandomIndex: randomInt,
       mailer: createSmtpMailer(config),
       smsSender: config.SMPP_URL ? createSmppSender(config.SMPP_URL) : null,
     },

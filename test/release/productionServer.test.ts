@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {pollUntil} from '../../dev/faults/pollUntil';
+import {pollUntil} from '../../dev/pollUntil';
 import {getWrongCode, requestCode, verifyCode} from '../support/codes';
 import {createClub, createTournament, createUser} from '../support/factories';
 import {createTestClient} from '../support/testClient';

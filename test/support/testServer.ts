@@ -6,6 +6,7 @@ import {
 } from '../../dev/database/admin';
 import {LOCAL_ENVIRONMENT} from '../../dev/environment';
 import {FakeSender} from '../../dev/fakes/FakeSender';
+import {createRandom} from '../../dev/random';
 import {parseConfig} from '../../server/src/config';
 import {createServer} from '../../server/src/createServer';
 import {createTestClient} from './testClient';
@@ -22,6 +23,7 @@ export async function startTestServer({
   databaseUrl = undefined,
   environment = {},
   clock = new FakeClock(),
+  pickRandomIndex = createRandom(1).drawInteger,
   mailer = new FakeSender(),
   smsSender = new FakeSender(),
   webDirectory = undefined,
@@ -39,7 +41,7 @@ export async function startTestServer({
     ...environment,
   });
   const server = await createServer(
-    {config, clock, mailer, smsSender},
+    {config, clock, pickRandomIndex, mailer, smsSender},
     {webDirectory, runsJobs},
   );
   const url = await server.listen();

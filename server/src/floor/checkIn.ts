@@ -12,12 +12,7 @@ import {requireRow} from '../database/rows';
 import type {RouteRequest} from '../http/handlers';
 import type {WaitlistEntry} from '../registrations/waitlist';
 import {selectPlayerColumns} from './floorStore';
-import {
-  commitAction,
-  pickRandomIndex,
-  runFloorAction,
-  type FloorAction,
-} from './runFloorAction';
+import {commitAction, runFloorAction, type FloorAction} from './runFloorAction';
 
 const TOKEN_PATTERN = /^[!-~]{32}$/;
 
@@ -33,7 +28,7 @@ export function checkInPlayer(
   userId: string,
   {kind = 'check_in', pass, waitlistEntry}: CheckInOptions = {},
 ): Promise<ActionResult> {
-  const {floor} = action;
+  const {floor, pickRandomIndex} = action;
   const {now} = action.transaction;
   const player = findPlayer(floor, userId);
   const errorCode = findCheckInError(

@@ -17,11 +17,7 @@ import {checkInByToken, checkInPlayer} from './checkIn';
 import {commitFinish} from './commitFinish';
 import {moveLateRegistrationEnd, releaseAbsentPlayer} from './doorActions';
 import {loadFloor} from './floorStore';
-import {
-  applyFloorRule,
-  pickRandomIndex,
-  runFloorAction,
-} from './runFloorAction';
+import {applyFloorRule, runFloorAction} from './runFloorAction';
 import {undoAction} from './undoAction';
 import {listWalkInCandidates} from './walkInCandidates';
 import {issueWalkInCode, limitWalkInCodeGuesses} from './walkInCodes';
@@ -87,13 +83,18 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
         kind: 'reinstatement',
         after: drawMissingSeats(
           returnToPlay(floor, request.body.userId),
-          pickRandomIndex,
+          context.pickRandomIndex,
         ),
       })),
     reenterPlayer: (context, request) =>
       applyFloorRule(context, request, (floor, now) => ({
         kind: 'reentry',
-        after: reenterPlayer(floor, request.body.userId, now, pickRandomIndex),
+        after: reenterPlayer(
+          floor,
+          request.body.userId,
+          now,
+          context.pickRandomIndex,
+        ),
       })),
     setFinalTable: (context, request) =>
       applyFloorRule(context, request, floor => ({
@@ -104,7 +105,7 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
     drawFinalTable: (context, request) =>
       applyFloorRule(context, request, floor => ({
         kind: 'final_draw',
-        after: drawFinalTable(floor, pickRandomIndex),
+        after: drawFinalTable(floor, context.pickRandomIndex),
         details: {playerCount: floor.players.filter(isInPlay).length},
       })),
     finishTournament: (context, request) =>
@@ -113,7 +114,7 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
     setTables: (context, request) =>
       applyFloorRule(context, request, floor => ({
         kind: 'tables',
-        after: setTables(floor, request.body, pickRandomIndex),
+        after: setTables(floor, request.body, context.pickRandomIndex),
         details: {
           tableCount: request.body.tableCount,
           tableSize: request.body.tableSize,
@@ -122,12 +123,16 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
     movePlayer: (context, request) =>
       applyFloorRule(context, request, floor => ({
         kind: 'move',
-        after: movePlayer(floor, request.body, pickRandomIndex),
+        after: movePlayer(floor, request.body, context.pickRandomIndex),
       })),
     breakTable: (context, request) =>
       applyFloorRule(context, request, floor => ({
         kind: 'table_break',
-        after: breakTable(floor, request.body.tableNumber, pickRandomIndex),
+        after: breakTable(
+          floor,
+          request.body.tableNumber,
+          context.pickRandomIndex,
+        ),
         details: {tableNumber: request.body.tableNumber},
       })),
   },

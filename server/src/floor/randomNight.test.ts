@@ -2,12 +2,13 @@ import {HOUR_MS, MINUTE_MS} from '@finalka/domain/common/duration';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {createRange} from '../../../dev/createRange';
+import {createRandom} from '../../../dev/random';
 import {startTestServer} from '../../../test/support/testServer';
 import {
   createClub,
   createTournament,
   createUser,
-  createUsers,
   getModerator,
   registerPlayer,
 } from '../../../test/support/factories';
@@ -15,20 +16,29 @@ import {createFloorClient} from '../../../test/support/testFloor';
 
 const USER_COUNT = 16;
 const CAPACITY = 14;
-// Whether a rarer kind occurs depends on the seat draws, which are not seeded.
-const FREQUENT_ACTION_KINDS = [
+// The default seed undoes each of these kinds at least once.
+const EXPECTED_UNDONE_KINDS = [
   'check_in',
+  'check_out',
   'elimination',
+  'final_draw',
   'late_registration',
+  'move',
+  'place',
   'reentry',
   'reinstatement',
+  'release',
+  'table_break',
   'tables',
+  'walk_in',
 ];
 
 let server;
+let seatRandom;
 before(async () => {
   server = await startTestServer({
     environment: {WRITES_PER_USER_PER_MINUTE: '100000'},
+    pickRandomIndex: count => seatRandom.drawInteger(count),
   });
 });
 after(() => server.close());
@@ -166,7 +176,7 @@ function omitUpdateTime(floor) {
 
 async function finishNight(client) {
   const {players} = await client.getFloor();
-  // Seat draws and concurrent steps are not seeded, so any night can end with everyone checked out.
+  // The order of the concurrent steps is not seeded, so any night can end with everyone checked out.
   if (!players.some(player => player.state === 'checked_in')) {
     await assert.rejects(client.runAction('finishTournament'), {
       code: 'finish_without_players',
@@ -211,11 +221,19 @@ test('random nights keep capacity, chairs, places and standings right, and each 
   });
   const club = await createClub(server);
   const colleague = await createUser(server, {clubId: club.id});
-  const users = await createUsers(server, USER_COUNT);
+  // The floor lists its players in id order, so a seed repeats a night only with fixed ids.
+  const users = await Promise.all(
+    createRange(USER_COUNT).map(index =>
+      createUser(server, {
+        id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+      }),
+    ),
+  );
   const recount = {};
   const undoneKinds = new Set();
 
-  async function playNight(steps, concurrentSteps) {
+  async function playNight(steps, concurrentSteps, seatSeed) {
+    seatRandom = createRandom(seatSeed);
     const tournament = await createTournament(server, club, {
       startsInMs: HOUR_MS,
       capacity: CAPACITY,
@@ -233,16 +251,12 @@ test('random nights keep capacity, chairs, places and standings right, and each 
       );
     };
     await client.runAction('setTables', {tableCount: 1, tableSize: 6});
-    await Promise.all(
-      users
-        .slice(0, CAPACITY - 1)
-        .map(user => registerPlayer(user, tournament)),
-    );
-    await Promise.all(
-      users
-        .slice(0, 8)
-        .map(user => client.runAction('checkInByName', {userId: user.id})),
-    );
+    for (const user of users.slice(0, CAPACITY - 1)) {
+      await registerPlayer(user, tournament);
+    }
+    for (const user of users.slice(0, 8)) {
+      await client.runAction('checkInByName', {userId: user.id});
+    }
 
     let floor = await client.getFloor();
     for (const [index, step] of steps.entries()) {
@@ -293,7 +307,7 @@ test('random nights keep capacity, chairs, places and standings right, and each 
   const createSteps = stepCount =>
     fc.array(stepArbitrary, {minLength: stepCount, maxLength: stepCount});
   await fc.assert(
-    fc.asyncProperty(createSteps(60), createSteps(12), playNight),
+    fc.asyncProperty(createSteps(60), createSteps(12), fc.nat(), playNight),
     {
       seed: Number(process.env.FLOOR_TEST_SEED ?? 6),
       numRuns: 10,
@@ -302,7 +316,7 @@ test('random nights keep capacity, chairs, places and standings right, and each 
     },
   );
   assert.deepEqual(
-    FREQUENT_ACTION_KINDS.filter(kind => !undoneKinds.has(kind)),
+    EXPECTED_UNDONE_KINDS.filter(kind => !undoneKinds.has(kind)),
     [],
   );
 });

@@ -6,8 +6,8 @@ import type {
   FloorLogKind,
   LogDetails,
 } from '@finalka/domain/floor/schemas';
+import type {PickIndex} from '@finalka/domain/floor/seats';
 import {takeSnapshot} from '@finalka/domain/floor/undo';
-import {randomInt} from 'node:crypto';
 import type {ServerContext} from '../context';
 import {runTransaction, type Transaction} from '../database/transaction';
 import type {Actor} from '../http/access';
@@ -33,6 +33,7 @@ export interface FloorAction {
   transaction: Transaction;
   request: FloorRequest;
   floor: Floor;
+  pickRandomIndex: PickIndex;
 }
 
 interface Outcome {
@@ -51,10 +52,6 @@ const TABLE_KINDS: FloorLogKind[] = [
   'final_table',
   'final_draw',
 ];
-
-export function pickRandomIndex(count: number): number {
-  return randomInt(count);
-}
 
 export async function applyFloorChange(
   transaction: Transaction,
@@ -135,7 +132,12 @@ export function runFloorAction(
           entry: recorded,
           player: findPlayer(floor, recorded.playerId) ?? null,
         }
-      : work({transaction, request, floor});
+      : work({
+          transaction,
+          request,
+          floor,
+          pickRandomIndex: context.pickRandomIndex,
+        });
   });
 }
 

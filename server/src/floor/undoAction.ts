@@ -17,11 +17,7 @@ import {setLateRegistrationEnd} from '../tournaments/setLateRegistrationEnd';
 import {selectIsSuperseded, type UndoData} from './actionLog';
 import {countEarlierExits} from './countEarlierExits';
 import {revertRelease} from './revertRelease';
-import {
-  applyFloorChange,
-  pickRandomIndex,
-  type FloorAction,
-} from './runFloorAction';
+import {applyFloorChange, type FloorAction} from './runFloorAction';
 
 type FloorUndoData = Extract<UndoData, {snapshot: unknown}>;
 
@@ -80,7 +76,7 @@ async function countEarlierReturns(
 }
 
 async function revertEntry(
-  {transaction, floor}: FloorAction,
+  {transaction, floor, pickRandomIndex}: FloorAction,
   entry: StoredEntry,
 ): Promise<Floor> {
   const {kind, undoData} = entry;

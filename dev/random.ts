@@ -1,6 +1,6 @@
 import {uniformInt} from 'pure-rand/distribution/uniformInt';
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
-import {pickItem} from '../pickItem';
+import {pickItem} from './pickItem';
 
 export interface Random {
   /** An integer from 0 to `bound` - 1. */
