@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {alertConfigShape} from './alerts/config';
 import {authConfigShape} from './auth/config';
+import {listSchema} from './listSchema';
 import {socketConfigShape} from './socket/config';
 
 const MIN_SECRET_LENGTH = 32;
@@ -22,9 +23,6 @@ function createUrlSchema(protocols: string[]): z.ZodURL {
   });
 }
 
-const listSchema = z
-  .string()
-  .transform(list => list.split(',').map(item => item.trim()));
 const portSchema = z.coerce.number().int().min(0).max(65535);
 const countSchema = z.coerce.number().int().positive();
 

@@ -1,18 +1,12 @@
 import {normalizeContact} from '@finalka/domain/auth/contact';
 import {isSupportedCountry} from 'libphonenumber-js/mobile';
 import * as z from 'zod';
+import {listSchema} from '../listSchema';
 
 /** In SMS_COUNTRIES and EMAIL_DOMAINS, lifts the restriction. */
 export const WILDCARD = '*';
 
 const limitSchema = z.coerce.number().int().min(0).max(1_000_000_000);
-
-const listSchema = z.string().transform(list =>
-  list
-    .split(',')
-    .map(item => item.trim())
-    .filter(item => item !== ''),
-);
 
 const moderatorContactSchema = z
   .string()
