@@ -13,7 +13,7 @@ import {registerAppLinks} from './appLinks';
 import {sendError} from './errorHandler';
 import {registerHealthRoutes} from './health';
 import {registerJsonBodyParser} from './jsonBody';
-import {registerHeapLimit} from './loadShedding';
+import {registerHeapLimit} from './heapLimit';
 import {registerMetrics} from './metrics';
 import {registerOpenApi} from './openApi';
 import {registerRoutes} from './registerRoutes';

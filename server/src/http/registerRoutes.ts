@@ -10,10 +10,9 @@ import * as z from 'zod';
 import type {Caller} from '../auth/accessTokens';
 import type {ServerContext} from '../context';
 import {hasAccess, loadActor} from './access';
-import {createBatchQueue} from './batchQueue';
 import type {RouteHandlers} from './handlers';
 import {getRequestLanguage, parseInput} from './input';
-import {createConcurrencyLimit} from './loadShedding';
+import {createTaskScheduler, type TaskKind} from './taskScheduler';
 import {createUploadLimit} from './uploadLimit';
 
 declare module 'fastify' {
@@ -29,6 +28,10 @@ type UntypedHandler = (
 ) => Promise<unknown>;
 
 const BEARER_PREFIX = /^Bearer /i;
+
+function getTaskKind(method: RouteDefinition['method']): TaskKind {
+  return method === 'GET' ? 'read' : 'write';
+}
 
 /** A compiled schema gives the same results several times faster. */
 function compileSchemas(route: RouteDefinition): RouteDefinition {
@@ -58,9 +61,9 @@ export function registerRoutes(
     duration: 60,
   });
 
-  const runWithinCapacity = createConcurrencyLimit(
+  const scheduleTask = createTaskScheduler(
+    context.sql,
     context.config.MAX_PENDING_REQUESTS,
-    createBatchQueue(context.sql),
   );
 
   const limitUpload = createUploadLimit();
@@ -83,7 +86,9 @@ export function registerRoutes(
         throw new ApiError('rate_limited');
       });
     }
-    const actor = await runWithinCapacity(() => loadActor(context, caller));
+    const actor = await scheduleTask(getTaskKind(method), () =>
+      loadActor(context, caller),
+    );
     if (!(await hasAccess(context, actor, access, request.params.id))) {
       throw new ApiError(
         access === 'player' ? 'profile_required' : 'forbidden',
@@ -122,7 +127,7 @@ export function registerRoutes(
           language,
           reply,
         };
-        const result = await runWithinCapacity(() =>
+        const result = await scheduleTask(getTaskKind(route.method), () =>
           handler(context, handlerRequest),
         );
         if (route.response) {
