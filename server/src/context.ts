@@ -5,6 +5,7 @@ import type {Clock} from './clock';
 import type {Config} from './config';
 import type {Database} from './database/connect';
 import type {Mailer, SmsSender} from './messaging/senders';
+import type {ReadCachedStandings} from './rating/standingsCache';
 import type {CityDirectory} from './system/cities';
 
 /** What an entry point hands to the server. */
@@ -22,4 +23,5 @@ export interface ServerContext extends ServerDependencies {
   log: Logger;
   accessTokens: AccessTokens;
   cities: CityDirectory;
+  readCachedStandings: ReadCachedStandings;
 }

@@ -7,6 +7,7 @@ import {createApp} from './http/createApp';
 import {startWorker} from './jobs/worker';
 import {createLogger} from './logger';
 import {jobs} from './modules';
+import {createStandingsCache} from './rating/standingsCache';
 import {loadCityDirectory} from './system/cities';
 
 const DATABASE_CLOSE_TIMEOUT_SECONDS = 5;
@@ -56,6 +57,7 @@ export async function createContext(
     log,
     accessTokens: createAccessTokens(config.TOKEN_SECRET, clock),
     cities: await loadCityDirectory(sql),
+    readCachedStandings: createStandingsCache(sql),
   };
 }
 

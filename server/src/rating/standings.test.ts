@@ -99,6 +99,19 @@ test('a cursor from before a Finish yields the current ranks', async () => {
   );
 });
 
+test('a cached first page follows a Finish on another server', async t => {
+  const otherServer = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    clock: server.clock,
+  });
+  t.after(() => otherServer.close());
+  const players = await insertPlayers(server, 8);
+  await insertResult(server, club, players);
+  await readPage();
+  await insertResult(otherServer, club, players);
+  assert.equal((await readPage()).items[0].points, 260);
+});
+
 test('a page around a player continues in both directions', async () => {
   const players = await insertPlayers(server, 12);
   await insertResult(server, club, players);

@@ -13,18 +13,12 @@ import {
   getPageStatement,
   STANDING_STATEMENT,
   STANDING_WITH_CITY_RANK_STATEMENT,
+  type PageRow,
+  type StandingRow,
 } from './standingStatements';
 
 export const sortKeySchema = z.string().regex(/^[0-9a-f]{72}$/);
 const cursorSchema = z.tuple([z.enum(['after', 'before']), sortKeySchema]);
-
-interface StandingRow extends Omit<
-  Standing,
-  'id' | 'seasonId' | 'displayName' | 'photoUrl' | 'city'
-> {
-  displayName: string | null;
-  photoId: string | null;
-}
 
 function toStanding(
   {cities}: ServerContext,
@@ -79,15 +73,20 @@ export async function listStandings(
     decodeCursor(cursorSchema, cursor) ??
     ([aroundUserId ? 'around' : 'top', aroundUserId] as const);
   const isBackward = position === 'before';
-  const rows = await context.sql.unsafe<(StandingRow & {cursorKey: string})[]>(
-    getPageStatement({
-      position,
-      hasCity: cityId !== undefined,
-      rowCount: isBackward ? limit : limit + 1,
-    }),
-    [seasonId, cityId, anchor].filter(parameter => parameter !== undefined),
-    {prepare: true},
-  );
+  const readRows = (): Promise<PageRow[]> =>
+    context.sql.unsafe<PageRow[]>(
+      getPageStatement({
+        position,
+        hasCity: cityId !== undefined,
+        rowCount: isBackward ? limit : limit + 1,
+      }),
+      [seasonId, cityId, anchor].filter(parameter => parameter !== undefined),
+      {prepare: true},
+    );
+  // Everyone who opens the leaderboard asks for the same first pages.
+  const rows = await (position === 'top'
+    ? context.readCachedStandings(`${seasonId}:${cityId}:${limit}`, readRows)
+    : readRows());
 
   const pageRows = rows.slice(0, limit);
   const [first] = pageRows;
