@@ -1,3 +1,4 @@
+import type {Queryable, SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
 import {syncTop100} from '../players/syncTop100';
 import {addToStandings, selectResultDeltas} from '../results/totals';
@@ -15,6 +16,22 @@ export async function lockSeasonDates({sql}: Transaction): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('season dates'))`;
 }
 
+/**
+ * The tournaments that can be in the wrong season: those outside their season or near its ends, and those
+ * without a season that are in or near one. A margin of a day covers every club's offset from UTC.
+ */
+function selectCandidateIds(sql: Queryable): SqlFragment {
+  return sql`
+    select candidates.id from seasons, lateral (
+      select id from tournaments where season_id = seasons.id and start_at < (start_date + 1)::timestamptz
+      union all
+      select id from tournaments where season_id = seasons.id and start_at >= end_date::timestamptz
+      union all
+      select id from tournaments
+      where season_id is null and start_at between (start_date - 1)::timestamptz and (end_date + 2)::timestamptz
+    ) as candidates`;
+}
+
 function lockMisassignedTournaments({
   sql,
 }: Transaction): Promise<Reassignment[]> {
@@ -28,7 +45,7 @@ function lockMisassignedTournaments({
         where (start_at at time zone time_zone)::date between start_date and end_date
       ) as new_season_id
     ) as assignment
-    where season_id is distinct from new_season_id
+    where tournaments.id = any(array(${selectCandidateIds(sql)})) and season_id is distinct from new_season_id
     order by tournaments.id
     for no key update of tournaments`;
 }
