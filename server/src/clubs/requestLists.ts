@@ -47,7 +47,11 @@ export async function listModeratedClubs(
   const condition =
     searchText === ''
       ? sql`status = ${status}`
-      : matchNameWords(sql, sql`clubs.name || ' ' || cities.name`, searchText);
+      : matchNameWords(
+          sql,
+          sql`extract_name_words(clubs.name || ' ' || cities.name)`,
+          searchText,
+        );
   const sortKey = decodeCursor(sortKeySchema, cursor);
   const rows = await sql<ClubRow[]>`
     ${selectClubs(sql)}

@@ -1,12 +1,17 @@
 import type {Queryable, SqlFragment} from './connect';
 
-/** True when each word of `searchText` begins a word of `name`, ignoring letter case and е/ё. */
+/**
+ * True when each word of `searchText` begins one of `nameWords`, ignoring letter case and е/ё.
+ * `nameWords` is a result of `extract_name_words`.
+ */
 export function matchNameWords(
   sql: Queryable,
-  name: SqlFragment,
+  nameWords: SqlFragment,
   searchText: string,
 ): SqlFragment {
   // A tsvector prints as quoted words, 'a' 'b', which becomes the prefix query 'a':* & 'b':*.
-  return sql`extract_name_words(${name}) @@
-    (replace(nullif(extract_name_words(${searchText})::text, ''), ' ', ':* & ') || ':*')::tsquery`;
+  // The subquery builds it once, not once per row.
+  return sql`${nameWords} @@ (
+    select (replace(nullif(extract_name_words(${searchText})::text, ''), ' ', ':* & ') || ':*')::tsquery
+  )`;
 }

@@ -3,14 +3,13 @@ import {findCheckInError} from '@finalka/domain/floor/door';
 import {findPlayer} from '@finalka/domain/floor/roster';
 import type {ActionResult} from '@finalka/domain/floor/schemas';
 import {createAlerts} from '../alerts/createAlerts';
-import {requireRow} from '../database/rows';
 import {admitPlayer} from '../registrations/admitPlayer';
 import type {WaitlistEntry} from '../registrations/waitlist';
 import {assertNoError} from '../tournaments/assertNoError';
 import {checkInPlayer} from './checkIn';
 import {loadFloor} from './floorStore';
 import type {FloorAction} from './runFloorAction';
-import {selectCandidateIds} from './walkInCandidates';
+import {isWalkInCandidate} from './walkInCandidates';
 import {redeemWalkInCode} from './walkInCodes';
 
 interface WalkIn {
@@ -29,12 +28,11 @@ async function resolveUserId(
     }
     return ownerId;
   }
-  if (!findPlayer(floor, userId)) {
-    const {sql} = transaction;
-    const rows = await sql`
-      select from users
-      where id = ${userId} and deleted_at is null and id in (${selectCandidateIds(sql, floor.tournament.id)})`;
-    requireRow(rows, 'walk_in_code_required');
+  if (
+    !findPlayer(floor, userId) &&
+    !(await isWalkInCandidate(transaction.sql, floor.tournament.id, userId))
+  ) {
+    throw new ApiError('walk_in_code_required');
   }
   return userId;
 }

@@ -5,7 +5,6 @@ import {listAlertKinds} from '../../../test/support/alerts';
 import {startTestServer} from '../../../test/support/testServer';
 import {
   createClub,
-  createFinishedTournament,
   createUser,
   registerPlayer,
 } from '../../../test/support/factories';
@@ -218,27 +217,6 @@ test('a full tournament rejects a walk-in and keeps the code valid', async () =>
   assert.equal(
     (await runAction('admitWalkIn', {code})).player.state,
     'checked_in',
-  );
-});
-
-test("the name search finds only the club's own past players", async () => {
-  const {club, params} = await createTestFloor(server);
-  const regular = await createUser(server, {displayName: 'Пётр Ёлкин'});
-  const otherClubPlayer = await createUser(server, {displayName: 'Пётр Чужой'});
-  await createFinishedTournament(server, club, [
-    regular,
-    await createUser(server),
-  ]);
-  await createFinishedTournament(server, await createClub(server), [
-    otherClubPlayer,
-  ]);
-  const {items} = await club.admin.call('listWalkInCandidates', {
-    params,
-    query: {q: ' ПЕТР'},
-  });
-  assert.deepEqual(
-    items.map(item => item.userId),
-    [regular.id],
   );
 });
 

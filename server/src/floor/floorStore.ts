@@ -21,23 +21,31 @@ export function selectPlayerColumns(
     state, checked_in_at, final_table, place, reentry_count, table_number, seat_number`;
 }
 
-export async function loadFloor(
+export async function loadRoster(
   sql: Queryable,
-  tournament: Tournament,
+  tournamentId: string,
   language: Language,
-): Promise<Floor> {
+): Promise<Omit<Floor, 'tournament'>> {
   const [players, [seating = null]] = await Promise.all([
     sql<FloorPlayer[]>`
       select ${selectPlayerColumns(sql, language)}
       from registrations
       join users on users.id = registrations.user_id
-      where tournament_id = ${tournament.id} and state <> 'cancelled'
+      where tournament_id = ${tournamentId} and state <> 'cancelled'
       order by registrations.user_id`,
     sql<
       Seating[]
-    >`select table_size, open_tables from seatings where tournament_id = ${tournament.id}`,
+    >`select table_size, open_tables from seatings where tournament_id = ${tournamentId}`,
   ]);
-  return {tournament, players: [...players], seating};
+  return {players: [...players], seating};
+}
+
+export async function loadFloor(
+  sql: Queryable,
+  tournament: Tournament,
+  language: Language,
+): Promise<Floor> {
+  return {tournament, ...(await loadRoster(sql, tournament.id, language))};
 }
 
 interface PlayerChange {

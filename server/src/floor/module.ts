@@ -16,7 +16,7 @@ import {admitWalkIn} from './admitWalkIn';
 import {checkInByToken, checkInPlayer} from './checkIn';
 import {commitFinish} from './commitFinish';
 import {moveLateRegistrationEnd, releaseAbsentPlayer} from './doorActions';
-import {loadFloor} from './floorStore';
+import {loadRoster} from './floorStore';
 import {applyFloorRule, runFloorAction} from './runFloorAction';
 import {undoAction} from './undoAction';
 import {listWalkInCandidates} from './walkInCandidates';
@@ -26,9 +26,13 @@ export const floorModule: ServerModule<typeof floorRoutes> = {
   routes: {
     // One snapshot, so that the status, seats and tables agree with each other.
     getFloor: ({sql}, {params, language}) =>
-      sql.begin('isolation level repeatable read read only', async snapshot =>
-        loadFloor(snapshot, await getTournament(snapshot, params.id), language),
-      ),
+      sql.begin('isolation level repeatable read read only', async snapshot => {
+        const [tournament, roster] = await Promise.all([
+          getTournament(snapshot, params.id),
+          loadRoster(snapshot, params.id, language),
+        ]);
+        return {tournament, ...roster};
+      }),
     listFloorLog: ({sql}, {params, query, language}) =>
       listLogEntries(sql, params.id, query, language),
     undoFloorAction: (context, request) =>

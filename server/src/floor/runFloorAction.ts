@@ -19,7 +19,7 @@ import {
 import {lockTournament} from '../tournaments/queries';
 import {appendLogEntry, listRecordedActions} from './actionLog';
 import {countEarlierExits} from './countEarlierExits';
-import {loadFloor, saveFloor} from './floorStore';
+import {loadRoster, saveFloor} from './floorStore';
 
 export interface FloorRequest {
   params: {id: string};
@@ -119,11 +119,13 @@ export function runFloorAction(
 ): Promise<ActionResult> {
   const {params, body, language} = request;
   return runTransaction(context, async transaction => {
-    const tournament = await lockTournament(transaction, params.id);
-    const [floor, recordedActions] = await Promise.all([
-      loadFloor(transaction.sql, tournament, language),
-      listRecordedActions(transaction, tournament.id, body.actionId),
+    // One round trip. PostgreSQL starts the reads only after it has granted the lock.
+    const [tournament, roster, recordedActions] = await Promise.all([
+      lockTournament(transaction, params.id),
+      loadRoster(transaction.sql, params.id, language),
+      listRecordedActions(transaction, params.id, body.actionId),
     ]);
+    const floor = {tournament, ...roster};
     const recorded = recordedActions.find(
       ({playerId}) => body.userId === undefined || body.userId === playerId,
     );

@@ -18,21 +18,28 @@ const CONTEXT_MESSAGE_COUNT = 2;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-type ReportCaseRow = Omit<ReportCase, 'author'> & ReportCase['author'];
+type ContextMessage = ReportCase['messagesBefore'][number] & {
+  isBefore: boolean;
+};
+type ReportCaseRow = Omit<
+  ReportCase,
+  'author' | 'reportCount' | 'messagesBefore' | 'messagesAfter'
+> &
+  ReportCase['author'] & {contextMessages: ContextMessage[]};
 
-/** The visible messages between two offsets from the joined `messages` row. */
-function selectContextMessages(
-  sql: Queryable,
-  firstOffset: number,
-  lastOffset: number,
-): SqlFragment {
+/** The visible messages around the joined `messages` row, in order. */
+function selectContextMessages(sql: Queryable): SqlFragment {
   return sql`to_json(array(
-    select json_build_object('id', neighbours.id, 'senderName', senders.display_name, 'text', neighbours.text)
-    from messages as neighbours
-    join users as senders on senders.id = neighbours.sender_id
-    where neighbours.channel_id = messages.channel_id and neighbours.state = 'visible'
-      and neighbours.sequence between messages.sequence + ${firstOffset} and messages.sequence + ${lastOffset}
-    order by neighbours.sequence
+    select context from (
+      select neighbours.id, neighbours.text, senders.display_name as "senderName",
+        neighbours.sequence < messages.sequence as "isBefore"
+      from messages as neighbours
+      join users as senders on senders.id = neighbours.sender_id
+      where neighbours.channel_id = messages.channel_id and neighbours.state = 'visible' and neighbours.id <> messages.id
+        and neighbours.sequence
+          between messages.sequence - ${CONTEXT_MESSAGE_COUNT} and messages.sequence + ${CONTEXT_MESSAGE_COUNT}
+      order by neighbours.sequence
+    ) as context
   ))`;
 }
 
@@ -47,14 +54,12 @@ export async function listReportCases(
   const rows = await sql<ReportCaseRow[]>`
     select cases.id as content_id, cases.status, cases.status_changed_at,
       case when cases.message_id is null then 'review' else 'message' end as kind,
-      (select count(*) from reports where case_id = cases.id) as report_count,
-      array(select distinct reason from reports where case_id = cases.id order by reason) as reasons,
+      array(select reason from reports where case_id = cases.id) as reasons,
       clubs.id as club_id, clubs.name as club_name,
       ${selectPersonColumns(sql, language)}, users.banned_at is not null as is_banned,
       coalesce(messages.text, reviews.text) as text, reviews.stars,
       coalesce(messages.state = 'hidden', reviews.hidden) as hidden,
-      ${selectContextMessages(sql, -CONTEXT_MESSAGE_COUNT, -1)} as messages_before,
-      ${selectContextMessages(sql, 1, CONTEXT_MESSAGE_COUNT)} as messages_after
+      ${selectContextMessages(sql)} as context_messages
     from report_cases as cases
     join clubs on clubs.id = cases.club_id
     join users on users.id = cases.author_id
@@ -65,9 +70,21 @@ export async function listReportCases(
     order by cases.status_changed_at ${direction}, cases.id ${direction}
     ${limitToPage(sql, limit)}`;
   const reportCases = rows.map(
-    ({userId, displayName, photoUrl, isBanned, ...reportCase}) => ({
+    ({
+      userId,
+      displayName,
+      photoUrl,
+      isBanned,
+      reasons,
+      contextMessages,
+      ...reportCase
+    }) => ({
       ...reportCase,
       author: {userId, displayName, photoUrl, isBanned},
+      reportCount: reasons.length,
+      reasons: [...new Set(reasons)].sort(),
+      messagesBefore: contextMessages.filter(message => message.isBefore),
+      messagesAfter: contextMessages.filter(message => !message.isBefore),
     }),
   );
   return buildPage(reportCases, limit, ({statusChangedAt, contentId}) => [

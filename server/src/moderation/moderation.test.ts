@@ -243,6 +243,26 @@ describe('user search', () => {
     }
   });
 
+  test('lists a user once when two words of the name match', async () => {
+    const user = await createUser(server, {displayName: 'Фома Фомин'});
+    assert.deepEqual(await searchIds('фом'), [user.id]);
+  });
+
+  test('lists a whole word before the words that begin with it', async () => {
+    const prefixMatch = await createUser(server, {displayName: 'Антон Глебов'});
+    const wordMatch = await createUser(server, {displayName: 'Яшин Глеб'});
+    assert.deepEqual(await searchIds('глеб'), [wordMatch.id, prefixMatch.id]);
+  });
+
+  test('finds a renamed user by the new name only', async () => {
+    const user = await createUser(server, {displayName: 'Прежний'});
+    await user.call('updateMe', {body: {displayName: 'Нынешний'}});
+    assert.deepEqual(
+      [await searchIds('прежний'), await searchIds('нынешний')],
+      [[], [user.id]],
+    );
+  });
+
   test('treats query syntax as text', async () => {
     for (const searchText of [
       '%',

@@ -14,16 +14,36 @@ import type {Queryable, SqlFragment} from '../database/connect';
 import {matchNameWords} from '../database/matchNameWords';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
 
-const sortKeySchema = z.tuple([createTextSchema(0, 30), idSchema]);
+const nameSchema = createTextSchema(0, 30);
+const sortKeySchema = z.tuple([nameSchema, nameSchema, idSchema]);
+const MAX_CODE_POINT = '\u{10ffff}';
 
-function buildSearchCondition(sql: Queryable, searchText: string): SqlFragment {
+/** Reads the index range of the longest word of `searchText`. A name is listed at its first word in that range. */
+function selectNameMatches(sql: Queryable, searchText: string): SqlFragment {
+  const prefix = sql`(
+    select search_word from unnest(tsvector_to_array(extract_name_words(${searchText}))) as search_word
+    order by length(search_word) desc, search_word limit 1
+  ) collate "C"`;
+  return sql`
+    select word, display_name, user_id from user_name_words
+    where word >= ${prefix} and word < ${prefix} || ${MAX_CODE_POINT}
+      and ${matchNameWords(sql, sql`name_words`, searchText)}
+      and word = (
+        select min(name_word collate "C") from unnest(tsvector_to_array(name_words)) as name_word
+        where name_word >= ${prefix}
+      )`;
+}
+
+/** Rows of `word, display_name, user_id`, which is also their sort key. */
+function selectMatches(sql: Queryable, searchText: string): SqlFragment {
+  const selectUsers = sql`select '' as word, display_name, id as user_id from users where display_name is not null`;
   if (searchText === '') {
-    return sql`users.banned_at is not null`;
+    return sql`${selectUsers} and banned_at is not null`;
   }
   if (idSchema.safeParse(searchText).success) {
-    return sql`users.id = ${searchText}`;
+    return sql`${selectUsers} and id = ${searchText}`;
   }
-  return matchNameWords(sql, sql`users.display_name`, searchText);
+  return selectNameMatches(sql, searchText);
 }
 
 export async function searchUsers(
@@ -32,20 +52,24 @@ export async function searchUsers(
   language: Language,
 ): Promise<Page<ModeratedUser>> {
   const after = decodeCursor(sortKeySchema, cursor);
-  const rows = await sql<ModeratedUser[]>`
-    with matches as (
-      select * from users
-      where display_name is not null and ${buildSearchCondition(sql, searchText)}
-        ${after ? sql`and (display_name, id) > (${after[0]}, ${after[1]})` : sql``}
-      order by display_name, id
+  const rows = await sql<(ModeratedUser & {word: string})[]>`
+    with page as (
+      select * from (${selectMatches(sql, searchText)}) as matches
+      ${after ? sql`where (word, display_name, user_id) > (${after[0]}, ${after[1]}, ${after[2]})` : sql``}
+      order by word, display_name, user_id
       ${limitToPage(sql, limit)}
     )
-    select ${selectPersonColumns(sql, language)}, cities.name as city,
+    select word, ${selectPersonColumns(sql, language)}, cities.name as city,
       ${selectIsModerator(sql, config)} as is_moderator, users.banned_at is not null as is_banned,
       users.club_id, clubs.name as club_name
-    from matches as users
+    from page
+    join users on users.id = page.user_id
     join cities on cities.id = users.city_id
     left join clubs on clubs.id = users.club_id
-    order by users.display_name, users.id`;
-  return buildPage(rows, limit, user => [user.displayName, user.userId]);
+    order by word, page.display_name, page.user_id`;
+  return buildPage(rows, limit, user => [
+    user.word,
+    user.displayName,
+    user.userId,
+  ]);
 }

@@ -55,17 +55,24 @@ export async function syncCountedAchievements(
   return rows.map(row => row.userId);
 }
 
+/** Orders one player's changes in different tournaments, which would not see each other. */
+async function lockAchievements(
+  sql: Queryable,
+  condition: SqlFragment,
+): Promise<void> {
+  await sql`select from user_achievements where ${condition} and code = 'first_check_in' for update`;
+}
+
 /** Call after a check-in or its undo. */
 export async function syncAchievements(
   transaction: Transaction,
   userIds: string[],
 ): Promise<void> {
   const {sql} = transaction;
-  // Orders one player's changes in different tournaments, which would not see each other.
-  await sql`select from user_achievements where user_id = any(${userIds}::uuid[]) and code = 'first_check_in' for update`;
-  const changedUserIds = await syncCountedAchievements(
-    transaction,
-    sql`user_id = any(${userIds}::uuid[])`,
-  );
+  const isPlayer = sql`user_id = any(${userIds}::uuid[])`;
+  const [, changedUserIds] = await Promise.all([
+    lockAchievements(sql, isPlayer),
+    syncCountedAchievements(transaction, isPlayer),
+  ]);
   await publishRecordChange(sql, changedUserIds);
 }

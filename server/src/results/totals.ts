@@ -20,8 +20,9 @@ export async function addToStatistics(
   deltas: SqlFragment,
 ): Promise<void> {
   await sql`
-    insert into player_statistics as totals (user_id, club_id, played, wins, final_tables, place_sum)
-    select user_id, club_id, sum(played), sum(wins), sum(final_tables), sum(place)
+    insert into player_statistics as totals (user_id, club_id, display_name, played, wins, final_tables, place_sum)
+    select user_id, club_id, (select display_name from users where id = user_id),
+      sum(played), sum(wins), sum(final_tables), sum(place)
     from (${deltas}) as deltas
     group by user_id, club_id
     order by user_id
