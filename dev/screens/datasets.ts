@@ -26,6 +26,6 @@ export function applyLongestValues(context: ServerContext): Promise<void> {
 export async function eraseActivity({sql}: ServerContext): Promise<void> {
   await sql`
     truncate seasons, tournaments, results, standings, club_standings, player_statistics, user_achievements,
-      favourites, reviews, messages, report_cases, blocks, moderator_actions, alerts cascade`;
+      club_analytics, favourites, reviews, messages, report_cases, blocks, moderator_actions, alerts cascade`;
   await sql`delete from clubs where status <> 'verified'`;
 }

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@finalka/domain/common/duration';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {
@@ -11,6 +12,7 @@ import {
   registerPlayer,
 } from '../../../test/support/factories';
 import {insertResult} from '../../../test/support/ratingFactories';
+import {runDueJobs} from '../../../test/support/runDueJobs';
 import {startTestServer} from '../../../test/support/testServer';
 import {escapeUserText} from './formatCsv';
 
@@ -181,6 +183,7 @@ test('a registered player who never arrived counts as a no-show only', async () 
 test('a voided tournament is not counted', async () => {
   const club = await createClub(server);
   const {id} = await insertResult(server, club, await createUsers(server, 2));
+  await runDueJobs(server);
   const moderator = await getModerator(server);
   await moderator.call('voidResults', {
     params: {id},
@@ -188,4 +191,34 @@ test('a voided tournament is not counted', async () => {
   });
 
   assert.equal((await getAnalytics(club, 'week')).playerCount, 0);
+});
+
+test('stored charts equal the computed ones', async () => {
+  const club = await createClub(server);
+  await insertResult(server, club, await createUsers(server, 2));
+  const computed = await getAnalytics(club, 'week');
+
+  assert.deepEqual(await getAnalytics(club, 'week'), computed);
+});
+
+test('a Finish is counted before the refresh job runs', async () => {
+  const club = await createClub(server);
+  await insertResult(server, club, await createUsers(server, 2));
+  await runDueJobs(server);
+  await insertResult(server, club, await createUsers(server, 3));
+
+  assert.equal((await getAnalytics(club, 'week')).playerCount, 5);
+});
+
+test('stored charts give way to a new week', async t => {
+  const club = await createClub(server);
+  await insertResult(server, club, await createUsers(server, 2));
+  await runDueJobs(server);
+  server.clock.advance(7 * DAY_MS);
+  t.after(() => server.clock.advance(-7 * DAY_MS));
+
+  assert.equal(
+    (await getAnalytics(club, 'week')).periods.at(-1).startDate,
+    '2030-03-04',
+  );
 });

@@ -1,63 +1,58 @@
 import type {
-  AnalyticsPeriod,
   ClubAnalytics,
   PeriodUnit,
 } from '@finalka/domain/analytics/schemas';
-import {fromClubTime} from '@finalka/domain/common/clubTime';
 import type {ServerContext} from '../context';
 import {requireRow} from '../database/rows';
+import {computeClubAnalytics, PERIOD_COUNT} from './computeClubAnalytics';
 
-const PERIOD_COUNT = 6;
+interface StoredAnalytics {
+  timeZone: string;
+  firstDay: string;
+  revision: number;
+  /** Null unless it was computed for `timeZone`, `firstDay` and the club's current results. */
+  analytics: ClubAnalytics | null;
+}
 
-/**
- * Reads only the tournaments of the charted periods, so the cost does not grow with the club's history: a player
- * is returning when their all-time count in `player_statistics` exceeds their games from that period on.
- */
+/** Returns the stored charts, or computes and stores them. */
 export async function getClubAnalytics(
   {sql, clock}: ServerContext,
   clubId: string,
   unit: PeriodUnit,
 ): Promise<ClubAnalytics> {
-  const periodLength = `1 ${unit}`;
-  const clubs = await sql<{timeZone: string; firstDay: string}[]>`
-    select time_zone, (
-        date_trunc(${unit}, ${clock.now()}::timestamptz at time zone time_zone)
-          - ${PERIOD_COUNT - 1}::integer * ${periodLength}::text::interval
-      )::date as first_day
-    from clubs join cities on cities.id = clubs.city_id
-    where clubs.id = ${clubId}`;
-  const {timeZone, firstDay} = requireRow(clubs, 'club_not_found');
-
-  const periods = await sql<(AnalyticsPeriod & {playerCount: number})[]>`
-    with periods as (
-      select (${firstDay}::date + period_index * ${periodLength}::text::interval)::date as start_date
-      from generate_series(0, ${PERIOD_COUNT - 1}::integer) as period_index
-    ), finished as (
-      select id, date_trunc(${unit}, start_at at time zone ${timeZone})::date as start_date
-      from tournaments join results on results.tournament_id = tournaments.id
-      where club_id = ${clubId} and voided_at is null
-        and start_at >= ${fromClubTime({day: firstDay, time: '00:00'}, timeZone)}
-    ), visits as (
-      select user_id, start_date,
-        count(*) filter (where state = 'checked_in') as check_in_count,
-        count(*) filter (where state = 'no_show') as no_show_count
-      from finished join registrations on registrations.tournament_id = finished.id
-      group by user_id, start_date
-    ), classified_visits as (
-      select visits.*,
-        played > sum(check_in_count) over (partition by visits.user_id order by start_date desc) as is_returning
-      from visits
-      left join player_statistics on player_statistics.user_id = visits.user_id and club_id = ${clubId}
+  const rows = await sql<StoredAnalytics[]>`
+    with club as (
+      select time_zone, (
+          date_trunc(${unit}, ${clock.now()}::timestamptz at time zone time_zone)
+            - ${`${PERIOD_COUNT - 1} ${unit}`}::text::interval
+        )::date as first_day
+      from clubs join cities on cities.id = clubs.city_id
+      where clubs.id = ${clubId}
     )
-    select periods.start_date,
-      (select count(*) from finished where finished.start_date = periods.start_date) as tournament_count,
-      coalesce(sum(check_in_count), 0) as check_in_count,
-      coalesce(sum(no_show_count), 0) as no_show_count,
-      count(*) filter (where check_in_count > 0 and not is_returning) as new_player_count,
-      count(*) filter (where check_in_count > 0 and is_returning) as returning_player_count,
-      (select count(distinct user_id) from visits where check_in_count > 0) as player_count
-    from periods left join classified_visits using (start_date)
-    group by periods.start_date
-    order by periods.start_date`;
-  return {periods, playerCount: requireRow(periods).playerCount};
+    select club.*, coalesce(revision, 0) as revision,
+      case when (stored.time_zone, stored.first_day) = (club.time_zone, club.first_day) then analytics end as analytics
+    from club left join club_analytics as stored on club_id = ${clubId} and unit = ${unit}`;
+  const {
+    timeZone,
+    firstDay,
+    revision,
+    analytics: storedAnalytics,
+  } = requireRow(rows, 'club_not_found');
+  if (storedAnalytics) {
+    return storedAnalytics;
+  }
+
+  const analytics = await computeClubAnalytics(sql, clubId, {
+    unit,
+    firstDay,
+    timeZone,
+  });
+  // If results changed during the computation, the revision differs and nothing is stored.
+  await sql`
+    insert into club_analytics as stored (club_id, unit, revision, time_zone, first_day, analytics)
+    values (${clubId}, ${unit}, ${revision}, ${timeZone}, ${firstDay}, ${JSON.stringify(analytics)}::text::jsonb)
+    on conflict (club_id, unit) do update
+    set time_zone = excluded.time_zone, first_day = excluded.first_day, analytics = excluded.analytics
+    where stored.revision = excluded.revision`;
+  return analytics;
 }

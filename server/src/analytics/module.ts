@@ -2,6 +2,7 @@ import type {analyticsRoutes} from '@finalka/domain/analytics/routes';
 import type {ServerModule} from '../serverModule';
 import {exportTournament} from './exportTournament';
 import {getClubAnalytics} from './getClubAnalytics';
+import {refreshClubAnalyticsJob} from './refreshClubAnalytics';
 
 export const analyticsModule: ServerModule<typeof analyticsRoutes> = {
   routes: {
@@ -11,4 +12,5 @@ export const analyticsModule: ServerModule<typeof analyticsRoutes> = {
     getClubAnalytics: (context, {params, query}) =>
       getClubAnalytics(context, params.id, query.unit),
   },
+  jobs: [refreshClubAnalyticsJob],
 };

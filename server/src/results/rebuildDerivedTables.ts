@@ -1,3 +1,4 @@
+import {refreshClubAnalytics} from '../analytics/refreshClubAnalytics';
 import type {Transaction} from '../database/transaction';
 import {syncCountedAchievements} from '../players/syncAchievements';
 import {syncTop100} from '../players/syncTop100';
@@ -45,4 +46,6 @@ export async function rebuildDerivedTables(
   await syncCountedAchievements(transaction, allRows);
   await syncTop100(transaction);
   await sql`update user_achievements set is_celebrated = true where not is_celebrated`;
+  const clubs = await sql<{id: string}[]>`select id from clubs`;
+  await Promise.all(clubs.map(({id}) => refreshClubAnalytics(transaction, id)));
 }
