@@ -1,5 +1,5 @@
 import {MAX_UNREAD_COUNT} from '@finalka/domain/chat/schemas';
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import {useFocusEffect} from '@react-navigation/native';
 import {focusManager, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useSyncExternalStore} from 'react';

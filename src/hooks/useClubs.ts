@@ -1,7 +1,7 @@
 import type {RouteName} from '@finalka/domain/api/routes';
 import type {ClubSummary} from '@finalka/domain/clubs/schemas';
 import {DAY_MS} from '@finalka/domain/common/duration';
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {ApiClient, RequestError} from '../services/ApiClient';
 import {useServerClient} from '../services/ServerClient';

@@ -1,4 +1,4 @@
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import type {Pass} from '@finalka/domain/registrations/pass';
 import {
   useQuery,

@@ -1,5 +1,5 @@
 import type {RouteName} from '@finalka/domain/api/routes';
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import type {StandingsPage} from '@finalka/domain/rating/schemas';
 import {
   useInfiniteQuery,

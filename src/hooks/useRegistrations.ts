@@ -1,5 +1,3 @@
-import {MINUTE_MS} from '@finalka/domain/common/duration';
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
 import {
   tournamentSummarySchema,
   type TournamentSummary,
@@ -10,7 +8,6 @@ import {useAlertPermission} from './useAlertPermission';
 import {
   useApiMutation,
   useApiPagedQuery,
-  useApiQuery,
   type ApiMutation,
   type ApiPagedQuery,
 } from './useApi';
@@ -49,32 +46,5 @@ export function useCancelRegistration(): ApiMutation<'cancelRegistration'> {
   return useApiMutation('cancelRegistration', {
     invalidates: TOURNAMENT_ROUTES,
     onSuccess: ({tournamentId}) => removePass(tournamentId),
-  });
-}
-
-export function useWaitlistedTournaments(): TournamentSummary[] {
-  // Every schedule row shares this query, and a row that mounts must not refetch it.
-  const {data} = useApiQuery(
-    'listMyWaitlists',
-    {query: {limit: MAX_PAGE_SIZE}},
-    {isPersisted: true, staleTime: MINUTE_MS},
-  );
-  return data?.items ?? [];
-}
-
-export function useIsWaitlisted(tournamentId: string): boolean {
-  return useWaitlistedTournaments().some(({id}) => id === tournamentId);
-}
-
-export function useJoinWaitlist(): ApiMutation<'joinWaitlist'> {
-  return useApiMutation('joinWaitlist', {
-    invalidates: TOURNAMENT_ROUTES,
-    onSuccess: useAlertPermission(),
-  });
-}
-
-export function useLeaveWaitlist(): ApiMutation<'leaveWaitlist'> {
-  return useApiMutation('leaveWaitlist', {
-    invalidates: ['getTournament', 'listMyWaitlists'],
   });
 }

@@ -8,9 +8,8 @@ export function loadScreen<Name extends string, Props extends object>(
   loadModule: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
   name: Name,
 ): ComponentType<Props> {
-  return loadLazily(
-    loadModule,
-    name,
+  return loadLazily<Props>(
+    async () => (await loadModule())[name],
     <View className="flex-1 items-center justify-center bg-page">
       <Spinner />
     </View>,

@@ -1,13 +1,12 @@
 import {useEffect, useState, type ComponentType, type ReactNode} from 'react';
 
 /**
- * Loads the export `name` at its first mount. A failure goes to the nearest error boundary, and the
+ * Loads a component at its first mount. A failure goes to the nearest error boundary, and the
  * next mount tries again. React.lazy would cache the failure, and Suspense keeps its fallback for
  * 300 ms even when the module loads at once, as it does on a phone.
  */
-export function loadLazily<Name extends string, Props extends object>(
-  loadModule: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
-  name: Name,
+export function loadLazily<Props extends object>(
+  loadComponent: () => Promise<ComponentType<Props>>,
   fallback: ReactNode = null,
 ): ComponentType<Props> {
   let loadedComponent: ComponentType<Props> | undefined;
@@ -18,9 +17,9 @@ export function loadLazily<Name extends string, Props extends object>(
 
     useEffect(() => {
       if (!Component) {
-        loadModule().then(module => {
-          loadedComponent = module[name];
-          setComponent(() => loadedComponent);
+        loadComponent().then(component => {
+          loadedComponent = component;
+          setComponent(() => component);
         }, setLoadError);
       }
     }, [Component]);

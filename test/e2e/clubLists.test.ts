@@ -1,4 +1,4 @@
-import {DEFAULT_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {DEFAULT_PAGE_SIZE} from '@finalka/domain/common/limits';
 import {
   CITY_IDS,
   createClub,

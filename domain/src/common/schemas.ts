@@ -1,8 +1,5 @@
 import * as z from 'zod';
-
-export const MAX_PAGE_SIZE = 100;
-export const DEFAULT_PAGE_SIZE = 30;
-export const MAX_SEARCH_LENGTH = 100;
+import {DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_SEARCH_LENGTH} from './limits';
 
 // With the u flag, the surrogate range matches only unpaired surrogates.
 const FORBIDDEN_CHARACTERS =

@@ -1,9 +1,6 @@
 import {ApiError} from '@finalka/domain/api/errors';
-import {
-  DEFAULT_PAGE_SIZE,
-  MAX_PAGE_SIZE,
-  type Page,
-} from '@finalka/domain/common/schemas';
+import {DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
+import type {Page} from '@finalka/domain/common/schemas';
 import type * as z from 'zod';
 import type {Queryable, SqlFragment} from './connect';
 

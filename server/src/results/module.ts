@@ -1,4 +1,4 @@
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/schemas';
+import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import type {resultRoutes} from '@finalka/domain/results/routes';
 import {runTransaction} from '../database/transaction';
 import type {ServerModule} from '../serverModule';

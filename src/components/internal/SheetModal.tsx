@@ -12,11 +12,12 @@ import {
 // Keeps the sheet, gesture and animation libraries out of the browser's first download.
 // The cast restores the type parameter that `loadLazily` drops.
 const SheetPanel = loadLazily(
-  () =>
-    import(
-      /* webpackChunkName: "sheet", webpackPrefetch: true */ './SheetPanel'
-    ),
-  'SheetPanel',
+  async () =>
+    (
+      await import(
+        /* webpackChunkName: "sheet", webpackPrefetch: true */ './SheetPanel'
+      )
+    ).SheetPanel,
 ) as SheetPanelComponent;
 
 const useClosingSheetCount = create<number>(() => 0);

@@ -1,13 +1,11 @@
-import type {Achievement} from '@finalka/domain/players/schemas';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {useAchievements, useRecordUpdates} from '../../hooks/usePlayers';
 import {loadLazily} from '../../utils/loadLazily';
 
-const CelebrationQueue = loadLazily<
-  'CelebrationQueue',
-  {achievements: Achievement[]}
->(() => import('./CelebrationQueue'), 'CelebrationQueue');
+const CelebrationQueue = loadLazily(
+  async () => (await import('./CelebrationQueue')).CelebrationQueue,
+);
 
 export function AchievementCelebration(): ReactElement | null {
   const {data, isFetchedAfterMount, isSuccess} = useAchievements();

@@ -1,4 +1,4 @@
-import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/limits';
 import type {City} from '@finalka/domain/system/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';

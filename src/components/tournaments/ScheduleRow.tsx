@@ -1,5 +1,5 @@
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {SectionHeader} from '../SectionHeader';
 import {TournamentCard, type TournamentCardProps} from './TournamentCard';
 import {formatStartDay, getStartDay} from './tournamentText';
@@ -9,7 +9,7 @@ interface ScheduleRowProps extends TournamentCardProps {
 }
 
 /** A tournament's card, under a heading when it is the first of its day. */
-export function ScheduleRow({
+export const ScheduleRow = memo(function ScheduleRow({
   previous,
   ...card
 }: ScheduleRowProps): ReactElement {
@@ -27,4 +27,4 @@ export function ScheduleRow({
       <TournamentCard {...card} />
     </>
   );
-}
+});

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePass} from '../../hooks/usePasses';
-import {useIsWaitlisted} from '../../hooks/useRegistrations';
+import {useIsWaitlisted} from '../../hooks/useWaitlists';
 import {formatClubTime, formatZoneIfDifferent} from '../../utils/format';
 import {joinDetails} from '../../utils/joinDetails';
 import {Card} from '../Card';

@@ -7,10 +7,7 @@ export function createLazyComponent<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
   reportFailure: (props: Props) => void,
 ): ComponentType<Props> {
-  const Component = loadLazily<'default', Props>(
-    async () => ({default: await loadComponent()}),
-    'default',
-  );
+  const Component = loadLazily(loadComponent);
 
   return function LazyComponent(props: Props): ReactElement {
     return (

@@ -1,5 +1,5 @@
 import {CLUB_STATUSES} from '@finalka/domain/clubs/schemas';
-import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/limits';
 import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/limits';
 import type {ModeratedUser} from '@finalka/domain/moderation/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
 import {useState, type ReactElement} from 'react';

@@ -1,5 +1,5 @@
+import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/limits';
 import type {Person} from '@finalka/domain/common/person';
-import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/schemas';
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
 import {useMemo, useState, type ReactElement} from 'react';

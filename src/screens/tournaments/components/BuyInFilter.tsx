@@ -1,6 +1,5 @@
 import {createErrorMap} from '@finalka/domain/api/validation';
 import {buyInSchema} from '@finalka/domain/tournaments/schemas';
-import type {TFunction} from 'i18next';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,10 +8,10 @@ import {Chip} from '../../../components/Chip';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import type {BuyInRange} from '../../../store/scheduleFilterStore';
-import {formatInteger, formatRoubles} from '../../../utils/format';
 import {getLanguage} from '../../../utils/i18n';
 import {parseInteger} from '../../../utils/parseNumber';
 import {FilterButtons} from './FilterButtons';
+import {formatBuyInMaximum} from './formatBuyInRange';
 
 const PRESET_MAXIMUMS = [0, 1000, 2000];
 const FIELD_NAMES = ['buyInMin', 'buyInMax'] as const;
@@ -27,24 +26,6 @@ const rangeSchema = z
     path: ['buyInMax'],
     params: {errorCode: 'buy_in_range_reversed'},
   });
-
-function formatMaximum(t: TFunction, buyInMax: number): string {
-  return buyInMax === 0
-    ? t('tournaments.noBuyIn')
-    : t('tournaments.filters.upToAmount', {amount: formatRoubles(buyInMax)});
-}
-
-export function formatBuyInRange(
-  t: TFunction,
-  {buyInMin, buyInMax}: BuyInRange,
-): string | null {
-  if (buyInMin === undefined) {
-    return buyInMax === undefined ? null : formatMaximum(t, buyInMax);
-  }
-  return buyInMax === undefined
-    ? t('tournaments.filters.fromAmount', {amount: formatRoubles(buyInMin)})
-    : `${formatInteger(buyInMin)}–${formatRoubles(buyInMax)}`;
-}
 
 interface BuyInFilterProps {
   initialRange: BuyInRange;
@@ -83,7 +64,7 @@ export function BuyInFilter({
         {PRESET_MAXIMUMS.map(buyInMax => (
           <Chip
             key={buyInMax}
-            label={formatMaximum(t, buyInMax)}
+            label={formatBuyInMaximum(t, buyInMax)}
             isSelected={
               texts.buyInMin === '' && texts.buyInMax === String(buyInMax)
             }

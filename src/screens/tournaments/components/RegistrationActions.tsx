@@ -7,7 +7,8 @@ import {isFull} from '@finalka/domain/tournaments/status';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {useJoinWaitlist, useRegister} from '../../../hooks/useRegistrations';
+import {useRegister} from '../../../hooks/useRegistrations';
+import {useJoinWaitlist} from '../../../hooks/useWaitlists';
 import {RegisteredActions} from './RegisteredActions';
 import {WaitlistActions} from './WaitlistActions';
 

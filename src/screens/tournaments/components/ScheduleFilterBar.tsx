@@ -13,8 +13,15 @@ import {
   type ScheduleFilters,
 } from '../../../store/scheduleFilterStore';
 import {formatDay} from '../../../utils/format';
-import {BuyInFilter, formatBuyInRange} from './BuyInFilter';
+import {loadLazily} from '../../../utils/loadLazily';
 import {DayFilter} from './DayFilter';
+import {formatBuyInRange} from './formatBuyInRange';
+
+// Its validation needs zod, which the first screen does not load.
+const BuyInFilter = loadLazily(
+  async () =>
+    (await import(/* webpackChunkName: "sheet" */ './BuyInFilter')).BuyInFilter,
+);
 
 function formatDayRange(t: TFunction, {from, to}: DayRange): string | null {
   const first = from && formatDay(from, 'short');

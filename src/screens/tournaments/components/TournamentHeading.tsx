@@ -7,7 +7,7 @@ import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {TournamentTags} from '../../../components/tournaments/TournamentTags';
 import {formatStartDay} from '../../../components/tournaments/tournamentText';
-import {useIsWaitlisted} from '../../../hooks/useRegistrations';
+import {useIsWaitlisted} from '../../../hooks/useWaitlists';
 import {formatZoneIfDifferent} from '../../../utils/format';
 import {joinDetails} from '../../../utils/joinDetails';
 

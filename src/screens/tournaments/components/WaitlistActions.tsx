@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Notice} from '../../../components/Notice';
-import {useLeaveWaitlist} from '../../../hooks/useRegistrations';
+import {useLeaveWaitlist} from '../../../hooks/useWaitlists';
 
 interface WaitlistActionsProps {
   tournamentId: string;
