@@ -33,13 +33,13 @@ async function deleteUnusedReleases(event) {
   }
 }
 
-async function openTournament(tournamentId) {
+async function openScreen(path) {
   const [client] = await self.clients.matchAll({type: 'window'});
   if (client) {
-    client.postMessage({type: 'notification-press', tournamentId});
+    client.postMessage({type: 'notification-press', path});
     await client.focus();
   } else {
-    await self.clients.openWindow(`/tournaments/${tournamentId}`);
+    await self.clients.openWindow(path);
   }
 }
 
@@ -70,5 +70,5 @@ registerRoute(
 
 self.addEventListener('notificationclick', event => {
   event.notification.close();
-  event.waitUntil(openTournament(event.notification.data.tournamentId));
+  event.waitUntil(openScreen(event.notification.data.path));
 });

@@ -39,6 +39,7 @@ export const RESPONSES = {
     kind: 'time_change',
     tournamentId: TOURNAMENT.id,
     startAt: TOURNAMENT.startAt,
+    path: `/tournaments/${TOURNAMENT.id}`,
     title: 'New start time',
     body: 'Now at 19:30',
     createdAt: NOW,

@@ -51,7 +51,7 @@ test('a notification that cold-starts the app opens its tournament', async () =>
   const notifications = {
     ...createFakeNotifications(),
     onPress(listener) {
-      listener(TOURNAMENT.id);
+      listener(`/tournaments/${TOURNAMENT.id}`);
       return () => undefined;
     },
   };

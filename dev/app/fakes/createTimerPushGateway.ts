@@ -1,5 +1,6 @@
 import type {Alert, AlertKind} from '@finalka/domain/alerts/schemas';
 import {formatAlert} from '@finalka/domain/alerts/text';
+import {buildTournamentPath} from '@finalka/domain/tournaments/links';
 import type {ApiClient} from '../../../src/services/ApiClient';
 import type {PushGateway} from '../../../src/services/PushGateway';
 import {getLanguage} from '../../../src/utils/i18n';
@@ -22,6 +23,7 @@ async function createTestAlert(
     kind,
     tournamentId: tournament.id,
     startAt: tournament.startAt,
+    path: buildTournamentPath(tournament.id),
     createdAt: new Date().toISOString(),
     isRead: false,
     ...formatAlert(

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS, HOUR_MS} from '../common/duration';
 import {selectDeliverableAlerts} from './rules';
-import {alertKindSchema} from './schemas';
+import {TOURNAMENT_ALERT_KINDS} from './schemas';
 
 const OPTIONS = {seed: 1, numRuns: 300};
 const NOW = new Date('2030-03-01T12:00:00Z');
@@ -12,7 +12,7 @@ const toInstant = offsetMs => new Date(NOW.getTime() + offsetMs).toISOString();
 function createAlertLists(tournamentStatus) {
   return fc.array(
     fc.record({
-      kind: fc.constantFrom(...alertKindSchema.options),
+      kind: fc.constantFrom(...TOURNAMENT_ALERT_KINDS),
       tournamentId: fc.constantFrom('first', 'second'),
       startAt: fc.constantFrom(HOUR_MS, 2 * HOUR_MS).map(toInstant),
       createdAt: fc.integer({min: -HOUR_MS, max: 0}).map(toInstant),

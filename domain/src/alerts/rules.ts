@@ -1,13 +1,14 @@
 import type {User} from '../account/schemas';
+import type {ClubStatus} from '../clubs/schemas';
 import {DAY_MS, MINUTE_MS} from '../common/duration';
 import type {RegistrationState} from '../registrations/schemas';
 import type {TournamentStatus} from '../tournaments/schemas';
 import {isTerminalStatus} from '../tournaments/status';
-import type {AlertKind} from './schemas';
+import type {AlertKind, ClubAlertKind, TournamentAlertKind} from './schemas';
 
 export const START_ALERT_LEAD_MS = 30 * MINUTE_MS;
 const IN_PLAY_ALERT_LIFETIME_MS = 30 * MINUTE_MS;
-const CORRECTION_ALERT_LIFETIME_MS = 7 * DAY_MS;
+const DECISION_ALERT_LIFETIME_MS = 7 * DAY_MS;
 
 /** A kind that is absent here is always sent. */
 export const TOGGLE_BY_KIND: Partial<
@@ -19,8 +20,8 @@ export const TOGGLE_BY_KIND: Partial<
 };
 
 /** An alert with the present state of its tournament and of its player's registration. */
-export interface AlertState {
-  kind: AlertKind;
+interface TournamentAlertState {
+  kind: TournamentAlertKind;
   tournamentId: string;
   startAt: string;
   createdAt: string;
@@ -32,13 +33,47 @@ export interface AlertState {
   isAtFinalTable: boolean;
 }
 
+/** An alert with the present status of its club and the present rights of its recipient. */
+interface ClubAlertState {
+  kind: ClubAlertKind;
+  tournamentId: null;
+  startAt: null;
+  createdAt: string;
+  clubId: string;
+  clubStatus: ClubStatus;
+  isClubAdmin: boolean;
+}
+
+export type AlertState = TournamentAlertState | ClubAlertState;
+
 export function getStartAlertTime(startAt: Date | string): Date {
   return new Date(new Date(startAt).getTime() - START_ALERT_LEAD_MS);
+}
+
+function isDecisionInEffect({
+  kind,
+  clubStatus,
+  isClubAdmin,
+}: ClubAlertState): boolean {
+  switch (kind) {
+    case 'club_approved':
+    case 'club_restored':
+      return clubStatus === 'verified';
+    case 'club_rejected':
+      return clubStatus === 'rejected';
+    case 'club_suspended':
+      return clubStatus === 'suspended';
+    case 'admin_assigned':
+      return clubStatus === 'verified' && isClubAdmin;
+  }
 }
 
 /** False once the alert is outdated, or too late to act on. */
 function isAlertCurrent(alert: AlertState, now: Date): boolean {
   const ageMs = now.getTime() - Date.parse(alert.createdAt);
+  if (alert.tournamentId === null) {
+    return ageMs < DECISION_ALERT_LIFETIME_MS && isDecisionInEffect(alert);
+  }
   const isRecent = ageMs < IN_PLAY_ALERT_LIFETIME_MS;
   const canStillArrive = isRecent || now < new Date(alert.lateRegEndAt);
   const hasCurrentStart = alert.startAt === alert.currentStartAt;
@@ -71,25 +106,29 @@ function isAlertCurrent(alert: AlertState, now: Date): boolean {
     case 'seat_change':
       return isParticipating && isRecent;
     case 'result_corrected':
-      return ageMs < CORRECTION_ALERT_LIFETIME_MS;
+      return ageMs < DECISION_ALERT_LIFETIME_MS;
   }
 }
 
 /**
  * Selects the deliverable alerts from one player's `alerts`, which are oldest first:
- * the newest current alert of each kind per tournament, with the tournament's present start.
+ * the newest current alert of each kind per tournament or club, with the tournament's present start.
  */
 export function selectDeliverableAlerts<State extends AlertState>(
   alerts: readonly State[],
   now: Date,
 ): State[] {
-  const getKey = ({tournamentId, kind}: State): string =>
-    `${tournamentId}:${kind}`;
+  const getKey = (alert: AlertState): string =>
+    `${alert.tournamentId === null ? alert.clubId : alert.tournamentId}:${alert.kind}`;
   const newestByKey = new Map(alerts.map(alert => [getKey(alert), alert]));
   return alerts
     .filter(
       alert =>
         newestByKey.get(getKey(alert)) === alert && isAlertCurrent(alert, now),
     )
-    .map(alert => ({...alert, startAt: alert.currentStartAt}));
+    .map(alert =>
+      alert.tournamentId === null
+        ? alert
+        : {...alert, startAt: alert.currentStartAt},
+    );
 }

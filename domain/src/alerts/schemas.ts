@@ -4,7 +4,7 @@ import {idSchema, instantSchema} from '../common/schemas';
 /** Below Android's limit of 50 pending notifications. */
 export const MAX_DEVICE_REMINDER_COUNT = 40;
 
-export const alertKindSchema = z.enum([
+export const TOURNAMENT_ALERT_KINDS = [
   'start',
   'time_change',
   'cancelled',
@@ -15,15 +15,33 @@ export const alertKindSchema = z.enum([
   'released',
   'seat_change',
   'result_corrected',
+] as const;
+export type TournamentAlertKind = (typeof TOURNAMENT_ALERT_KINDS)[number];
+
+const CLUB_ALERT_KINDS = [
+  'club_approved',
+  'club_rejected',
+  'club_suspended',
+  'club_restored',
+  'admin_assigned',
+] as const;
+export type ClubAlertKind = (typeof CLUB_ALERT_KINDS)[number];
+
+const alertKindSchema = z.enum([
+  ...TOURNAMENT_ALERT_KINDS,
+  ...CLUB_ALERT_KINDS,
 ]);
 export type AlertKind = z.infer<typeof alertKindSchema>;
 
 export const alertSchema = z.object({
   id: idSchema,
   kind: alertKindSchema,
-  tournamentId: idSchema,
+  /** Null in an alert about a club. */
+  tournamentId: idSchema.nullable(),
   /** The tournament's start when the alert was created. */
-  startAt: instantSchema,
+  startAt: instantSchema.nullable(),
+  /** The link of the screen that a press opens. */
+  path: z.string(),
   title: z.string(),
   body: z.string(),
   createdAt: instantSchema,

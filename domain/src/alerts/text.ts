@@ -9,10 +9,11 @@ export interface AlertText {
 
 export interface AlertFacts {
   kind: AlertKind;
-  tournamentTitle: string;
   clubName: string;
-  startAt: string;
   timeZone: string;
+  /** Null, like `startAt`, in an alert about a club. */
+  tournamentTitle: string | null;
+  startAt: string | null;
   tableNumber?: number | null;
   seatNumber?: number | null;
 }
@@ -119,6 +120,56 @@ const TEMPLATES: Record<AlertKind, Record<Language, AlertText>> = {
       body: 'Результаты турнира {tournament} за {day} изменились. Проверьте своё место и очки.',
     },
   },
+  club_approved: {
+    en: {
+      title: 'Club request approved',
+      body: '{club} is verified and listed in the catalogue.',
+    },
+    ru: {
+      title: 'Заявка одобрена',
+      body: 'Клуб {club} прошёл проверку и появился в каталоге.',
+    },
+  },
+  club_rejected: {
+    en: {
+      title: 'Club request rejected',
+      body: '{club} was not approved. Read the reason, correct the request and send it again.',
+    },
+    ru: {
+      title: 'Заявка отклонена',
+      body: 'Клуб {club} не прошёл проверку. Посмотрите причину, исправьте заявку и отправьте её снова.',
+    },
+  },
+  club_suspended: {
+    en: {
+      title: 'Club suspended',
+      body: 'A moderator suspended {club}. The reason is on the club’s page.',
+    },
+    ru: {
+      title: 'Клуб приостановлен',
+      body: 'Работа клуба {club} приостановлена модератором. Причина указана на странице клуба.',
+    },
+  },
+  club_restored: {
+    en: {
+      title: 'Club restored',
+      body: '{club} is listed again and can publish tournaments.',
+    },
+    ru: {
+      title: 'Клуб восстановлен',
+      body: 'Клуб {club} вернулся в каталог и снова может публиковать турниры.',
+    },
+  },
+  admin_assigned: {
+    en: {
+      title: 'You are a club admin',
+      body: 'You can now publish and run the tournaments of {club}.',
+    },
+    ru: {
+      title: 'Вы администратор клуба',
+      body: 'Теперь вы можете публиковать и вести турниры клуба {club}.',
+    },
+  },
 };
 
 const DAY_OPTIONS = {day: 'numeric', month: 'long', timeZone: 'UTC'} as const;
@@ -135,16 +186,27 @@ function quoteName(name: string, language: Language): string {
 }
 
 /** The zone is always named, because the text is written without knowing the reader's. */
+function formatStart(
+  startAt: string,
+  timeZone: string,
+  language: Language,
+): {day: string; time: string} {
+  const {day, time} = toClubTime(startAt, timeZone);
+  return {
+    day: DAY_FORMATS[language].format(new Date(day)),
+    time: `${time} ${formatZoneName(startAt, timeZone, language)}`,
+  };
+}
+
 export function formatAlert(facts: AlertFacts, language: Language): AlertText {
   const {title, body} = TEMPLATES[facts.kind][language];
-  const {day, time} = toClubTime(facts.startAt, facts.timeZone);
+  const {tournamentTitle, startAt, timeZone} = facts;
   return {
     title,
     body: fillTemplate(body, {
-      tournament: quoteName(facts.tournamentTitle, language),
+      ...(startAt && formatStart(startAt, timeZone, language)),
+      tournament: tournamentTitle && quoteName(tournamentTitle, language),
       club: quoteName(facts.clubName, language),
-      day: DAY_FORMATS[language].format(new Date(day)),
-      time: `${time} ${formatZoneName(facts.startAt, facts.timeZone, language)}`,
       table: facts.tableNumber,
       seat: facts.seatNumber,
     }),

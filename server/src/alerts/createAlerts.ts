@@ -1,6 +1,9 @@
 import type {AlertServerFrame} from '@finalka/domain/alerts/frames';
 import {TOGGLE_BY_KIND} from '@finalka/domain/alerts/rules';
-import type {AlertKind} from '@finalka/domain/alerts/schemas';
+import type {
+  ClubAlertKind,
+  TournamentAlertKind,
+} from '@finalka/domain/alerts/schemas';
 import {MINUTE_MS} from '@finalka/domain/common/duration';
 import type {Queryable, SqlFragment} from '../database/connect';
 import type {Transaction} from '../database/transaction';
@@ -10,7 +13,7 @@ import {sendCopiesJob} from './copies/sendCopiesJob';
 import {selectAlerts, toAlert, type AlertRow} from './queries';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = MINUTE_MS;
-const ALWAYS_COPIED_KINDS: AlertKind[] = [
+const ALWAYS_COPIED_KINDS: TournamentAlertKind[] = [
   'time_change',
   'cancelled',
   'final_table',
@@ -19,15 +22,24 @@ const ALWAYS_COPIED_KINDS: AlertKind[] = [
 ];
 
 interface NewAlerts {
-  kind: AlertKind;
+  kind: TournamentAlertKind;
   tournamentId: string;
   userIds: string[];
   /** Required for `seat_change`. */
   details?: {table: number; seat: number};
 }
 
+interface NewClubAlerts {
+  kind: ClubAlertKind;
+  clubId: string;
+  userIds: string[];
+}
+
 /** True when the joined `users` row is to get an e-mail or SMS copy unless a device acknowledges. */
-function selectNeedsCopy(sql: Queryable, kind: AlertKind): SqlFragment {
+function selectNeedsCopy(
+  sql: Queryable,
+  kind: TournamentAlertKind,
+): SqlFragment {
   if (kind !== 'start') {
     return sql`${ALWAYS_COPIED_KINDS.includes(kind)}::boolean`;
   }
@@ -90,4 +102,32 @@ export async function createAlerts(
   if (rows.some(row => row.copyDueAt !== null)) {
     await enqueueJob(transaction, sendCopiesJob, {}, {runAt: copyDueAt});
   }
+}
+
+/** Stores an alert about a moderator's decision for each of `userIds`, and pushes it on commit. */
+export async function createClubAlerts(
+  transaction: Transaction,
+  {kind, clubId, userIds}: NewClubAlerts,
+): Promise<void> {
+  if (userIds.length === 0) {
+    return;
+  }
+  const {sql, now} = transaction;
+  const copyDueAt = new Date(now.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
+  const rows = await sql<AlertRow[]>`
+    with alerts as (
+      insert into alerts (user_id, club_id, kind, created_at, copy_due_at)
+      select id, ${clubId}, ${kind}, ${now}, ${copyDueAt}
+      from users where id = any(${userIds}) and deleted_at is null
+      returning *
+    )
+    ${selectAlerts(sql)}`;
+  await publishMessages(
+    sql,
+    rows.map(row => ({
+      topic: `user:${row.userId}`,
+      frame: {type: 'alert', alert: toAlert(row, row.language)},
+    })),
+  );
+  await enqueueJob(transaction, sendCopiesJob, {}, {runAt: copyDueAt});
 }

@@ -1,4 +1,5 @@
 import {ApiError} from '@finalka/domain/api/errors';
+import {createClubAlerts} from '../alerts/createAlerts';
 import {publishChatAccess} from '../chat/publishChatAccess';
 import {requireRow} from '../database/rows';
 import type {Transaction} from '../database/transaction';
@@ -57,6 +58,11 @@ export async function assignClubAdmin(
   await sql`update users set club_id = ${clubId} where id = ${userId}`;
   await hideAdminReview(transaction, {moderatorId, clubId, userId});
   await publishChatAccess(transaction, userId, clubId);
+  await createClubAlerts(transaction, {
+    kind: 'admin_assigned',
+    clubId,
+    userIds: [userId],
+  });
   await logModeratorAction(transaction, {
     moderatorId,
     action: 'assign_admin',

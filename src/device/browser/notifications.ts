@@ -3,7 +3,7 @@ import {isAnyTabVisible} from './tabVisibility';
 
 const ICON_URL = '/icons/icon-192.png';
 
-const pressListeners = new Set<(tournamentId: string) => void>();
+const pressListeners = new Set<(path: string) => void>();
 /** Notifications shown without a service worker, by id; the browser cannot list them. */
 const pageNotifications = new Map<string, Notification>();
 
@@ -34,7 +34,7 @@ function showPageNotification({
   id,
   title,
   body,
-  tournamentId,
+  path,
 }: LocalNotification): boolean {
   try {
     const notification = new Notification(title, {
@@ -45,7 +45,7 @@ function showPageNotification({
     notification.addEventListener('click', () => {
       window.focus();
       notification.close();
-      pressListeners.forEach(listener => listener(tournamentId));
+      pressListeners.forEach(listener => listener(path));
     });
     pageNotifications.set(id, notification);
     return true;
@@ -73,12 +73,12 @@ export const notifications: Notifications = {
     if (!registration) {
       return showPageNotification(notification);
     }
-    const {id, title, body, tournamentId} = notification;
+    const {id, title, body, path} = notification;
     await registration.showNotification(title, {
       body,
       icon: ICON_URL,
       tag: id,
-      data: {tournamentId},
+      data: {path},
     });
     return true;
   },
@@ -105,9 +105,9 @@ export const notifications: Notifications = {
     function handleWorkerMessage({data}: MessageEvent): void {
       if (
         data?.type === 'notification-press' &&
-        typeof data.tournamentId === 'string'
+        typeof data.path === 'string'
       ) {
-        listener(data.tournamentId);
+        listener(data.path);
       }
     }
     pressListeners.add(listener);

@@ -8,7 +8,8 @@ export interface LocalNotification {
   channel: {id: NotificationChannelId; name: string};
   title: string;
   body: string;
-  tournamentId: string;
+  /** The link of the screen that a press opens. */
+  path: string;
 }
 
 export interface Notifications {
@@ -23,7 +24,7 @@ export interface Notifications {
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;
   /** Also reports the press that cold-started the app. Returns the unsubscribe function. */
-  onPress(listener: (tournamentId: string) => void): () => void;
+  onPress(listener: (path: string) => void): () => void;
   /** Android only: without this permission a scheduled notification can be an hour late. */
   exactAlarms?: {
     hasPermission(): Promise<boolean>;

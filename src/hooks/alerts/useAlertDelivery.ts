@@ -1,6 +1,6 @@
 import type {Alert} from '@finalka/domain/alerts/schemas';
 import type {RouteName} from '@finalka/domain/api/routes';
-import {useNavigation} from '@react-navigation/native';
+import {useLinkTo, useNavigation} from '@react-navigation/native';
 import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -27,8 +27,8 @@ function refreshQueries(
   queryClient: QueryClient,
   {kind, tournamentId}: Alert,
 ): Promise<void> {
-  // A correction reaches results, standings, statistics and badges alike.
-  if (kind === 'result_corrected') {
+  // A correction reaches results, standings, statistics and badges alike, and a club decision changes rights.
+  if (kind === 'result_corrected' || tournamentId === null) {
     return queryClient.invalidateQueries();
   }
   return queryClient.invalidateQueries({
@@ -38,20 +38,17 @@ function refreshQueries(
   });
 }
 
-/** Shows incoming alerts, refreshes what they concern, and opens the tournament on a press. */
+/** Shows incoming alerts, refreshes what they concern, and opens an alert's screen on a press. */
 export function useAlertDelivery(): void {
   const {t} = useTranslation();
   const {push} = useServerClient();
   const {notifications} = useDevice();
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const queryClient = useQueryClient();
   const burst = useRef({count: 0, endsAtMs: 0});
 
-  function openTournament(tournamentId: string): void {
-    navigation.navigate('TournamentDetail', {tournamentId});
-  }
-
-  function showAlertToast({title, body, tournamentId}: Alert): void {
+  function showAlertToast({title, body, path}: Alert): void {
     const count =
       Date.now() < burst.current.endsAtMs ? burst.current.count + 1 : 1;
     burst.current = {count, endsAtMs: Date.now() + BURST_INTERVAL_MS};
@@ -63,13 +60,11 @@ export function useAlertDelivery(): void {
           : t('alerts.titleWithMore', {title, count: count - 1}),
       message: body,
       onPress: () =>
-        count === 1
-          ? openTournament(tournamentId)
-          : navigation.navigate('Inbox'),
+        count === 1 ? linkTo(path) : navigation.navigate('Inbox'),
     });
   }
 
-  const handlePress = useEffectEvent(openTournament);
+  const handlePress = useEffectEvent(linkTo);
   const handleAlert = useEffectEvent((alert: Alert) => {
     refreshQueries(queryClient, alert);
     return presentAlert(alert, {
@@ -84,7 +79,7 @@ export function useAlertDelivery(): void {
   );
   useEffect(() => push.onMessage(alert => handleAlert(alert)), [push]);
   useEffect(
-    () => notifications.onPress(tournamentId => handlePress(tournamentId)),
+    () => notifications.onPress(path => handlePress(path)),
     [notifications],
   );
 }

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@finalka/domain/common/duration';
 import type {Pass} from '@finalka/domain/registrations/pass';
 import {isTerminalStatus} from '@finalka/domain/tournaments/status';
+import {buildTournamentPath} from '@finalka/domain/tournaments/links';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -34,7 +35,7 @@ export function useForegroundService(): void {
           channel: getChannel('connection'),
           title,
           body: t('alerts.connection.body'),
-          tournamentId,
+          path: buildTournamentPath(tournamentId),
         })
         .catch(console.warn);
     }

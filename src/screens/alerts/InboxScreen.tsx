@@ -1,3 +1,4 @@
+import {useLinkTo} from '@react-navigation/native';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,7 @@ import {useNewAlertIds} from './hooks/useNewAlertIds';
 
 export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   const {t} = useTranslation();
+  const linkTo = useLinkTo();
   const query = useAlerts();
   const newAlertIds = useNewAlertIds(query);
   const today = toDeviceTime(useServerNow()).day;
@@ -42,11 +44,7 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
               <AlertCard
                 alert={alert}
                 isNew={newAlertIds.has(alert.id)}
-                onPress={() =>
-                  navigation.navigate('TournamentDetail', {
-                    tournamentId: alert.tournamentId,
-                  })
-                }
+                onPress={() => linkTo(alert.path)}
               />
             </>
           );

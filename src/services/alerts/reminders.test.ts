@@ -16,6 +16,7 @@ const START_ALERT = {
   id: 'alert',
   kind: 'start',
   tournamentId: 'evening',
+  path: '/tournaments/evening',
   startAt: TOURNAMENT.startAt,
   title: 'Title',
   body: 'Body',
@@ -120,7 +121,7 @@ describe('presentAlert', () => {
     const outputs = createOutputs(false);
     await presentAlert({...START_ALERT, kind: 'final_table'}, outputs);
     expect(outputs.notifications.shown).toMatchObject([
-      {channel: {id: 'final_table'}, tournamentId: 'evening'},
+      {channel: {id: 'final_table'}, path: START_ALERT.path},
     ]);
   });
 

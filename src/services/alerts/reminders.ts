@@ -4,6 +4,7 @@ import {
   type DeviceReminder,
 } from '@finalka/domain/alerts/schemas';
 import {formatAlert} from '@finalka/domain/alerts/text';
+import {buildTournamentPath} from '@finalka/domain/tournaments/links';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
 import type {Notifications} from '../../device/types/notifications';
 import {useAlertStore} from '../../store/alertStore';
@@ -30,7 +31,12 @@ function scheduleReminder(
     getStartAlertTime(tournament.startAt).getTime() -
     useServerClockStore.getState().offsetMs;
   return notifications.schedule(
-    toNotification({...text, kind: 'start', tournamentId: tournament.id}),
+    toNotification({
+      ...text,
+      kind: 'start',
+      tournamentId: tournament.id,
+      path: buildTournamentPath(tournament.id),
+    }),
     new Date(fireAtMs),
   );
 }

@@ -12,11 +12,8 @@ const CHANNEL_BY_KIND: Partial<Record<AlertKind, NotificationChannelId>> = {
 };
 
 /** A newer notification replaces the older one of its kind, and a start alert replaces its reminder. */
-export function getNotificationId(
-  kind: AlertKind,
-  tournamentId: string,
-): string {
-  return `${kind}:${tournamentId}`;
+export function getNotificationId(kind: AlertKind, subjectId: string): string {
+  return `${kind}:${subjectId}`;
 }
 
 export function getChannel(
@@ -28,14 +25,18 @@ export function getChannel(
 export function toNotification({
   kind,
   tournamentId,
+  path,
   title,
   body,
-}: Pick<Alert, 'kind' | 'tournamentId' | 'title' | 'body'>): LocalNotification {
+}: Pick<
+  Alert,
+  'kind' | 'tournamentId' | 'path' | 'title' | 'body'
+>): LocalNotification {
   return {
-    id: getNotificationId(kind, tournamentId),
+    id: getNotificationId(kind, tournamentId ?? path),
     channel: getChannel(CHANNEL_BY_KIND[kind] ?? 'general'),
     title,
     body,
-    tournamentId,
+    path,
   };
 }

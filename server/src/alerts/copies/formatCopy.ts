@@ -1,8 +1,7 @@
 import {formatAlert} from '@finalka/domain/alerts/text';
 import {fillTemplate, type Language} from '@finalka/domain/common/language';
 import {truncateText} from '@finalka/domain/common/truncateText';
-import {buildTournamentUrl} from '@finalka/domain/tournaments/links';
-import type {AlertRow} from '../queries';
+import {toAlert, type AlertRow} from '../queries';
 
 // An SMS is billed per 67 Cyrillic characters.
 const MAX_SMS_ALERT_COUNT = 2;
@@ -11,14 +10,14 @@ const MAX_SMS_NAME_LENGTH = 30;
 const TEXTS = {
   en: {
     appName: 'Finalka',
-    mergedSubject: 'News about your tournaments',
+    mergedSubject: 'New alerts',
     remainder: '{count} more in the app.',
     footer:
       'You got this e-mail because the app was closed. Choose your alerts in Profile.',
   },
   ru: {
     appName: 'Финалка',
-    mergedSubject: 'Новости ваших турниров',
+    mergedSubject: 'Новые уведомления',
     remainder: 'Ещё {count} — в приложении.',
     footer:
       'Это письмо пришло, потому что приложение было закрыто. Уведомления можно настроить в профиле.',
@@ -32,26 +31,23 @@ export function formatMailCopy(
   publicUrl: string,
 ): {subject: string; text: string} {
   const {appName, mergedSubject, footer} = TEXTS[language];
-  const entries = alerts.map(alert => ({
-    ...formatAlert(alert, language),
-    url: buildTournamentUrl(publicUrl, alert.tournamentId),
-  }));
+  const entries = alerts.map(alert => toAlert(alert, language));
   const titles = [...new Set(entries.map(({title}) => title))];
   return {
     subject: `${appName}: ${titles.length === 1 ? titles[0] : mergedSubject}`,
-    text: [...entries.map(({body, url}) => `${body}\n${url}`), footer].join(
-      '\n\n',
-    ),
+    text: [
+      ...entries.map(({body, path}) => `${body}\n${publicUrl}${path}`),
+      footer,
+    ].join('\n\n'),
   };
 }
 
 export function formatSmsCopy(alerts: AlertRow[], language: Language): string {
   const {appName, remainder} = TEXTS[language];
   const lines = alerts.slice(0, MAX_SMS_ALERT_COUNT).map(alert => {
-    const tournamentTitle = truncateText(
-      alert.tournamentTitle,
-      MAX_SMS_NAME_LENGTH,
-    );
+    const tournamentTitle =
+      alert.tournamentTitle &&
+      truncateText(alert.tournamentTitle, MAX_SMS_NAME_LENGTH);
     const clubName = truncateText(alert.clubName, MAX_SMS_NAME_LENGTH);
     return formatAlert({...alert, tournamentTitle, clubName}, language).body;
   });

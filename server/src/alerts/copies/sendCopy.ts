@@ -41,7 +41,9 @@ export async function sendCopy(
 ): Promise<void> {
   const {mailer, config} = context;
   const soonestFirst = [...alerts].sort((first, second) =>
-    first.startAt.localeCompare(second.startAt),
+    (first.startAt ?? first.createdAt).localeCompare(
+      second.startAt ?? second.createdAt,
+    ),
   );
   for (const contact of user.contacts) {
     if (contact.includes('@')) {

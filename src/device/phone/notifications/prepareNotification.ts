@@ -19,7 +19,7 @@ export async function prepareNotification({
   channel,
   title,
   body,
-  tournamentId,
+  path,
 }: LocalNotification): Promise<Notification> {
   await notifee.createChannel(
     channel.id === 'connection'
@@ -35,7 +35,7 @@ export async function prepareNotification({
     id,
     title: escapeText(title),
     body: escapeText(body),
-    data: {tournamentId},
+    data: {path},
     android: {
       channelId: channel.id,
       smallIcon: 'ic_notification',
@@ -46,6 +46,6 @@ export async function prepareNotification({
         style: {type: AndroidStyle.BIGTEXT, text: escapeText(body)},
       }),
     },
-    ios: {sound: 'default', threadId: tournamentId},
+    ios: {sound: 'default', threadId: path},
   };
 }

@@ -5,7 +5,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 
-type PressListener = (tournamentId: string) => void;
+type PressListener = (path: string) => void;
 
 const listeners = new Set<PressListener>();
 /** A press can arrive before the app has mounted and subscribed. */
@@ -13,13 +13,13 @@ let pendingNotification: Notification | undefined;
 let hasReceivedPress = false;
 
 function emitPress(notification: Notification | undefined): void {
-  const tournamentId = notification?.data?.tournamentId;
-  if (typeof tournamentId !== 'string') {
+  const path = notification?.data?.path;
+  if (typeof path !== 'string') {
     return;
   }
   hasReceivedPress = true;
   pendingNotification = listeners.size === 0 ? notification : undefined;
-  listeners.forEach(listener => listener(tournamentId));
+  listeners.forEach(listener => listener(path));
 }
 
 async function emitColdStartPress(): Promise<void> {

@@ -2,12 +2,16 @@ import type {Alert, AlertKind} from '@finalka/domain/alerts/schemas';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
 import CalendarEdit from 'iconsax-react-nativejs/dist/esm/CalendarEdit';
 import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import PauseCircle from 'iconsax-react-nativejs/dist/esm/PauseCircle';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
 import TicketExpired from 'iconsax-react-nativejs/dist/esm/TicketExpired';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
+import Verify from 'iconsax-react-nativejs/dist/esm/Verify';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -29,6 +33,11 @@ const ICON_BY_KIND: Record<AlertKind, {icon: Glyph; tone: Tint}> = {
   released: {icon: TicketExpired, tone: 'error'},
   seat_change: {icon: ArrowSwapHorizontal, tone: 'violet'},
   result_corrected: {icon: Ranking, tone: 'neutral'},
+  club_approved: {icon: Verify, tone: 'success'},
+  club_rejected: {icon: CloseCircle, tone: 'error'},
+  club_suspended: {icon: PauseCircle, tone: 'warning'},
+  club_restored: {icon: Verify, tone: 'success'},
+  admin_assigned: {icon: UserTick, tone: 'violet'},
 };
 
 interface AlertCardProps {
