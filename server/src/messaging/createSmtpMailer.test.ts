@@ -11,7 +11,10 @@ const MESSAGE = {
   text: 'Новое время: 20:00',
 };
 
-async function startSmtpServer(t, {timeoutMs, ...serverOptions} = {}) {
+async function startSmtpServer(
+  t,
+  {timeoutMs, urlHost = '127.0.0.1', ...serverOptions} = {},
+) {
   const received = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -32,7 +35,7 @@ async function startSmtpServer(t, {timeoutMs, ...serverOptions} = {}) {
   t.after(() => smtpServer.close());
   const mailer = createSmtpMailer(
     {
-      SMTP_URL: `smtp://robot:p%40ss@127.0.0.1:${listener.address().port}`,
+      SMTP_URL: `smtp://robot:p%40ss@${urlHost}:${listener.address().port}`,
       MAIL_FROM: 'Финалка <no-reply@finalka.test>',
     },
     timeoutMs,
@@ -56,6 +59,11 @@ test('authenticates with the credentials in SMTP_URL', async t => {
   const {mailer, received} = await startSmtpServer(t);
   await mailer.send(MESSAGE);
   assert.deepEqual(received[0].user, {username: 'robot', password: 'p@ss'});
+});
+
+test('refuses to send the password without TLS to a host not named as loopback', async t => {
+  const {mailer} = await startSmtpServer(t, {urlHost: '0.0.0.0'});
+  await assert.rejects(mailer.send(MESSAGE), {code: 'ETLS'});
 });
 
 test('a line break in the subject adds no header or recipient', async t => {
