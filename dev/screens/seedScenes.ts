@@ -1,3 +1,4 @@
+import {requireTable} from '@finalka/domain/floor/seats';
 import type {Fragment} from 'postgres';
 import type {ServerContext} from '../../server/src/context';
 import {requireRow} from '../../server/src/database/rows';
@@ -13,7 +14,7 @@ export type SceneUser =
   | 'withoutProfile';
 
 export type SceneIds = Record<
-  | `${'open' | 'today' | 'full' | 'live' | 'small' | 'finished' | 'cancelled'}Tournament`
+  | `${'open' | 'today' | 'full' | 'live' | 'small' | 'decided' | 'finished' | 'cancelled'}Tournament`
   | 'club'
   | 'pendingClub'
   | 'player'
@@ -69,7 +70,42 @@ async function findUsers({
   };
 }
 
-/** Seeds the demo and the states that it lacks: a block and TV boards. */
+/** Fills the first table, whatever the seat draw was. */
+async function unbalanceTables(
+  context: ServerContext,
+  admin: DemoUser,
+  id: string,
+): Promise<void> {
+  const floor = await callHandler(context, admin, 'getFloor', {params: {id}});
+  const {freeSeats} = requireTable(floor, 1);
+  for (const {userId} of requireTable(floor, 2).players.slice(
+    0,
+    freeSeats.length,
+  )) {
+    await callHandler(context, admin, 'movePlayer', {
+      params: {id},
+      body: {userId, tableNumber: 1},
+    });
+  }
+}
+
+async function eliminateAllButOne(
+  context: ServerContext,
+  admin: DemoUser,
+  id: string,
+): Promise<void> {
+  const {players} = await callHandler(context, admin, 'getFloor', {
+    params: {id},
+  });
+  for (const {userId} of players.slice(1)) {
+    await callHandler(context, admin, 'eliminatePlayer', {
+      params: {id},
+      body: {userId},
+    });
+  }
+}
+
+/** Seeds the demo and the states that it lacks: a block, TV boards, and each next step of Live control. */
 export async function seedScenes(context: ServerContext): Promise<SceneData> {
   const {sql} = context;
   await seedDemo(context);
@@ -105,6 +141,9 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
     smallTournament: await findId(
       sql`select tournament_id as id from registrations where user_id = ${users.newcomer.id}`,
     ),
+    decidedTournament: await findId(
+      sql`select id from tournaments where club_id = ${club} and status = 'running' order by registered_count`,
+    ),
     liveTournament: await findId(
       sql`select tournament_id as id from tournament_clocks`,
     ),
@@ -112,6 +151,17 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
       sql`select tournament_id as id from waitlist_entries`,
     ),
   };
+
+  await unbalanceTables(context, secondAdmin, tournamentIds.liveTournament);
+  await eliminateAllButOne(
+    context,
+    firstAdmin,
+    tournamentIds.decidedTournament,
+  );
+  await callHandler(context, firstAdmin, 'setTables', {
+    params: {id: tournamentIds.smallTournament},
+    body: {tableCount: 2, tableSize: 9},
+  });
 
   const pendingClub = await findId(
     sql`select id from clubs where status = 'pending'`,

@@ -1,15 +1,8 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatDay} from '../utils/format';
 import {DateTimeField, type DateTimeFieldProps} from './internal/DateTimeField';
-
-// A date-only string parses as UTC midnight, so it is formatted in UTC too.
-const DATE_FORMAT = {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  timeZone: 'UTC',
-} as const;
 
 function getLocalDate(): string {
   const now = new Date();
@@ -24,14 +17,12 @@ export function DateField({
   minimumDate,
   ...field
 }: DateTimeFieldProps & {minimumDate?: string}): ReactElement {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   return (
     <DateTimeField
       icon={Calendar}
       placeholder={t('kit.choose')}
-      value={
-        value && new Date(value).toLocaleDateString(i18n.language, DATE_FORMAT)
-      }
+      value={value && formatDay(value, 'field')}
       picker={{
         mode: 'date',
         value: value || minimumDate || getLocalDate(),

@@ -46,6 +46,12 @@ const DAY_FORMAT_GETTERS = {
   long: createDayFormats({day: 'numeric', month: 'long'}),
   weekday: createDayFormats({weekday: 'long', day: 'numeric', month: 'long'}),
   year: createDayFormats({day: 'numeric', month: 'long', year: 'numeric'}),
+  field: createDayFormats({
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  }),
 };
 
 export function formatInteger(value: number): string {

@@ -21,6 +21,11 @@ const smallTournamentControl: Scene = {
   path: ids => `/tournaments/${ids.smallTournament}/control`,
 };
 
+const decidedTournamentControl: Scene = {
+  user: 'firstAdmin',
+  path: ids => `/tournaments/${ids.decidedTournament}/control`,
+};
+
 export const SHEETS = {
   citySheet: openSheet(SCREENS.schedule, 'common.city.title'),
   datesSheet: openSheet(SCREENS.schedule, 'tournaments.filters.dates'),
@@ -75,9 +80,21 @@ export const SHEETS = {
   byNameSheet: openSheet(SCREENS.scanner, 'floor.door.byName'),
   byCodeSheet: openSheet(SCREENS.scanner, 'floor.door.byCode'),
   newcomerSheet: openSheet(SCREENS.scanner, 'floor.door.newcomer'),
+  doorTournamentSheet: openSheet(SCREENS.scanner, /дипстек/),
   floorMenuSheet: openSheet(SCREENS.liveControl, 'floor.menu'),
   playerSheet: openSheet(SCREENS.liveControl, PLAYER_NAME),
   moveSheet: openSheet(SCREENS.liveControl, PLAYER_NAME, 'floor.player.move'),
+  absentPlayerSheet: openSheet(SCREENS.liveControlBeforeStart, PLAYER_NAME),
+  eliminatedPlayerSheet: openSheet(
+    {...SCREENS.liveControl, steps: [press('floor.groups.out')]},
+    PLAYER_NAME,
+  ),
+  balanceSheet: openSheet(SCREENS.liveControl, 'floor.tables.balance'),
+  breakTableSheet: openSheet(
+    {...smallTournamentControl, steps: [press('floor.tables.title')]},
+    'floor.tables.break',
+  ),
+  finalDrawSheet: openSheet(smallTournamentControl, 'floor.finalTable.draw'),
   tablesSheet: openSheet(
     SCREENS.liveControl,
     'floor.menu',
@@ -93,11 +110,19 @@ export const SHEETS = {
     'floor.menu',
     'floor.finish.title',
   ),
+  finishPreviewSheet: openSheet(decidedTournamentControl, 'floor.finish.title'),
   clockSetupSheet: openSheet(smallTournamentControl, 'live.control.setUp'),
   clockSheet: openSheet(SCREENS.liveControl, 'live.control.open'),
   boardLinkSheet: openSheet(SCREENS.liveControl, 'live.link.title'),
+  createBoardLinkSheet: openSheet(smallTournamentControl, 'live.link.title'),
+  revokeBoardLinkSheet: openSheet(
+    SCREENS.liveControl,
+    'live.link.title',
+    'live.link.revoke',
+  ),
   undoSheet: openSheet(SCREENS.floorLog, 'floor.undo'),
   levelSheet: openSheet(SCREENS.clockStructure, /\d\s\/\s\d/),
+  removeClockSheet: openSheet(SCREENS.clockStructure, 'live.editor.remove'),
   savePresetSheet: openSheet(SCREENS.clockStructure, 'live.editor.keep'),
 
   rejectClubSheet: openSheet(
@@ -111,6 +136,10 @@ export const SHEETS = {
   assignAdminSheet: openSheet(
     SCREENS.clubModeration,
     'clubs.admins.assignById',
+  ),
+  removeAdminSheet: openSheet(
+    SCREENS.clubModeration,
+    'clubs.admins.removeNamed',
   ),
   userSheet: openSheet(SCREENS.userSearch, PLAYER_NAME),
   banSheet: openSheet(SCREENS.userSearch, PLAYER_NAME, 'moderation.ban.label'),

@@ -123,6 +123,36 @@ export const STATES: SceneTable = {
         page.getByText(t('tournaments.waitlist.tag')).scrollIntoViewIfNeeded(),
     ],
   },
+  'schedule.admin': {user: 'firstAdmin', path: '/'},
+  'schedule.moderator': {user: 'moderator', path: '/'},
+  'clubTournaments.past': {
+    ...SCREENS.clubTournaments,
+    steps: [press('manage.past.tab')],
+  },
+  'clubTournaments.forbidden': {...SCREENS.clubTournaments, user: 'regular'},
+  'tournamentForm.edit': {
+    user: 'firstAdmin',
+    path: ids => `/manage/tournament?tournamentId=${ids.todayTournament}`,
+  },
+  'tournamentForm.invalid': {
+    user: 'firstAdmin',
+    path: '/manage/tournament',
+    steps: [fill('manage.form.capacity', '1'), press('manage.form.publish')],
+  },
+  'tournamentForm.series': {
+    ...SCREENS.tournamentForm,
+    steps: [press('manage.repeat.title'), scrollToEnd],
+  },
+  'reports.resolved': {
+    ...SCREENS.reports,
+    steps: [press('moderation.reports.resolved.tab')],
+  },
+  'userSearch.empty': {...SCREENS.userSearch, steps: []},
+  'seasonForm.invalid': {
+    ...SCREENS.seasonForm,
+    steps: [press('rating.seasons.create')],
+  },
+  'board.revoked': {...SCREENS.board, path: `/tv/${'a'.repeat(16)}`},
   'liveControl.tables': {
     ...SCREENS.liveControl,
     layout: 'phone',

@@ -38,7 +38,7 @@ export const clubErrors = {
   },
   user_id_malformed: {
     status: 400,
-    en: "Paste the whole id from the player's profile",
+    en: "Paste the whole ID from the player's profile",
     ru: 'Вставьте ID из профиля игрока целиком',
   },
   coordinates_malformed: {

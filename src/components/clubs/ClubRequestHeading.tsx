@@ -15,14 +15,14 @@ export function ClubRequestHeading({club}: {club: ClubRequest}): ReactElement {
       <Avatar name={club.name} size={56} hasRing={club.status === 'verified'} />
       <View className="flex-1 gap-1">
         <Text variant="bodyStrong">{club.name}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="caption" tone="secondary">
+          {`${club.city} · ${formatClubDate(club.createdAt, club.timeZone)}`}
+        </Text>
+        <View className="flex-row">
           <Tag
             label={t(`clubs.status.${club.status}`)}
             tone={CLUB_STATUS_TONES[club.status]}
           />
-          <Text variant="caption" tone="secondary" className="shrink">
-            {`${club.city} · ${formatClubDate(club.createdAt, club.timeZone)}`}
-          </Text>
         </View>
       </View>
     </View>

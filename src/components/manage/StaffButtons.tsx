@@ -8,6 +8,7 @@ import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import Scan from 'iconsax-react-nativejs/dist/esm/Scan';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 
@@ -23,6 +24,8 @@ export function StaffButtons({
 }: StaffButtonsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
+  const icon = status === 'finished' ? Ranking : PlayCircle;
 
   if (status === 'cancelled') {
     return (
@@ -43,7 +46,7 @@ export function StaffButtons({
       <Button
         variant="tonal"
         size="medium"
-        icon={status === 'finished' ? Ranking : PlayCircle}
+        icon={isNarrow ? undefined : icon}
         label={t(
           status === 'finished' ? 'results.title' : 'manage.liveControl',
         )}

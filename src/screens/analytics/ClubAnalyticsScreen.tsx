@@ -23,7 +23,7 @@ export function ClubAnalyticsScreen({
   const query = useClubAnalytics(route.params.clubId, unit);
 
   return (
-    <Screen title={t('analytics.title')} onRefresh={query.refetch}>
+    <Screen title={t('analytics.title')} isWide onRefresh={query.refetch}>
       <TopTabs
         tabs={periodUnitSchema.options.map(value => ({
           value,

@@ -5,7 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
+import {Chip} from '../../components/Chip';
 import {ClubRequestHeading} from '../../components/clubs/ClubRequestHeading';
 import {EmptyState} from '../../components/EmptyState';
 import {ChevronRight, Plus} from '../../components/glyphs';
@@ -52,7 +52,7 @@ export function ClubsQueueScreen({
         getKey={club => club.id}
         header={
           !isSearching && (
-            <ChipRow>
+            <View className="flex-row flex-wrap gap-x-2">
               {CLUB_STATUSES.map(status => (
                 <Chip
                   key={status}
@@ -61,7 +61,7 @@ export function ClubsQueueScreen({
                   onPress={() => navigation.setParams({status})}
                 />
               ))}
-            </ChipRow>
+            </View>
           )
         }
         renderItem={club => (

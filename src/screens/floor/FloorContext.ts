@@ -6,6 +6,7 @@ export type FloorSheet =
   | {
       name:
         | 'menu'
+        | 'boardLink'
         | 'byName'
         | 'waitlist'
         | 'byCode'
@@ -24,6 +25,7 @@ interface FloorContextValue extends FloorActions {
   /** The one open sheet. */
   sheet: FloorSheet | null;
   openSheet: (sheet: FloorSheet) => void;
+  /** Closes this render's `sheet` only, so a slow command cannot close a sheet that was opened since. */
   closeSheet: () => void;
   openTournamentForm: () => void;
   /** Closes the sheet at once. A failure shows as a toast. */

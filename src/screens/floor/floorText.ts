@@ -35,8 +35,8 @@ export function describeAction(
     name: playerName,
     place: place && formatPlace(place),
     time: lateRegEndAt && formatZonedTime(lateRegEndAt, timeZone),
-    tableCount,
-    tableSize,
+    tables:
+      tableCount && t('floor.tables.summary', {count: tableCount, tableSize}),
     tableNumber,
     playerCount,
   });

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FavouriteClubs} from '../../components/clubs/FavouriteClubs';
 import {WalkInCodeRow} from '../../components/floor/WalkInCodeRow';
+import {ModeratorLinks} from '../../components/moderation/ModeratorLinks';
 import {QueryView} from '../../components/QueryView';
 import {PlayerRecord} from '../../components/rating/PlayerRecord';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -11,7 +12,6 @@ import {UpcomingRegistrations} from '../../components/tournaments/UpcomingRegist
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {AccountLinks} from './components/AccountLinks';
 import {ClubAdminLinks} from './components/ClubAdminLinks';
-import {ModeratorLinks} from './components/ModeratorLinks';
 import {ProfileHero} from './components/ProfileHero';
 
 export function ProfileScreen(): ReactElement {

@@ -19,10 +19,16 @@ import {
   setScheduleFilters,
   useScheduleFilterStore,
 } from '../../store/scheduleFilterStore';
+import {loadLazily} from '../../utils/loadLazily';
 import {NextPassCard} from './components/NextPassCard';
 import {ScheduleFilterBar} from './components/ScheduleFilterBar';
 
 const DEFAULT_TIME_ZONE = 'Europe/Moscow';
+
+const ModeratorLinks = loadLazily(
+  async () =>
+    (await import('../../components/moderation/ModeratorLinks')).ModeratorLinks,
+);
 
 export function TournamentsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -61,6 +67,7 @@ export function TournamentsScreen(): ReactElement {
         )}
         header={
           <>
+            {user?.role === 'moderator' && <ModeratorLinks showsOnlyPending />}
             {user?.clubId && <ClubTodayCard clubId={user.clubId} now={now} />}
             <NextPassCard now={now} />
             <ScheduleFilterBar today={today} />

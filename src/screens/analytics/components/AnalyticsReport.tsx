@@ -9,6 +9,7 @@ import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {BarChart} from '../../../components/BarChart';
 import {Card} from '../../../components/Card';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -23,6 +24,9 @@ const CHARTED_METRICS = [
   'returningPlayerCount',
   'newPlayerCount',
 ] as const;
+
+/** Two cells share a row in a wide window. */
+const CELL_CLASS_NAME = 'shrink grow basis-96';
 
 type Metric = Exclude<keyof AnalyticsPeriod, 'startDate'>;
 
@@ -54,44 +58,52 @@ export function AnalyticsReport({
 
   return (
     <>
-      <StatGrid>
-        <StatTile
-          icon={Calendar}
-          value={formatInteger(tournamentCount)}
-          label={t('analytics.tournaments', {count: tournamentCount})}
-        />
-        <StatTile
-          icon={Profile2User}
-          value={formatInteger(playerCount)}
-          label={t('analytics.players', {count: playerCount})}
-        />
-        <StatTile
-          icon={People}
-          value={formatDecimal(checkInCount / tournamentCount)}
-          label={t('analytics.averageField')}
-        />
-        <StatTile
-          icon={UserRemove}
-          value={`${formatDecimal(noShowPercent)}%`}
-          label={t('analytics.noShowRate')}
-        />
-      </StatGrid>
-      {CHARTED_METRICS.map(metric => (
-        <Card key={metric}>
-          <SectionHeader title={t(`analytics.charts.${metric}.title`)} />
-          <Text variant="caption" tone="secondary" className="mb-3">
-            {t(`analytics.charts.${metric}.hint`)}
-          </Text>
-          <BarChart
-            label={t(`analytics.charts.${metric}.title`)}
-            bars={periods.map(period => ({
-              label: formatPeriodLabel(period.startDate, unit),
-              value: period[metric],
-              isHighlighted: period === periods.at(-1),
-            }))}
-          />
-        </Card>
-      ))}
+      <View className="flex-row flex-wrap gap-3">
+        <View className={CELL_CLASS_NAME}>
+          <StatGrid>
+            <StatTile
+              icon={Calendar}
+              value={formatInteger(tournamentCount)}
+              label={t('analytics.tournaments', {count: tournamentCount})}
+            />
+            <StatTile
+              icon={Profile2User}
+              value={formatInteger(playerCount)}
+              label={t('analytics.players', {count: playerCount})}
+            />
+          </StatGrid>
+        </View>
+        <View className={CELL_CLASS_NAME}>
+          <StatGrid>
+            <StatTile
+              icon={People}
+              value={formatDecimal(checkInCount / tournamentCount)}
+              label={t('analytics.averageField')}
+            />
+            <StatTile
+              icon={UserRemove}
+              value={`${formatDecimal(noShowPercent)}%`}
+              label={t('analytics.noShowRate')}
+            />
+          </StatGrid>
+        </View>
+        {CHARTED_METRICS.map(metric => (
+          <Card key={metric} className={CELL_CLASS_NAME}>
+            <SectionHeader title={t(`analytics.charts.${metric}.title`)} />
+            <Text variant="caption" tone="secondary" className="mb-3">
+              {t(`analytics.charts.${metric}.hint`)}
+            </Text>
+            <BarChart
+              label={t(`analytics.charts.${metric}.title`)}
+              bars={periods.map(period => ({
+                label: formatPeriodLabel(period.startDate, unit),
+                value: period[metric],
+                isHighlighted: period === periods.at(-1),
+              }))}
+            />
+          </Card>
+        ))}
+      </View>
       <Text variant="caption" tone="secondary">
         {t(`analytics.note.${unit}`)}
       </Text>

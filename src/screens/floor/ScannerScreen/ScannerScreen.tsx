@@ -12,6 +12,7 @@ import {IconButton} from '../../../components/IconButton';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
+import {ScreenBannerProvider} from '../../../components/ScreenBanner';
 import type {CameraState} from '../../../device/types/scanner';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useServerNow} from '../../../hooks/useServerNow';
@@ -139,10 +140,13 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>): ReactElement {
   const clubId = userQuery.data?.clubId;
   if (clubId) {
     return (
-      <ClubScanner
-        clubId={clubId}
-        requestedTournamentId={route.params?.tournamentId}
-      />
+      // The offline banner says that data is saved, which no scan is. ScanResult reports a lost connection.
+      <ScreenBannerProvider value={null}>
+        <ClubScanner
+          clubId={clubId}
+          requestedTournamentId={route.params?.tournamentId}
+        />
+      </ScreenBannerProvider>
     );
   }
   return (

@@ -2,7 +2,7 @@ import {MAX_SEARCH_LENGTH} from '@finalka/domain/common/limits';
 import type {Person} from '@finalka/domain/common/person';
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -17,6 +17,7 @@ import {showToast} from '../../../services/toasts';
 import {joinDetails} from '../../../utils/joinDetails';
 import {useFloorContext} from '../FloorContext';
 import {describeAdmissionError} from '../floorText';
+import {useSheetState} from '../hooks/useSheetState';
 import {useStableRows} from '../hooks/useStableRows';
 import {buildNamesakeLabels} from '../namesakes';
 import {PlayerStatusTag} from './PlayerStatusTag';
@@ -42,7 +43,7 @@ export function ByNameSheet(): ReactElement {
   const {id, registeredCount, capacity} = floor.tournament;
   const isWaitlistOnly = sheet?.name === 'waitlist';
   const isOpen = sheet?.name === 'byName' || isWaitlistOnly;
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useSheetState('');
   const candidatesQuery = useWalkInCandidates(id, isOpen ? searchText : null);
   // `isOpen` makes a new filter, and so a freshly sorted list, each time the sheet opens.
   const filter = useMemo(
@@ -68,16 +69,6 @@ export function ByNameSheet(): ReactElement {
   ];
   const namesakeLabels = buildNamesakeLabels(isOpen ? arrivals : []);
 
-  function handleClose(): void {
-    setSearchText('');
-    closeSheet();
-  }
-
-  function switchSheet(name: 'byCode' | 'newcomer'): void {
-    setSearchText('');
-    openSheet({name});
-  }
-
   async function admitArrival({userId, player}: Arrival): Promise<void> {
     if (
       await runCommand(
@@ -89,7 +80,7 @@ export function ByNameSheet(): ReactElement {
           showToast({tone: 'error', message: describeAdmissionError(error)}),
       )
     ) {
-      handleClose();
+      closeSheet();
     }
   }
 
@@ -126,7 +117,7 @@ export function ByNameSheet(): ReactElement {
   return (
     <ListSheet
       isOpen={isOpen}
-      onClose={handleClose}
+      onClose={closeSheet}
       title={t(isWaitlistOnly ? 'floor.door.waitlist' : 'floor.door.title')}
       search={{
         label: t('floor.search'),
@@ -180,13 +171,13 @@ export function ByNameSheet(): ReactElement {
             label={t('floor.door.byCode')}
             variant="tonal"
             className="flex-1"
-            onPress={() => switchSheet('byCode')}
+            onPress={() => openSheet({name: 'byCode'})}
           />
           <Button
             label={t('floor.door.newcomer')}
             variant="tonal"
             className="flex-1"
-            onPress={() => switchSheet('newcomer')}
+            onPress={() => openSheet({name: 'newcomer'})}
           />
         </View>
       }

@@ -8,9 +8,6 @@ import {
   type FloorCommand,
 } from '../../../hooks/useFloorActions';
 import {FloorContext, type FloorSheet} from '../FloorContext';
-import {ByCodeSheet} from './ByCodeSheet';
-import {ByNameSheet} from './ByNameSheet';
-import {NewcomerSheet} from './NewcomerSheet';
 
 /** A one-tap elimination shows at once. Other commands wait for the server, which may draw a seat or reject them. */
 function previewCommand(floor: Floor, command: FloorCommand): Floor {
@@ -27,7 +24,7 @@ interface FloorProviderProps {
   children: ReactNode;
 }
 
-/** Gives its children the floor and its commands, and hosts the sheets that admit a player without a pass. */
+/** Gives its children the floor and its commands. */
 export function FloorProvider({
   floor,
   onResult,
@@ -62,14 +59,14 @@ export function FloorProvider({
         pendingCommands,
         sheet,
         openSheet: setSheet,
-        closeSheet: () => setSheet(null),
+        closeSheet: () =>
+          setSheet(currentSheet =>
+            currentSheet === sheet ? null : currentSheet,
+          ),
         openTournamentForm,
         closeAndRun,
       }}>
       {children}
-      <ByNameSheet />
-      <ByCodeSheet />
-      <NewcomerSheet />
     </FloorContext>
   );
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button';
@@ -9,6 +9,7 @@ import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
 import {Text} from '../../../../components/Text';
 import {useFloorContext} from '../../FloorContext';
 import {describePlayer} from '../../floorText';
+import {useSheetState} from '../../hooks/useSheetState';
 import {listGroupPlayers} from '../../rosterGroups';
 
 export function FinalTableSheet(): ReactElement {
@@ -16,7 +17,7 @@ export function FinalTableSheet(): ReactElement {
   const {floor, sheet, closeSheet, runCommand, pendingCommands} =
     useFloorContext();
   const isOpen = sheet?.name === 'finalTable';
-  const [editedIds, setEditedIds] = useState<string[] | null>(null);
+  const [editedIds, setEditedIds] = useSheetState<string[] | null>(null);
   const playersInPlay = isOpen ? listGroupPlayers(floor, 'inPlay') : [];
   const players = isOpen
     ? [...playersInPlay, ...listGroupPlayers(floor, 'out')]
@@ -24,11 +25,6 @@ export function FinalTableSheet(): ReactElement {
   const userIds = players
     .filter(player => editedIds?.includes(player.userId) ?? player.finalTable)
     .map(player => player.userId);
-
-  function handleClose(): void {
-    setEditedIds(null);
-    closeSheet();
-  }
 
   function togglePlayer(userId: string): void {
     setEditedIds(
@@ -40,14 +36,14 @@ export function FinalTableSheet(): ReactElement {
 
   async function saveFinalists(): Promise<void> {
     if (await runCommand({name: 'setFinalTable', userIds})) {
-      handleClose();
+      closeSheet();
     }
   }
 
   return (
     <ListSheet
       isOpen={isOpen}
-      onClose={handleClose}
+      onClose={closeSheet}
       title={t('floor.finalTable.title')}
       header={
         <View>

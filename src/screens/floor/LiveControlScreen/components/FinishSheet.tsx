@@ -14,6 +14,7 @@ import {Button} from '../../../../components/Button';
 import {ListRow} from '../../../../components/ListRow';
 import {ListSheet} from '../../../../components/ListSheet';
 import {Notice} from '../../../../components/Notice';
+import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
 import {formatPointsSum} from '../../../../utils/formatPointsSum';
@@ -88,6 +89,7 @@ function ResultRow({
   if (place === null) {
     return (
       <ListRow
+        leading={<PersonAvatar person={player} size={40} />}
         title={displayName}
         subtitle={describePlayer(player)}
         onPress={openPlayerSheet}

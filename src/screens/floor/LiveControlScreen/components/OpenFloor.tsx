@@ -1,19 +1,17 @@
-import type {ActionResult, Floor} from '@finalka/domain/floor/schemas';
-import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ActionResult} from '@finalka/domain/floor/schemas';
+import type {ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../../components/Card';
-import {BoardLinkButton} from '../../../../components/live/BoardLinkButton';
 import {ClockControl} from '../../../../components/live/ClockControl';
 import {ExportButtons} from '../../../../components/live/ExportButtons';
 import {Screen} from '../../../../components/Screen';
 import {ScreenBannerProvider} from '../../../../components/ScreenBanner';
-import {Sheet} from '../../../../components/Sheet';
 import type {ApiQuery} from '../../../../hooks/useApi';
-import {FloorProvider} from '../../components/FloorProvider';
+import {DoorSheets} from '../../components/DoorSheets';
 import {useFloorContext} from '../../FloorContext';
 import {ActionBar} from './ActionBar';
 import {BalanceSheet} from './BalanceSheet';
+import {BoardLinkButton} from './BoardLinkButton';
 import {FinalTableSheet} from './FinalTableSheet';
 import {FinishSheet} from './FinishSheet';
 import {FloorMenu} from './FloorMenu';
@@ -27,38 +25,23 @@ import {UndoBar} from './UndoBar';
 
 const MIN_WIDE_WINDOW_WIDTH = 1000;
 
-function MenuSheet(): ReactElement {
-  const {t} = useTranslation();
-  const {floor, sheet, closeSheet} = useFloorContext();
-  return (
-    <Sheet
-      isOpen={sheet?.name === 'menu'}
-      onClose={closeSheet}
-      title={t('floor.menu')}>
-      <FloorMenu />
-      <ExportButtons tournament={floor.tournament} />
-    </Sheet>
-  );
-}
-
 interface OpenFloorProps {
-  floor: Floor;
   query: ApiQuery<'getFloor'>;
+  lastResult: ActionResult | null;
 }
 
-export function OpenFloor({floor, query}: OpenFloorProps): ReactElement {
-  const {tournament} = floor;
+export function OpenFloor({query, lastResult}: OpenFloorProps): ReactElement {
+  const {tournament} = useFloorContext().floor;
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
-  const [lastResult, setLastResult] = useState<ActionResult | null>(null);
   const clock = <ClockControl tournamentId={tournament.id} />;
 
   return (
-    <FloorProvider floor={floor} onResult={setLastResult}>
+    <>
       {/* The offline banner would push the rows down, so UndoBar reports a lost connection instead. */}
       <ScreenBannerProvider value={null}>
         <Screen
           title={tournament.title}
-          headerRight={<BoardLinkButton tournamentId={tournament.id} />}
+          headerRight={<BoardLinkButton />}
           body="fixed"
           isWide={isWide}
           footer={
@@ -94,7 +77,7 @@ export function OpenFloor({floor, query}: OpenFloorProps): ReactElement {
           )}
         </Screen>
       </ScreenBannerProvider>
-      <MenuSheet />
+      <DoorSheets />
       <PlayerSheet />
       <MoveSheet />
       <BalanceSheet />
@@ -102,6 +85,6 @@ export function OpenFloor({floor, query}: OpenFloorProps): ReactElement {
       <TablesSheet />
       <FinalTableSheet />
       <FinishSheet />
-    </FloorProvider>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import Category from 'iconsax-react-nativejs/dist/esm/Category';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip, ChipRow} from '../../../../components/Chip';
+import {Chip} from '../../../../components/Chip';
 import {QueryList} from '../../../../components/QueryList';
 import {SearchField} from '../../../../components/SearchField';
 import type {ApiQuery} from '../../../../hooks/useApi';
@@ -19,6 +19,7 @@ import {
 import {useStableRows, type RosterFilter} from '../../hooks/useStableRows';
 import {buildNamesakeLabels} from '../../namesakes';
 import {EmptyRoster} from './EmptyRoster';
+import {GroupSelector} from './GroupSelector';
 import {RosterRow} from './RosterRow';
 import {TableCard} from './TableCard';
 import {NoTables, TableTools} from './TableList';
@@ -100,16 +101,11 @@ export function RosterList({
         <>
           {/* During a search the keyboard leaves no room for both the header and the matches. */}
           {filter.searchText === '' && header}
-          <ChipRow>
-            {ROSTER_GROUPS.map(group => (
-              <Chip
-                key={group}
-                label={`${t(`floor.groups.${group}`)} ${countGroup(group)}`}
-                isSelected={!showsTables && group === filter.group}
-                onPress={() => selectGroup(group)}
-              />
-            ))}
-          </ChipRow>
+          <GroupSelector
+            selectedGroup={showsTables ? null : filter.group}
+            countGroup={countGroup}
+            onSelect={selectGroup}
+          />
           <View className="flex-row items-center gap-2">
             <View className="flex-1">
               <SearchField

@@ -6,6 +6,7 @@ import {Button} from '../../../../components/Button';
 import {PersonAvatar} from '../../../../components/shared/PersonAvatar';
 import {Text} from '../../../../components/Text';
 import type {RunCommand} from '../../../../hooks/useFloorActions';
+import {useIsNarrowWindow} from '../../../../hooks/useIsNarrowWindow';
 import {showToast} from '../../../../services/toasts';
 import {joinDetails} from '../../../../utils/joinDetails';
 import {PlayerStatusTag} from '../../components/PlayerStatusTag';
@@ -68,13 +69,14 @@ export const RosterRow = memo(function RosterRow(
   props: RosterRowProps,
 ): ReactElement {
   const {player, namesakeLabel, openSheet} = props;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="flex-row items-center gap-2">
       <Pressable
         role="button"
         className="flex-1 flex-row items-center gap-3 py-2.5 active:opacity-70"
         onPress={() => openSheet({name: 'player', userId: player.userId})}>
-        <PersonAvatar person={player} size={40} />
+        {!isNarrow && <PersonAvatar person={player} size={40} />}
         <View className="flex-1">
           <Text variant="smallStrong" numberOfLines={1}>
             {player.displayName}

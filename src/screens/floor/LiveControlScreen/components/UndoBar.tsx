@@ -55,7 +55,7 @@ export function UndoBar({
 
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-2xl bg-primary/[0.08] px-4">
-      {!isOnline && <Icon icon={CloudCross} tone="warning" />}
+      {!isOnline && <Icon icon={CloudCross} variant="Linear" tone="warning" />}
       <Text
         role="status"
         aria-live="polite"

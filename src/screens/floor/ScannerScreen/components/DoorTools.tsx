@@ -7,6 +7,7 @@ import {Button} from '../../../../components/Button';
 import {Chip} from '../../../../components/Chip';
 import {Text} from '../../../../components/Text';
 import {useFloor} from '../../../../hooks/useFloor';
+import {DoorSheets} from '../../components/DoorSheets';
 import {FloorProvider} from '../../components/FloorProvider';
 import {useFloorContext} from '../../FloorContext';
 import type {Admission} from '../hooks/useScanner';
@@ -83,6 +84,7 @@ export function DoorTools({
           })
         }>
         <DoorButtons onChooseTournament={onChooseTournament} />
+        <DoorSheets />
       </FloorProvider>
     )
   );

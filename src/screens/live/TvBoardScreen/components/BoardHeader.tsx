@@ -39,7 +39,11 @@ export function BoardHeader({
         <BoardText role="heading" aria-level={1} size={56} fullSizeLength={40}>
           {tournament.title}
         </BoardText>
-        <BoardText variant="body" tone="secondary" size={32}>
+        <BoardText
+          variant="body"
+          tone="secondary"
+          size={32}
+          fullSizeLength={45}>
           {tournament.clubName}
         </BoardText>
       </View>

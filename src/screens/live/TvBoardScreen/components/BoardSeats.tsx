@@ -25,12 +25,15 @@ interface BoardSeatsProps {
 interface TableCardProps {
   tableNumber: number;
   seats: BoardSeat[];
+  /** The fullest table's, so that the rows of all tables line up. */
+  maxSeatCount: number;
   textSize: keyof typeof TEXT_SIZES;
 }
 
 function TableCard({
   tableNumber,
   seats,
+  maxSeatCount,
   textSize,
 }: TableCardProps): ReactElement {
   const {t} = useTranslation();
@@ -44,20 +47,23 @@ function TableCard({
       <BoardText tone="lime" {...font}>
         {title}
       </BoardText>
-      {seats.map(({seatNumber, displayName}) => (
-        <View
-          key={seatNumber}
-          className="max-h-[84px] grow flex-row items-center">
-          <View style={{width: font.size * 1.6}}>
-            <BoardText variant="body" tone="secondary" {...font}>
-              {String(seatNumber)}
+      <View className="flex-1">
+        {seats.map(({seatNumber, displayName}) => (
+          <View
+            key={seatNumber}
+            className="max-h-[84px] flex-row items-center"
+            style={{height: `${100 / maxSeatCount}%`}}>
+            <View style={{width: font.size * 1.6}}>
+              <BoardText variant="body" tone="secondary" {...font}>
+                {String(seatNumber)}
+              </BoardText>
+            </View>
+            <BoardText variant="bodyStrong" className="flex-1" {...font}>
+              {displayName}
             </BoardText>
           </View>
-          <BoardText variant="bodyStrong" className="flex-1" {...font}>
-            {displayName}
-          </BoardText>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
@@ -92,6 +98,11 @@ export function BoardSeats({
   isSidebar = false,
 }: BoardSeatsProps): ReactElement {
   const tableNumbers = [...new Set(seats.map(seat => seat.tableNumber))];
+  const listSeats = (tableNumber: number): BoardSeat[] =>
+    seats.filter(seat => seat.tableNumber === tableNumber);
+  const maxSeatCount = Math.max(
+    ...tableNumbers.map(tableNumber => listSeats(tableNumber).length),
+  );
   const columnCount = Math.min(maxColumnCount, tableNumbers.length);
   const rowCount = Math.min(
     maxRowCount,
@@ -118,7 +129,8 @@ export function BoardSeats({
               }}>
               <TableCard
                 tableNumber={tableNumber}
-                seats={seats.filter(seat => seat.tableNumber === tableNumber)}
+                seats={listSeats(tableNumber)}
+                maxSeatCount={maxSeatCount}
                 textSize={getTextSize(tableNumbers.length, maxColumnCount)}
               />
             </View>

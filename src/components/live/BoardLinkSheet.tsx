@@ -1,11 +1,10 @@
 import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBoardLink, useCreateBoardLink} from '../../hooks/useBoard';
 import {useTournamentUpdates} from '../../hooks/useTournamentUpdates';
 import {EmptyState} from '../EmptyState';
-import {IconButton} from '../IconButton';
 import {QueryView} from '../QueryView';
 import {Sheet} from '../Sheet';
 import {Skeleton} from '../Skeleton';
@@ -54,34 +53,28 @@ function BoardLinkPanel({
   );
 }
 
-export function BoardLinkButton({
-  tournamentId,
-}: {
+interface BoardLinkSheetProps {
   tournamentId: string;
-}): ReactElement {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function BoardLinkSheet({
+  tournamentId,
+  isOpen,
+  onClose,
+}: BoardLinkSheetProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
 
   function openBoard(token: string): void {
-    setIsOpen(false);
+    onClose();
     navigation.navigate('TvBoard', {token});
   }
 
   return (
-    <>
-      <IconButton
-        icon={Monitor}
-        label={t('live.link.title')}
-        variant="outline"
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('live.link.title')}>
-        <BoardLinkPanel tournamentId={tournamentId} onOpenBoard={openBoard} />
-      </Sheet>
-    </>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('live.link.title')}>
+      <BoardLinkPanel tournamentId={tournamentId} onOpenBoard={openBoard} />
+    </Sheet>
   );
 }

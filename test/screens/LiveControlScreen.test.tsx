@@ -1,0 +1,86 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createId, SEATED_PLAYER, TOURNAMENT} from '../fakes/records';
+import {advanceTime, pressButton, renderApp} from './support/renderApp';
+
+const PATH = `tournaments/${TOURNAMENT.id}/control`;
+const OPPONENT = {
+  ...SEATED_PLAYER,
+  userId: createId(30),
+  displayName: 'Gleb',
+  tableNumber: 2,
+  seatNumber: 1,
+};
+const FLOOR = {
+  tournament: TOURNAMENT,
+  players: [SEATED_PLAYER, OPPONENT],
+  seating: {tableSize: 4, openTables: [1, 2]},
+};
+const ACTION_RESULT = {entry: null, player: null};
+
+describe('the move sheet', () => {
+  async function chooseSeat(name) {
+    const movePlayer = jest.fn(() => ACTION_RESULT);
+    await renderApp(PATH, {responses: {getFloor: FLOOR, movePlayer}});
+    await pressButton('Anna');
+    await pressButton(/Move to another seat/);
+    // The sheet is rendered after the roster, which has the same names.
+    fireEvent.press(screen.getAllByRole('button', {name}).at(-1));
+    await advanceTime();
+    return movePlayer.mock.lastCall[0].body;
+  }
+
+  test('moves a player to a free seat at any table', async () => {
+    expect(await chooseSeat(/^Free.+Table 2.+seat 3/)).toMatchObject({
+      userId: SEATED_PLAYER.userId,
+      tableNumber: 2,
+      seatNumber: 3,
+    });
+  });
+
+  test("swaps a player with a seat's occupant", async () => {
+    expect(await chooseSeat('Gleb')).toMatchObject({
+      userId: SEATED_PLAYER.userId,
+      swapWithUserId: OPPONENT.userId,
+    });
+  });
+});
+
+test('a slow command does not close a sheet that was opened since', async () => {
+  let resolveCommand;
+  const setFinalTable = () =>
+    new Promise(resolve => (resolveCommand = resolve));
+  await renderApp(PATH, {responses: {getFloor: FLOOR, setFinalTable}});
+  await pressButton('More actions');
+  await pressButton(/^Final table/);
+  await pressButton('Save');
+  await pressButton('Close');
+  await pressButton('More actions');
+
+  resolveCommand(ACTION_RESULT);
+  await advanceTime();
+
+  expect(screen.getByText('Late registration')).toBeOnTheScreen();
+});
+
+test('a sheet with a nested sheet stays mounted when another admin finishes', async () => {
+  let status = 'running';
+  const getFloor = () => ({...FLOOR, tournament: {...TOURNAMENT, status}});
+  const {socket} = await renderApp(PATH, {
+    responses: {getFloor, getBoardLink: {token: 'a'.repeat(16)}},
+  });
+  await pressButton('TV board');
+  await pressButton('Revoke the link');
+
+  status = 'finished';
+  act(() =>
+    socket.emitFrame({
+      type: 'tournament_changed',
+      tournamentId: TOURNAMENT.id,
+      isUrgent: true,
+    }),
+  );
+  await advanceTime();
+
+  expect(screen.getByText('The tournament is finished.')).toBeOnTheScreen();
+  expect(screen.getByText('Revoke the link?')).toBeOnTheScreen();
+});
