@@ -74,6 +74,17 @@ test('saved data survives a failed refetch', async () => {
   });
 });
 
+test('restored data is refetched within its staleTime', async () => {
+  await saveCache(await createClientWithProfile());
+  const queryClient = await restoreCache();
+  const profile = await queryClient.fetchQuery({
+    queryKey: PROFILE_KEY,
+    queryFn: () => 'edited profile',
+    staleTime: DAY_MS,
+  });
+  expect(profile).toBe('edited profile');
+});
+
 test("another user's saved data is discarded", async () => {
   await saveCache(await createClientWithProfile());
   setSession({userId: 'second'});

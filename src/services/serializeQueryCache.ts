@@ -41,7 +41,7 @@ function isPagedData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** Keeps the first pages of a list, and forgets a failed refetch. */
+/** Keeps the first pages of a list, forgets a failed refetch, and makes the next launch refetch regardless of `staleTime`. */
 function toSavedQuery(query: DehydratedQuery): DehydratedQuery {
   const {data} = query.state;
   return {
@@ -55,6 +55,7 @@ function toSavedQuery(query: DehydratedQuery): DehydratedQuery {
           }
         : data,
       status: 'success',
+      isInvalidated: true,
       error: null,
       fetchFailureCount: 0,
       fetchFailureReason: null,

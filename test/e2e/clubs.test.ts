@@ -182,11 +182,8 @@ test('a request is rejected, corrected and approved, and its author gets the sta
     moderator.getByRole('button', {name: /^Remove admin/}),
   ).toBeVisible();
 
-  // A reload reuses an account that was read in the last two seconds.
-  await expect(async () => {
-    await player.reload();
-    await getButton(player, 'My club tournaments').click({timeout: 3000});
-  }).toPass({timeout: 20_000});
+  await player.reload();
+  await getButton(player, 'My club tournaments').click();
   await expect(
     player.getByRole('heading', {name: 'My club tournaments'}),
   ).toBeVisible();
