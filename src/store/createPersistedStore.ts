@@ -18,9 +18,19 @@ export function setStoreStorage(storage: StateStorage): void {
   deviceStorage = storage;
 }
 
+const valuesWrittenSinceRead = new Map<string, string>();
+
 const forwardingStorage: StateStorage = {
-  getItem: key => deviceStorage?.getItem(key) ?? null,
-  setItem: (key, value) => deviceStorage?.setItem(key, value),
+  async getItem(key) {
+    valuesWrittenSinceRead.delete(key);
+    const savedValue = await deviceStorage?.getItem(key);
+    // zustand replaces the state with this result, which must not undo a change made during the read.
+    return valuesWrittenSinceRead.get(key) ?? savedValue ?? null;
+  },
+  setItem(key, value) {
+    valuesWrittenSinceRead.set(key, value);
+    return deviceStorage?.setItem(key, value);
+  },
   removeItem: key => deviceStorage?.removeItem(key),
 };
 

@@ -28,6 +28,7 @@ let api;
 let user;
 let refreshCount;
 let handleRefresh;
+let onStorageRead;
 
 function forwardRequest(request, onResponse) {
   const {url, method, headers} = request;
@@ -67,7 +68,11 @@ before(async () => {
   );
   api = createApiClient(sendRequest, createSessionRefresher(sendRequest));
   setStoreStorage({
-    getItem: async key => storedItems.get(key) ?? null,
+    async getItem(key) {
+      const value = storedItems.get(key) ?? null;
+      onStorageRead?.();
+      return value;
+    },
     setItem: async (key, value) => storedItems.set(key, value),
   });
 });
@@ -83,6 +88,7 @@ beforeEach(async () => {
   startSession(user);
   server.clock.advance(HOUR_MS);
   refreshCount = 0;
+  onStorageRead = undefined;
   handleRefresh = proxyRequest;
 });
 
@@ -149,6 +155,12 @@ test('a refresh that finishes after sign-out does not sign back in', async () =>
     proxyRequest(request, response);
   };
   await assert.rejects(api.call('getMe', {}));
+  assert.equal(getSession(), null);
+});
+
+test('a sign-out while a refresh reads the saved tokens is not undone', async () => {
+  onStorageRead = endSession;
+  await assert.rejects(api.call('getMe', {}), {code: 'unauthorized'});
   assert.equal(getSession(), null);
 });
 
