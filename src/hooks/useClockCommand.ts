@@ -4,18 +4,17 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import {useState} from 'react';
-import {createIdempotentSender} from '../services/createIdempotentSender';
 import {useServerClient} from '../services/ServerClient';
 import {invalidateRoutes, showErrorToast} from './useApi';
 import {CLOCK_ROUTES} from './useClock';
+import {useCommandSender} from './useCommandSender';
 
 export function useClockCommand(
   tournamentId: string,
 ): UseMutationResult<void, Error, ClockCommand> {
   const {api} = useServerClient();
   const queryClient = useQueryClient();
-  const [sendOnce] = useState(createIdempotentSender);
+  const sendOnce = useCommandSender('getLiveState', tournamentId);
   return useMutation({
     mutationFn: (command: ClockCommand) =>
       sendOnce(command, actionId =>

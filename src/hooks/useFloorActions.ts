@@ -7,9 +7,9 @@ import type {ActionResult} from '@finalka/domain/floor/schemas';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import type {RequestError} from '../services/ApiClient';
-import {createIdempotentSender} from '../services/createIdempotentSender';
 import {useServerClient} from '../services/ServerClient';
 import {invalidateRoutes, showErrorToast} from './useApi';
+import {useCommandSender} from './useCommandSender';
 import {FLOOR_ROUTES} from './useFloor';
 
 /** The routes that log a floor action, each with its body. */
@@ -39,7 +39,7 @@ export function useFloorActions(
 ): FloorActions {
   const {api} = useServerClient();
   const queryClient = useQueryClient();
-  const [sendOnce] = useState(createIdempotentSender);
+  const sendOnce = useCommandSender('getFloor', tournamentId);
   const [pendingCommands, setPendingCommands] = useState<FloorCommand[]>([]);
 
   const {mutateAsync} = useMutation<ActionResult, RequestError, FloorCommand>({
