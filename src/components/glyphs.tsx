@@ -22,6 +22,7 @@ export const Check = createStrokeGlyph('M5 12.5l4.5 4.5L19 7.5');
 export const ChevronDown = createStrokeGlyph('M5 9l7 7 7-7');
 export const ChevronLeft = createStrokeGlyph('M15 5l-7 7 7 7');
 export const ChevronRight = createStrokeGlyph('M9 5l7 7-7 7');
+export const ChevronUp = createStrokeGlyph('M5 15l7-7 7 7');
 export const Cross = createStrokeGlyph('M6 6l12 12M18 6L6 18');
 export const Minus = createStrokeGlyph('M5 12h14');
 export const Plus = createStrokeGlyph('M5 12h14M12 5v14');

@@ -1,5 +1,4 @@
 import type {Season} from '@finalka/domain/rating/schemas';
-import ArrowUp2 from 'iconsax-react-nativejs/dist/esm/ArrowUp2';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import type {ReactElement, ReactNode} from 'react';
@@ -7,10 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {IconButton} from '../../../components/IconButton';
+import {ChevronUp} from '../../../components/glyphs';
 import {PagedList} from '../../../components/PagedList';
 import {Skeleton} from '../../../components/Skeleton';
-import {useTabBarInset} from '../../../components/TabBar';
 import {useSeasonSummary} from '../../../hooks/useRating';
 import {useLeaderboard} from '../hooks/useLeaderboard';
 import {Podium} from './Podium';
@@ -31,15 +29,13 @@ export function Leaderboard({
   onClearCity,
 }: LeaderboardProps): ReactElement {
   const {t} = useTranslation();
-  const tabBarInset = useTabBarInset();
   const summaryQuery = useSeasonSummary(season.id);
   const {
     query,
     podium,
     rows,
     listRef,
-    isOwnRowOutOfView,
-    isFarFromTop,
+    isAtTop,
     trackVisibleRows,
     showOwnRow,
     showHigherRows,
@@ -47,7 +43,18 @@ export function Leaderboard({
   } = useLeaderboard(season.id, cityId);
   const ownStanding = summaryQuery.data?.standing;
   const hasOwnRow = Boolean(
-    ownStanding && (cityId === undefined || cityId === ownStanding.cityId),
+    ownStanding &&
+    (cityId === undefined || cityId === ownStanding.cityId) &&
+    !podium.some(({userId}) => userId === ownStanding.userId),
+  );
+
+  const ownRowButton = hasOwnRow && (
+    <Button
+      size="medium"
+      icon={Gps}
+      label={t('rating.showOwnRow')}
+      onPress={showOwnRow}
+    />
   );
 
   const emptyState = cityId ? (
@@ -66,6 +73,23 @@ export function Leaderboard({
 
   return (
     <View className="flex-1">
+      <View className="px-5 pb-1 pt-2">
+        {isAtTop ? (
+          filters
+        ) : (
+          <View className="min-h-11 flex-row items-center justify-between gap-2">
+            <Button
+              variant="tonal"
+              size="medium"
+              icon={ChevronUp}
+              label={t('rating.showTop')}
+              className="shrink"
+              onPress={showTop}
+            />
+            {ownRowButton}
+          </View>
+        )}
+      </View>
       <PagedList
         ref={listRef}
         query={query}
@@ -77,16 +101,17 @@ export function Leaderboard({
         onViewableItemsChanged={trackVisibleRows}
         onRefresh={summaryQuery.refetch}
         empty={podium.length === 0 && emptyState}
-        // Lets the last row scroll clear of the floating buttons.
-        footer={<View className="h-14" />}
         header={
           <>
-            {filters}
             {summaryQuery.isLoading && (
               <Skeleton className="h-44 rounded-3xl" />
             )}
             {summaryQuery.data && (
-              <SeasonSummaryCard season={season} summary={summaryQuery.data} />
+              <SeasonSummaryCard
+                season={season}
+                summary={summaryQuery.data}
+                action={ownRowButton}
+              />
             )}
             {podium.length > 0 && <Podium standings={podium} />}
             {query.hasPreviousPage && (
@@ -100,27 +125,6 @@ export function Leaderboard({
           </>
         }
       />
-      <View
-        className="absolute flex-row items-center gap-2 self-center"
-        style={{bottom: tabBarInset}}>
-        {isFarFromTop && (
-          <IconButton
-            variant="inverse"
-            icon={ArrowUp2}
-            iconVariant="Linear"
-            label={t('rating.showTop')}
-            onPress={showTop}
-          />
-        )}
-        {hasOwnRow && isOwnRowOutOfView && (
-          <Button
-            size="medium"
-            icon={Gps}
-            label={t('rating.showOwnRow')}
-            onPress={showOwnRow}
-          />
-        )}
-      </View>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type {Season, SeasonSummary} from '@finalka/domain/rating/schemas';
 import {getSeasonPhase} from '@finalka/domain/rating/seasons';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {LineChart} from '../../../components/LineChart';
 import {StandingFigures} from '../../../components/rating/StandingFigures';
@@ -12,11 +13,13 @@ import {formatDay, formatInteger} from '../../../utils/format';
 interface SeasonSummaryCardProps {
   season: Season;
   summary: SeasonSummary;
+  action: ReactNode;
 }
 
 export function SeasonSummaryCard({
   season,
   summary: {standing, chart, pointsToTop100},
+  action,
 }: SeasonSummaryCardProps): ReactElement {
   const {t} = useTranslation();
   const phase = getSeasonPhase(season, useServerNow());
@@ -50,9 +53,12 @@ export function SeasonSummaryCard({
           label={t('rating.chart')}
         />
       )}
-      <Text variant="caption" tone="secondary">
-        {formatOutlook()}
-      </Text>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="caption" tone="secondary" className="grow basis-32">
+          {formatOutlook()}
+        </Text>
+        {action}
+      </View>
     </HeroCard>
   );
 }

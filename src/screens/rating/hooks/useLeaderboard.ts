@@ -13,7 +13,6 @@ import {useUserId} from '../../../store/sessionStore';
 import {useRestartStandings, useStandings} from '../../../hooks/useRating';
 
 const PODIUM_SIZE = 3;
-const FAR_FROM_TOP_ROW_COUNT = 10;
 
 interface LeaderboardRows {
   podium: Standing[];
@@ -23,8 +22,7 @@ interface LeaderboardRows {
 interface LeaderboardState extends LeaderboardRows {
   query: ApiPagedQuery<'listStandings'>;
   listRef: RefObject<FlashListRef<Standing> | null>;
-  isOwnRowOutOfView: boolean;
-  isFarFromTop: boolean;
+  isAtTop: boolean;
   trackVisibleRows: (change: {viewableItems: ViewToken<Standing>[]}) => void;
   showOwnRow: () => void;
   showHigherRows: () => void;
@@ -61,8 +59,7 @@ export function useLeaderboard(
     () => splitPodium(query.data?.pages),
     [query.data],
   );
-  const [isOwnRowVisible, setIsOwnRowVisible] = useState(false);
-  const [isScrolledFar, setIsScrolledFar] = useState(false);
+  const [isPastFirstRow, setIsPastFirstRow] = useState(false);
   const listRef = useRef<FlashListRef<Standing>>(null);
   // The player to scroll to once the rows that were asked for arrive.
   const pendingUserId = useRef<string>(undefined);
@@ -89,15 +86,15 @@ export function useLeaderboard(
     podium,
     rows,
     listRef,
-    isOwnRowOutOfView:
-      rows.length > 0 &&
-      !isOwnRowVisible &&
-      !podium.some(({userId}) => userId === ownUserId),
-    isFarFromTop: isScrolledFar || aroundUserId !== undefined,
+    isAtTop: !isPastFirstRow && aroundUserId === undefined,
     trackVisibleRows({viewableItems}) {
-      setIsOwnRowVisible(viewableItems.some(({key}) => key === ownUserId));
-      setIsScrolledFar((viewableItems[0]?.index ?? 0) > FAR_FROM_TOP_ROW_COUNT);
-      if (viewableItems[0]?.index === 0 && !query.hasPreviousPage) {
+      const firstIndex = viewableItems[0]?.index;
+      // No row counts as viewable during a fast scroll.
+      if (typeof firstIndex !== 'number') {
+        return;
+      }
+      setIsPastFirstRow(firstIndex > 0);
+      if (firstIndex === 0 && !query.hasPreviousPage) {
         restartStandings();
       }
     },
@@ -114,6 +111,7 @@ export function useLeaderboard(
     showTop() {
       pendingUserId.current = undefined;
       setAroundUserId(undefined);
+      setIsPastFirstRow(false);
       listRef.current?.scrollToOffset({offset: 0});
     },
   };
