@@ -3,7 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from './Notice';
-import {QueryList, type ListProps} from './QueryList';
+import {QueryList, type ListProps, type QueryListProps} from './QueryList';
 import {Spinner} from './Spinner';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<
@@ -41,6 +41,31 @@ function NextPageStatus<Item>({
   return <View className="h-5">{query.isFetching && <Spinner />}</View>;
 }
 
+/** The props with which a `QueryList` loads the next page of `query`. Empty after the last page. */
+export function getPagingProps<Item>(
+  query: PagedQuery<Item>,
+): Pick<QueryListProps<Item>, 'onEndReached' | 'footer'> {
+  async function loadNextPage(): Promise<void> {
+    // With cancelRefetch off, a call during a refetch only waits for that refetch.
+    if (query.isRefetching) {
+      await query.fetchNextPage({cancelRefetch: false});
+    }
+    await query.fetchNextPage({cancelRefetch: false});
+  }
+
+  if (!query.hasNextPage) {
+    return {};
+  }
+  return {
+    onEndReached: loadNextPage,
+    footer: (
+      <View className="py-3">
+        <NextPageStatus query={query} />
+      </View>
+    ),
+  };
+}
+
 /** A `QueryList` that loads the next page of an infinite query as its end comes into view. */
 export function PagedList<Item>({
   query,
@@ -53,28 +78,12 @@ export function PagedList<Item>({
     [query.data],
   );
 
-  async function loadNextPage(): Promise<void> {
-    // With cancelRefetch off, a call during a refetch only waits for that refetch.
-    if (query.isRefetching) {
-      await query.fetchNextPage({cancelRefetch: false});
-    }
-    await query.fetchNextPage({cancelRefetch: false});
-  }
-
   return (
     <QueryList
       query={query}
       items={items ?? loadedItems}
-      onEndReached={query.hasNextPage ? loadNextPage : undefined}
-      footer={
-        query.hasNextPage ? (
-          <View className="py-3">
-            <NextPageStatus query={query} />
-          </View>
-        ) : (
-          footer
-        )
-      }
+      footer={footer}
+      {...getPagingProps(query)}
       {...props}
     />
   );

@@ -9,6 +9,9 @@ import {QueryFallback, type QueryStatus} from './internal/QueryFallback';
 import {useScreenScroll, type RefreshHandler} from './internal/useScreenScroll';
 import {ListGroupItem} from './ListGroup';
 
+// A fast scroll mounts rows far ahead of the viewport, and by default FlashList never unmounts them.
+const MAX_RECYCLED_ROW_COUNT = 10;
+
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
   | 'getItemType'
@@ -31,7 +34,7 @@ export interface ListProps<Item> extends Pick<
   ref?: Ref<FlashListRef<Item>>;
 }
 
-interface QueryListProps<Item> extends ListProps<Item> {
+export interface QueryListProps<Item> extends ListProps<Item> {
   query: QueryStatus & {data: unknown};
   items: readonly Item[] | undefined;
   onEndReached?: () => void;
@@ -75,6 +78,7 @@ export function QueryList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       onEndReachedThreshold={1}
       // FlashList's default would hide an item inserted at the top.
       maintainVisibleContentPosition={{disabled: true}}

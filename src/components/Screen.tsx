@@ -25,8 +25,6 @@ interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
   hasGlow?: boolean;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Called on each scroll event within one screen height of the end. */
-  onEndReached?: () => void;
 }
 
 export function Screen({
@@ -37,7 +35,6 @@ export function Screen({
   hasGlow = false,
   footer,
   isWide,
-  onEndReached,
   ...body
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -48,18 +45,10 @@ export function Screen({
       paddingTop: 8,
       paddingBottom,
       onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-        const {contentOffset, contentSize, layoutMeasurement} =
-          event.nativeEvent;
-        setIsScrolled(contentOffset.y > HEADER_FADE_OFFSET);
-        if (
-          contentOffset.y + 2 * layoutMeasurement.height >=
-          contentSize.height
-        ) {
-          onEndReached?.();
-        }
+        setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_FADE_OFFSET);
       },
     }),
-    [paddingBottom, onEndReached],
+    [paddingBottom],
   );
 
   return (

@@ -117,9 +117,11 @@ export function useRestartStandings(): () => void {
   };
 }
 
-export function useClubLeaders(clubId: string): ApiQuery<'listClubLeaders'> {
-  return useApiQuery('listClubLeaders', {
-    params: {id: clubId},
-    query: {limit: CLUB_LEADER_COUNT},
-  });
+export function useClubLeaders(
+  clubId: string | null,
+): ApiQuery<'listClubLeaders'> {
+  return useApiQuery(
+    'listClubLeaders',
+    clubId ? {params: {id: clubId}, query: {limit: CLUB_LEADER_COUNT}} : null,
+  );
 }

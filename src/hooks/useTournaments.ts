@@ -23,9 +23,11 @@ export const TOURNAMENT_ROUTES: RouteName[] = [
 ];
 
 export function useSchedule(
-  query: RouteInput<'listTournaments'>['query'],
+  query: RouteInput<'listTournaments'>['query'] | null,
 ): ApiPagedQuery<'listTournaments'> {
-  return useApiPagedQuery('listTournaments', {query}, {isPersisted: true});
+  return useApiPagedQuery('listTournaments', query && {query}, {
+    isPersisted: true,
+  });
 }
 
 export function usePastClubTournaments(

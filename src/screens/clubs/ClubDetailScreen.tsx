@@ -1,44 +1,21 @@
-import {useQueryClient} from '@tanstack/react-query';
 import LocationSlash from 'iconsax-react-nativejs/dist/esm/LocationSlash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ClubFactsCard} from '../../components/clubs/ClubFactsCard';
-import {ClubStatusNotice} from '../../components/clubs/ClubStatusNotice';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
-import {ClubLeaders} from '../../components/rating/ClubLeaders';
-import {ClubReviews} from '../../components/reviews/ClubReviews';
 import {Screen} from '../../components/Screen';
-import {TopTabs} from '../../components/TopTabs';
-import {ClubSchedule} from '../../components/tournaments/ClubSchedule';
-import {invalidateRoutes} from '../../hooks/useApi';
 import {useClub} from '../../hooks/useClubs';
-import {useReviews} from '../../hooks/useReviews';
 import type {ScreenProps} from '../../navigation/types';
-import {ClubActions} from './detail/ClubActions';
-import {ClubHeading} from './detail/ClubHeading';
+import {ClubContent} from './detail/ClubContent';
 import {ClubMainAction} from './detail/ClubMainAction';
 import {FavouriteButton} from './detail/FavouriteButton';
-
-const TABS = ['schedule', 'reviews', 'leaders'] as const;
 
 export function ClubDetailScreen({
   route,
   navigation,
 }: ScreenProps<'ClubDetail'>): ReactElement {
   const {t} = useTranslation();
-  const queryClient = useQueryClient();
   const clubQuery = useClub(route.params.clubId);
-  const selectedTab = TABS.find(tab => tab === route.params.tab) ?? 'schedule';
-  const reviewsQuery = useReviews(
-    selectedTab === 'reviews' ? route.params.clubId : null,
-  );
-
-  function loadMoreReviews(): void {
-    if (reviewsQuery.hasNextPage && !reviewsQuery.isFetchNextPageError) {
-      reviewsQuery.fetchNextPage({cancelRefetch: false});
-    }
-  }
 
   // A saved copy of the club outlives its suspension.
   if (clubQuery.error?.code === 'club_not_found') {
@@ -71,36 +48,16 @@ export function ClubDetailScreen({
           <ClubMainAction club={clubQuery.data} />
         )
       }
-      onEndReached={loadMoreReviews}
-      onRefresh={() =>
-        invalidateRoutes(queryClient, [
-          'getClub',
-          'listReviews',
-          'listTournaments',
-          'listClubLeaders',
-        ])
-      }>
+      body={clubQuery.data ? 'fixed' : 'scroll'}
+      onRefresh={clubQuery.refetch}>
       <QueryView query={clubQuery}>
         {club => (
-          <>
-            <ClubHeading club={club} />
-            <ClubStatusNotice club={club} />
-            <ClubFactsCard club={club} />
-            <ClubActions club={club} />
-            <TopTabs
-              tabs={TABS.map(tab => ({
-                value: tab,
-                label: t(`clubs.detail.${tab}`),
-              }))}
-              value={selectedTab}
-              onChange={tab => navigation.setParams({tab})}
-            />
-            {selectedTab === 'schedule' && <ClubSchedule clubId={club.id} />}
-            {selectedTab === 'reviews' && (
-              <ClubReviews club={club} reviewsQuery={reviewsQuery} />
-            )}
-            {selectedTab === 'leaders' && <ClubLeaders clubId={club.id} />}
-          </>
+          <ClubContent
+            club={club}
+            requestedTab={route.params.tab}
+            onSelectTab={tab => navigation.setParams({tab})}
+            onRefresh={clubQuery.refetch}
+          />
         )}
       </QueryView>
     </Screen>
