@@ -27,9 +27,9 @@ interface AppProps {
 }
 
 export function App({serverClient, device}: AppProps): ReactElement | null {
-  const isReady = useStartup(device);
+  const startupStage = useStartup(device);
   const themePreference = usePreferenceStore(({theme}) => theme);
-  if (!isReady) {
+  if (startupStage === 'restoringStores') {
     return null;
   }
 
@@ -41,7 +41,7 @@ export function App({serverClient, device}: AppProps): ReactElement | null {
             <ThemeProvider preference={themePreference}>
               <ErrorBoundary FallbackComponent={AppCrashScreen}>
                 <ScreenBannerProvider value={<OfflineBanner />}>
-                  <RootNavigator />
+                  {startupStage === 'ready' && <RootNavigator />}
                 </ScreenBannerProvider>
               </ErrorBoundary>
               <ToastHost />

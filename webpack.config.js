@@ -120,8 +120,20 @@ module.exports = (_env, {mode = 'production'} = {}) => {
             chunks: 'initial',
             test: /node_modules/,
           },
+          // Every start loads the `api` chunk, which needs these modules but not the rest of `shared`.
+          validation: {
+            name: 'validation',
+            chunks: 'async',
+            minChunks: 2,
+            priority: 1,
+            test: /[\\/](zod|react-hook-form|@hookform|domain[\\/]src)[\\/]/,
+          },
           // Without it, each lazy screen has its own copy of the components that it uses.
-          shared: {name: 'shared', chunks: 'async', minChunks: 2},
+          shared: {
+            name: 'shared',
+            chunks: chunk => !chunk.canBeInitial() && chunk.name !== 'api',
+            minChunks: 2,
+          },
         },
       },
       minimizer: [

@@ -19,6 +19,24 @@
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link
+      rel="preload"
+      as="font"
+      type="font/woff2"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Onest-Regular.woff2') %>" />
+    <link
+      rel="preload"
+      as="font"
+      type="font/woff2"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Onest-SemiBold.woff2') %>" />
+    <link
+      rel="preload"
+      as="font"
+      type="font/woff2"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Onest-Bold.woff2') %>" />
     <title>Финалка</title>
   </head>
   <body>

@@ -1,5 +1,7 @@
-import {t} from 'i18next';
-import {RequestError, type ApiClient} from '../../src/services/ApiClient';
+import {
+  createNoConnectionError,
+  type ApiClient,
+} from '../../src/services/ApiClient';
 import {createServerClient} from '../../src/services/createServerClient';
 import type {PushGateway} from '../../src/services/PushGateway';
 import type {ServerClient} from '../../src/services/ServerClient';
@@ -16,12 +18,7 @@ function createSwitchedApi(api: ApiClient): ApiClient {
   return {
     call: (name, input) =>
       isOffline()
-        ? Promise.reject(
-            new RequestError({
-              code: 'no_connection',
-              reason: t('common.noConnection'),
-            }),
-          )
+        ? Promise.reject(createNoConnectionError())
         : api.call(name, input),
   };
 }

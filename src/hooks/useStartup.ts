@@ -5,25 +5,39 @@ import {restoreStores} from '../store/persistedStores';
 import {usePreferenceStore} from '../store/preferenceStore';
 import {setLanguage} from '../utils/i18n';
 
-/** Restores the saved state and follows the language preference. Returns true once screens can render. */
-export function useStartup(device: Device): boolean {
-  const [isRestored, setIsRestored] = useState(false);
-  const [hasLanguage, setHasLanguage] = useState(false);
-  const preference = usePreferenceStore(({language}) => language);
+type StartupStage = 'restoringStores' | 'loadingLanguage' | 'ready';
+
+function applyLanguagePreference(device: Device): Promise<void> {
+  const {language} = usePreferenceStore.getState();
+  return setLanguage(
+    language === 'system'
+      ? resolveLanguage(device.getLanguageTags())
+      : language,
+  );
+}
+
+/** Restores the saved stores, then loads the language and follows its preference. */
+export function useStartup(device: Device): StartupStage {
+  const [stage, setStage] = useState<StartupStage>('restoringStores');
 
   useEffect(() => {
-    restoreStores(device.storage).then(() => setIsRestored(true));
+    restoreStores(device.storage).then(async () => {
+      setStage('loadingLanguage');
+      await applyLanguagePreference(device);
+      setStage('ready');
+    });
   }, [device]);
 
   useEffect(() => {
-    if (isRestored) {
-      const language =
-        preference === 'system'
-          ? resolveLanguage(device.getLanguageTags())
-          : preference;
-      setLanguage(language).then(() => setHasLanguage(true));
+    if (stage !== 'ready') {
+      return;
     }
-  }, [device, isRestored, preference]);
+    return usePreferenceStore.subscribe(({language}, previous) => {
+      if (language !== previous.language) {
+        applyLanguagePreference(device);
+      }
+    });
+  }, [device, stage]);
 
-  return hasLanguage;
+  return stage;
 }

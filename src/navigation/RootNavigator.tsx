@@ -2,11 +2,6 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AlertListener} from '../components/alerts/AlertListener';
-import {LanguageSync} from '../components/profile/LanguageSync';
-import {ProfileSync} from '../components/profile/ProfileSync';
-import {AchievementCelebration} from '../components/rating/AchievementCelebration';
-import {PassSync} from '../components/tournaments/PassSync';
 import {useSessionRevocation} from '../hooks/useAuth';
 import {useSocketConnection} from '../hooks/useSocketConnection';
 import {useThemeColors} from '../hooks/useThemeColors';
@@ -16,6 +11,7 @@ import {keepTabsAtRoot} from './keepTabsAtRoot';
 import {createLinking} from './linking';
 import {ScreenBoundary} from './ScreenBoundary';
 import {STACK_SCREENS} from './screens';
+import {SessionTasks} from './SessionTasks';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList, SessionPhase} from './types';
 
@@ -67,13 +63,7 @@ export function RootNavigator(): ReactElement {
         ))}
       </Stack.Navigator>
       {currentPhase === 'signedIn' && userId !== undefined && (
-        <>
-          <AlertListener />
-          <PassSync />
-          <ProfileSync userId={userId} />
-          <AchievementCelebration />
-          <LanguageSync />
-        </>
+        <SessionTasks userId={userId} />
       )}
     </NavigationContainer>
   );

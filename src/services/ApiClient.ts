@@ -4,6 +4,7 @@ import type {
   RouteName,
   RouteResponse,
 } from '@finalka/domain/api/routes';
+import {t} from 'i18next';
 
 export interface ApiClient {
   /** Rejects with a `RequestError`. */
@@ -37,4 +38,11 @@ export class RequestError extends Error {
   get isRetryable(): boolean {
     return this.status === undefined || this.status >= 500;
   }
+}
+
+export function createNoConnectionError(): RequestError {
+  return new RequestError({
+    code: 'no_connection',
+    reason: t('common.noConnection'),
+  });
 }

@@ -1,9 +1,6 @@
 import {getSession} from '../store/sessionStore';
-import type {ApiClient} from './ApiClient';
-import {
-  createNoConnectionError,
-  type RequestSender,
-} from './createRequestSender';
+import {createNoConnectionError, type ApiClient} from './ApiClient';
+import type {RequestSender} from './createRequestSender';
 import {
   isUnauthorizedError,
   type SessionRefresher,

@@ -11,7 +11,7 @@ import {
 import {onlineManager} from '@tanstack/react-query';
 import axios, {isAxiosError} from 'axios';
 import i18next from 'i18next';
-import {RequestError} from './ApiClient';
+import {createNoConnectionError, RequestError} from './ApiClient';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -20,13 +20,6 @@ export type RequestSender = <Name extends RouteName>(
   input: {params?: Record<string, unknown>; query?: unknown; body?: unknown},
   accessToken?: string,
 ) => Promise<RouteResponse<Name>>;
-
-export function createNoConnectionError(): RequestError {
-  return new RequestError({
-    code: 'no_connection',
-    reason: i18next.t('common.noConnection'),
-  });
-}
 
 // A response without our error body comes from a proxy or a captive portal, not from the server.
 function toRequestError(error: unknown): RequestError {

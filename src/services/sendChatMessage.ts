@@ -1,6 +1,5 @@
 import type {OutgoingMessage} from '../store/chatStore';
-import {RequestError} from './ApiClient';
-import {createNoConnectionError} from './createRequestSender';
+import {createNoConnectionError, RequestError} from './ApiClient';
 import type {SocketClient} from './SocketClient';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;

@@ -1,12 +1,8 @@
 import * as z from 'zod';
 import type {RouteTable} from '../api/definitions';
 import {createPageSchema, idSchema, pageQuerySchema} from '../common/schemas';
-import {
-  alertSchema,
-  deviceReminderSchema,
-  deviceTokenSchema,
-  MAX_DEVICE_REMINDER_COUNT,
-} from './schemas';
+import {MAX_DEVICE_REMINDER_COUNT} from './rules';
+import {alertSchema, deviceReminderSchema, deviceTokenSchema} from './schemas';
 
 export const alertRoutes = {
   listAlerts: {

@@ -6,6 +6,8 @@ import type {TournamentStatus} from '../tournaments/schemas';
 import {isTerminalStatus} from '../tournaments/status';
 import type {AlertKind, ClubAlertKind, TournamentAlertKind} from './schemas';
 
+/** Below Android's limit of 50 pending notifications. */
+export const MAX_DEVICE_REMINDER_COUNT = 40;
 export const START_ALERT_LEAD_MS = 30 * MINUTE_MS;
 const IN_PLAY_ALERT_LIFETIME_MS = 30 * MINUTE_MS;
 const DECISION_ALERT_LIFETIME_MS = 7 * DAY_MS;

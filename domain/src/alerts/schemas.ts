@@ -1,9 +1,6 @@
 import * as z from 'zod';
 import {idSchema, instantSchema} from '../common/schemas';
 
-/** Below Android's limit of 50 pending notifications. */
-export const MAX_DEVICE_REMINDER_COUNT = 40;
-
 export const TOURNAMENT_ALERT_KINDS = [
   'start',
   'time_change',

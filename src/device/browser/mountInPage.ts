@@ -8,6 +8,8 @@ export function mountInPage(app: ReactElement): void {
   i18next.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
+  // The page preloads every weight, and a browser warns about one that the first screen leaves unused.
+  document.fonts.forEach(font => font.load().catch(console.warn));
   reloadOnUserChange();
   publishTabVisibility();
   createRoot(document.getElementById('root') as HTMLElement).render(app);

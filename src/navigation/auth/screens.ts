@@ -1,12 +1,15 @@
-import {SignInScreen} from '../../screens/auth/SignInScreen';
 import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {AuthParamList} from './params';
 
 export const authScreens: ScreenTable<AuthParamList> = {
   SignIn: {
-    // Not loaded lazily: it is a newcomer's first screen, and signing out must work offline.
-    component: SignInScreen,
+    // In the chunk that the first request loads, so that signing out works offline.
+    component: loadScreen(
+      () =>
+        import(/* webpackChunkName: "api" */ '../../screens/auth/SignInScreen'),
+      'SignInScreen',
+    ),
     path: 'sign-in',
     phase: 'signedOut',
   },

@@ -1,8 +1,8 @@
-import {getStartAlertTime} from '@finalka/domain/alerts/rules';
 import {
+  getStartAlertTime,
   MAX_DEVICE_REMINDER_COUNT,
-  type DeviceReminder,
-} from '@finalka/domain/alerts/schemas';
+} from '@finalka/domain/alerts/rules';
+import type {DeviceReminder} from '@finalka/domain/alerts/schemas';
 import {formatAlert} from '@finalka/domain/alerts/text';
 import {buildTournamentPath} from '@finalka/domain/tournaments/links';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
