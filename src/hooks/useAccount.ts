@@ -2,8 +2,8 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../services/toasts';
 import {setSession} from '../store/sessionStore';
+import {ignoreError} from '../utils/ignoreError';
 import {useApiMutation, type ApiMutation} from './useApi';
-import {ignoreError} from './useAuth';
 
 export function useSetUpProfile(): ApiMutation<'setUpProfile'> {
   const queryClient = useQueryClient();

@@ -1,3 +1,4 @@
+import {ignoreError} from '../utils/ignoreError';
 import {
   useApiMutation,
   useApiPagedQuery,
@@ -21,6 +22,6 @@ export function useMarkAlertsRead(): ApiMutation<'markAlertsRead'> {
   return useApiMutation('markAlertsRead', {
     invalidates: ['countUnreadAlerts', 'listAlerts'],
     // The user did not ask for this write, and the next visit repeats it.
-    onError: () => undefined,
+    onError: ignoreError,
   });
 }

@@ -17,6 +17,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {RequestError} from '../services/ApiClient';
+import {PERSISTED_QUERY_OPTIONS} from '../services/queryCache';
 import {useServerClient} from '../services/ServerClient';
 import {showToast} from '../services/toasts';
 
@@ -72,7 +73,7 @@ function toQueryOptions(
     enabled: input !== null,
     staleTime,
     ...(keepsPreviousData && {placeholderData: keepPreviousData}),
-    ...(isPersisted && {gcTime: Infinity, meta: {isPersisted}}),
+    ...(isPersisted && PERSISTED_QUERY_OPTIONS),
   };
 }
 

@@ -6,11 +6,9 @@ import {
   setSession,
   useSessionStore,
 } from '../store/sessionStore';
+import {ignoreError} from '../utils/ignoreError';
 import {useApiMutation, type ApiMutation} from './useApi';
 import {useIsOnline} from './useAppStatus';
-
-/** For a request whose error is shown in place, or needs no attention. */
-export function ignoreError(): void {}
 
 export function useRequestCode(): ApiMutation<'requestCode'> {
   return useApiMutation('requestCode', {onError: ignoreError});

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {RequestError} from '../services/ApiClient';
+import {PERSISTED_QUERY_OPTIONS} from '../services/queryCache';
 import {scheduleRouteRefetch} from '../services/scheduleRouteRefetch';
 import {useServerClient} from '../services/ServerClient';
 import {
@@ -37,8 +38,7 @@ export function useBoard(token: string): UseQueryResult<Board | null> {
     queryFn: () => api.call('getBoard', input).catch(toNullIfLinkInvalid),
     // Nobody attends a TV, so it must recover by itself from a failed request or an undone revocation.
     refetchInterval: MINUTE_MS,
-    gcTime: Infinity,
-    meta: {isPersisted: true},
+    ...PERSISTED_QUERY_OPTIONS,
   });
   const isWatching = useSocketStatus() === 'open' && query.data !== null;
 

@@ -1,9 +1,11 @@
 import {MAX_UNREAD_COUNT} from '@finalka/domain/chat/schemas';
 import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import {useFocusEffect} from '@react-navigation/native';
-import {focusManager, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useEffect, useSyncExternalStore} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {useCallback, useEffect} from 'react';
+import {ignoreError} from '../utils/ignoreError';
 import {useApiMutation, useApiQuery, type ApiQuery} from './useApi';
+import {useIsAppActive} from './useAppStatus';
 
 const UNREAD_REFRESH_INTERVAL_MS = 20_000;
 
@@ -50,13 +52,11 @@ export function useReadMark(
   channelId: string,
   sequence: number | undefined,
 ): void {
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isAppActive = useIsAppActive();
   const {mutate, isPending, variables} = useApiMutation('markChannelRead', {
     invalidates: ['listUnreadChats'],
     // The next message or visit moves the mark again.
-    onError: () => undefined,
+    onError: ignoreError,
   });
   const markedSequence = variables?.body.sequence;
 

@@ -4,6 +4,8 @@ import {DAY_MS} from '@finalka/domain/common/duration';
 import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {ApiClient, RequestError} from '../services/ApiClient';
+import {fetchAllPages} from '../services/fetchAllPages';
+import {PERSISTED_QUERY_OPTIONS} from '../services/queryCache';
 import {useServerClient} from '../services/ServerClient';
 import {
   useApiMutation,
@@ -38,16 +40,9 @@ const FAVOURITE_ROUTES: RouteName[] = [
 export type CatalogueQuery = UseQueryResult<ClubSummary[], RequestError>;
 
 async function fetchAllClubs(api: ApiClient): Promise<ClubSummary[]> {
+  const clubs = await fetchAllPages(query => api.call('listClubs', {query}));
   // A club that is renamed between two pages can appear in both.
-  const clubsById = new Map<string, ClubSummary>();
-  let cursor: string | undefined;
-  do {
-    const page = await api.call('listClubs', {
-      query: {cursor, limit: MAX_PAGE_SIZE},
-    });
-    page.items.forEach(club => clubsById.set(club.id, club));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  const clubsById = new Map(clubs.map(club => [club.id, club]));
   return [...clubsById.values()];
 }
 
@@ -57,8 +52,7 @@ export function useClubCatalogue(): CatalogueQuery {
   return useQuery({
     queryKey: ['listClubs' satisfies RouteName, 'all'],
     queryFn: () => fetchAllClubs(api),
-    gcTime: Infinity,
-    meta: {isPersisted: true},
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

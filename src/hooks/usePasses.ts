@@ -1,4 +1,3 @@
-import {MAX_PAGE_SIZE} from '@finalka/domain/common/limits';
 import type {Pass} from '@finalka/domain/registrations/pass';
 import {
   useQuery,
@@ -6,26 +5,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
-import type {ApiClient} from '../services/ApiClient';
+import {fetchAllPages} from '../services/fetchAllPages';
 import {useServerClient} from '../services/ServerClient';
 import {replacePasses, usePassStore} from '../store/passStore';
 import {invalidateRoutes} from './useApi';
 import {useSocketStatus} from './useSocket';
 
 export const PASSES_QUERY_KEY = ['listMyPasses', 'all'];
-
-async function fetchAllPasses(api: ApiClient): Promise<Pass[]> {
-  const passes: Pass[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.call('listMyPasses', {
-      query: {cursor, limit: MAX_PAGE_SIZE},
-    });
-    passes.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return passes;
-}
 
 export function usePass(tournamentId: string): Pass | undefined {
   return usePassStore(({passes}) =>
@@ -38,7 +24,7 @@ export function usePassesQuery(): UseQueryResult<Pass[]> {
   const {api} = useServerClient();
   return useQuery({
     queryKey: PASSES_QUERY_KEY,
-    queryFn: () => fetchAllPasses(api),
+    queryFn: () => fetchAllPages(query => api.call('listMyPasses', {query})),
   });
 }
 

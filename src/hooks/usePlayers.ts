@@ -1,5 +1,7 @@
 import type {HistoryFilter} from '@finalka/domain/players/schemas';
 import {useQueryClient} from '@tanstack/react-query';
+import {useUserId} from '../store/sessionStore';
+import {ignoreError} from '../utils/ignoreError';
 import {
   invalidateRoutes,
   useApiMutation,
@@ -11,7 +13,6 @@ import {
 } from './useApi';
 import {RATING_ROUTES} from './useRating';
 import {useSocketFrame} from './useSocket';
-import {useUserId} from '../store/sessionStore';
 
 export function usePlayerCard(userId: string): ApiQuery<'getPlayer'> {
   const isOwnCard = useUserId() === userId;
@@ -40,7 +41,7 @@ export function useMarkAchievementCelebrated(): ApiMutation<'markAchievementCele
   return useApiMutation('markAchievementCelebrated', {
     invalidates: ['listMyAchievements'],
     // The user did not ask for this request; a failure only repeats the celebration later.
-    onError: () => undefined,
+    onError: ignoreError,
   });
 }
 

@@ -4,7 +4,11 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import {setSession} from '../store/sessionStore';
-import {createPersistOptions, createQueryClient} from './queryCache';
+import {
+  createPersistOptions,
+  createQueryClient,
+  PERSISTED_QUERY_OPTIONS,
+} from './queryCache';
 import {MAX_CACHE_LENGTH} from './serializeQueryCache';
 
 const PROFILE_KEY = ['getMe', {}];
@@ -26,8 +30,7 @@ function fetchQuery(queryClient, queryKey, queryFn) {
   return queryClient.prefetchQuery({
     queryKey,
     queryFn,
-    gcTime: Infinity,
-    meta: {isPersisted: true},
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

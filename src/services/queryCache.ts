@@ -9,6 +9,12 @@ import {rankQueries, serializeQueryCache} from './serializeQueryCache';
 const MAX_RETRY_COUNT = 1;
 const MAX_SAVED_RESULTS_PER_ROUTE = 50;
 
+/** Saves a query on the device for reading offline. */
+export const PERSISTED_QUERY_OPTIONS = {
+  gcTime: Infinity,
+  meta: {isPersisted: true},
+};
+
 /** Testing for data, not success, keeps a query whose last refetch failed. */
 function isSavedQuery({meta, state}: Query): boolean {
   return meta?.isPersisted === true && state.data !== undefined;

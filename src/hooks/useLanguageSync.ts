@@ -1,11 +1,11 @@
 import {resolveLanguage} from '@finalka/domain/common/language';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useUpdateProfile} from '../../hooks/useAccount';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useUpdateProfile} from './useAccount';
+import {useCurrentUser} from './useCurrentUser';
 
 /** Keeps the account's language, in which the server writes alerts, equal to the app's. */
-export function LanguageSync(): null {
+export function useLanguageSync(): void {
   const language = resolveLanguage([useTranslation().i18n.language]);
   const {data: user, dataUpdatedAt} = useCurrentUser();
   const {mutate: updateProfile} = useUpdateProfile();
@@ -17,6 +17,4 @@ export function LanguageSync(): null {
       updateProfile({body: {language}});
     }
   }, [isOutdated, language, dataUpdatedAt, updateProfile]);
-
-  return null;
 }
