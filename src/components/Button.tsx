@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, View, type PressableProps} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {Icon, type Glyph} from './Icon';
-import {BUTTON_VARIANTS, type ButtonVariant} from './internal/buttonVariants';
+import {getButtonStyle, type ButtonVariant} from './internal/buttonVariants';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 
@@ -31,9 +31,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  // Translucent lime turns muddy on the dark page.
-  const {className: variantClassName, tone} =
-    BUTTON_VARIANTS[disabled && variant === 'filled' ? 'tonal' : variant];
+  const {className: variantClassName, tone} = getButtonStyle(variant, disabled);
   return (
     <Pressable
       role="button"

@@ -3,7 +3,7 @@ import {Pressable, View, type PressableProps} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import type {ColorToken} from '../constants/theme';
 import {Icon, type Glyph, type GlyphVariant} from './Icon';
-import {BUTTON_VARIANTS, type ButtonVariant} from './internal/buttonVariants';
+import {getButtonStyle, type ButtonVariant} from './internal/buttonVariants';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 
@@ -32,7 +32,7 @@ export function IconButton({
   className,
   ...props
 }: IconButtonProps): ReactElement {
-  const {className: variantClassName, tone} = BUTTON_VARIANTS[variant];
+  const {className: variantClassName, tone} = getButtonStyle(variant, disabled);
   const badgeText =
     badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
   return (

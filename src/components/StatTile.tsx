@@ -27,9 +27,9 @@ export function StatTile({
     <Card
       accessible
       onPress={onPress}
-      className="grow basis-[40%] flex-row items-center gap-2 p-3 pr-2">
+      className="grow basis-[40%] flex-row items-start gap-2 p-3 pr-2">
       {hasIconWell && <IconWell icon={icon} size={44} />}
-      <View className="shrink">
+      <View className="shrink py-0.5">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           {!hasIconWell && <Icon icon={icon} size={16} tone="secondary" />}
           <Text variant="bodyStrong" className="shrink">

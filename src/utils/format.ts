@@ -80,12 +80,15 @@ export function formatPlace(place: number): string {
   return t('common.place', {ordinal: formatOrdinal(place)});
 }
 
-/** `day` is `yyyy-MM-dd`. */
+/** `day` is `yyyy-MM-dd`. The day number never wraps apart from its month, and a Russian year has no «г.». */
 export function formatDay(
   day: string,
   style: keyof typeof DAY_FORMAT_GETTERS = 'long',
 ): string {
-  const text = DAY_FORMAT_GETTERS[style]().format(new Date(day));
+  const text = DAY_FORMAT_GETTERS[style]()
+    .format(new Date(day))
+    .replace(/\sг\.$/, '')
+    .replace(/(\d) /, '$1\u00a0');
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -77,7 +77,7 @@ export function CodeStep({
           onPress={submitForm}
         />
       }>
-      <View className="-my-1.5 flex-row items-center gap-2">
+      <View className="-mt-1.5 flex-row items-center gap-2">
         <Text variant="small" tone="secondary" className="flex-1">
           {t(
             isEmailAddress(contact)

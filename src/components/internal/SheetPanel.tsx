@@ -36,7 +36,11 @@ function SheetHeader(): ReactElement {
     <View className="px-5 pb-2 pt-2">
       <View className="h-1 w-10 self-center rounded-full bg-primary/15" />
       <View className="mt-1 flex-row items-center gap-3">
-        <Text role="heading" aria-level={2} variant="title3" className="flex-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title3"
+          className="flex-1 py-1.5">
           {sheet?.title}
         </Text>
         <IconButton
@@ -140,7 +144,7 @@ export function SheetPanel<Item>({
                   />
                 </>
               ) : (
-                <BottomSheetScrollView {...scrollProps}>
+                <BottomSheetScrollView tabIndex={0} {...scrollProps}>
                   <View className="gap-3">{children}</View>
                   {footerSpacer}
                 </BottomSheetScrollView>

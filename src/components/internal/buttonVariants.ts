@@ -1,6 +1,6 @@
 import type {Tone} from '../../constants/themeTones';
 
-export const BUTTON_VARIANTS = {
+const BUTTON_VARIANTS = {
   filled: {className: 'bg-lime', tone: 'onAccent'},
   inverse: {className: 'bg-inverse', tone: 'onInverse'},
   tonal: {className: 'bg-primary/[0.08]', tone: 'primary'},
@@ -12,3 +12,13 @@ export const BUTTON_VARIANTS = {
 } satisfies Record<string, {className: string; tone: Tone}>;
 
 export type ButtonVariant = keyof typeof BUTTON_VARIANTS;
+
+export function getButtonStyle(
+  variant: ButtonVariant,
+  isDisabled?: boolean | null,
+): (typeof BUTTON_VARIANTS)[ButtonVariant] {
+  // Translucent lime turns muddy on the dark page.
+  return BUTTON_VARIANTS[
+    isDisabled && variant === 'filled' ? 'tonal' : variant
+  ];
+}

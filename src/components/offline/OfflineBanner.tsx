@@ -38,7 +38,7 @@ export function OfflineBanner(): ReactElement | null {
     <View
       role="status"
       aria-live="polite"
-      className="mt-2 max-w-full flex-row items-center gap-2 self-center rounded-2xl bg-well px-3 py-1.5">
+      className="mb-1 mt-2 max-w-full flex-row items-center gap-2 self-center rounded-2xl bg-well px-3 py-1.5">
       <Icon icon={CloudCross} size={16} tone="secondary" />
       <OfflineMessage />
     </View>

@@ -21,7 +21,7 @@ export function ProfileFields(): ReactElement {
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <PhotoField
         displayName={displayName}
         savedPhotoUrl={user?.photoUrl ?? null}

@@ -31,7 +31,7 @@ export function HistoryRow({
     total: entry.playerCount,
   });
   const lines = [
-    `${formatClubDate(entry.startAt, entry.timeZone)} · ${place}`,
+    `${place} · ${formatClubDate(entry.startAt, entry.timeZone)}`,
     hasClubName && entry.clubName,
     entry.isVoided
       ? t('results.voided')

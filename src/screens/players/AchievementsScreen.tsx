@@ -10,6 +10,7 @@ import {QueryView} from '../../components/QueryView';
 import {AchievementBadge} from '../../components/rating/AchievementBadge';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useAchievements} from '../../hooks/usePlayers';
 import {formatDay, formatInteger} from '../../utils/format';
 
@@ -62,6 +63,7 @@ function AchievementList({
   achievements: Achievement[];
 }): ReactElement {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const earnedCount = achievements.filter(({earnedAt}) => earnedAt).length;
   return (
     <>
@@ -92,7 +94,7 @@ function AchievementList({
           <AchievementBadge
             code={achievement.code}
             isEarned={achievement.earnedAt !== null}
-            size={64}
+            size={isNarrow ? 52 : 64}
           />
           <View className="flex-1 gap-1">
             <Text variant="bodyStrong">{achievement.title}</Text>

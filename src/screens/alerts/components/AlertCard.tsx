@@ -67,7 +67,7 @@ export function AlertCard({
         )}
       </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-baseline gap-2">
           <Text variant="bodyStrong" className="flex-1">
             {alert.title}
           </Text>

@@ -19,7 +19,7 @@ export function SenderLink({message}: {message: ChatMessage}): ReactElement {
         navigation.navigate('PlayerCard', {userId: message.senderId})
       }
       className="-mb-5 max-w-full flex-row gap-2 self-start active:opacity-70">
-      <View className="pt-1">
+      <View className="-mx-px mt-1 self-start rounded-full border border-line">
         <PersonAvatar
           person={{displayName, photoUrl: message.senderPhotoUrl}}
           size={32}

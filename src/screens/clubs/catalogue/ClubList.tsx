@@ -7,7 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
 import LocationAdd from 'iconsax-react-nativejs/dist/esm/LocationAdd';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
@@ -66,7 +66,7 @@ export function ClubList({
       empty={
         hasActiveFilters(filters) ? (
           <EmptyState
-            icon={SearchNormal1}
+            icon={SearchStatus}
             title={t('clubs.catalogue.noMatches')}
             hint={t('clubs.catalogue.noMatchesHint')}
             action={{label: t('common.reset'), onPress: onResetFilters}}
