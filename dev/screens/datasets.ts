@@ -24,8 +24,10 @@ export function applyLongestValues(context: ServerContext): Promise<void> {
 
 /** Leaves only the accounts and the approved clubs. */
 export async function eraseActivity({sql}: ServerContext): Promise<void> {
+  // Unlike truncation, a deletion fires the trigger that updates the clubs' star counts.
+  await sql`delete from reviews`;
   await sql`
     truncate seasons, tournaments, results, standings, club_standings, player_statistics, user_achievements,
-      club_analytics, favourites, reviews, messages, report_cases, blocks, moderator_actions, alerts cascade`;
+      club_analytics, favourites, messages, report_cases, blocks, moderator_actions, alerts cascade`;
   await sql`delete from clubs where status <> 'verified'`;
 }

@@ -9,6 +9,7 @@ import {SCREENS} from './scenes/screens';
 import {SHEETS} from './scenes/sheets';
 import {STATES} from './scenes/states';
 import {startSceneServer, type SceneServer} from './startSceneServer';
+import {scrollToEnd} from './steps';
 import type {Dataset, Scene, SceneTable} from './types';
 import {getScreenshotPath, listVariants, type Variant} from './variants';
 import {writeReadmeStrip} from './writeReadmeStrip';
@@ -73,6 +74,10 @@ async function captureVisit(
       await page.setViewportSize(viewport);
       await page.emulateMedia({colorScheme});
       await waitUntilIdle();
+      if (visit.scene.isScrolledToEnd) {
+        await scrollToEnd(page);
+        await waitUntilIdle();
+      }
       await page.screenshot({path: getScreenshotPath(visit.sceneName, name)});
     }
   } finally {

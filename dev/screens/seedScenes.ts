@@ -9,8 +9,12 @@ import {TEST_LOGINS} from '../demo/testLogins';
 export type SceneUser =
   | keyof typeof TEST_LOGINS
   | 'chatAuthor'
+  | 'reviewAuthor'
   | 'waitingPlayer'
+  | 'eliminatedPlayer'
+  | 'runnerUp'
   | 'requester'
+  | 'rejectedRequester'
   | 'withoutProfile';
 
 export type SceneIds = Record<
@@ -58,7 +62,18 @@ async function findUsers({
     chatAuthor: await findUser(sql`
       select sender_id from messages join clubs on chat_channel_id = channel_id
       where clubs.id = ${firstAdmin.clubId} order by sequence`),
+    reviewAuthor: await findUser(
+      sql`select user_id from reviews where club_id = ${firstAdmin.clubId} and not hidden`,
+    ),
     waitingPlayer: await findUser(sql`select user_id from waitlist_entries`),
+    eliminatedPlayer: await findUser(sql`
+      select user_id from registrations join tournament_clocks using (tournament_id) where place is not null`),
+    runnerUp: await findUser(sql`
+      select user_id from registrations join tournaments on tournaments.id = tournament_id
+      where club_id = ${firstAdmin.clubId} and status = 'finished' and place = 2 order by start_at desc`),
+    rejectedRequester: await findUser(
+      sql`select requester_id from clubs where status = 'rejected'`,
+    ),
     requester: await findUser(
       sql`select requester_id from clubs where status = 'pending'`,
     ),
@@ -105,7 +120,7 @@ async function eliminateAllButOne(
   }
 }
 
-/** Seeds the demo and the states that it lacks: a block, TV boards, and each next step of Live control. */
+/** Seeds the demo and the states that it lacks: a block, a second contact, TV boards, and each next step of Live control. */
 export async function seedScenes(context: ServerContext): Promise<SceneData> {
   const {sql} = context;
   await seedDemo(context);
@@ -169,6 +184,9 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
   await callHandler(context, requester, 'blockUser', {
     params: {id: users.waitingPlayer.id},
   });
+  await sql`
+    insert into contacts (contact, user_id, verified_at)
+    values ('dama@finalka.test', ${users.secondPlayer.id}, ${context.clock.now()})`;
 
   return {
     users,

@@ -47,9 +47,9 @@ export const waitForSheet: Step = async page => {
   await expect(heading).toBeInViewport();
 };
 
-export const scrollToEnd: Step = async page => {
+export async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, SCROLL_DISTANCE_PX);
-};
+}
 
 export const goOffline: Step = page => page.context().setOffline(true);

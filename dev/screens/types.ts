@@ -11,6 +11,8 @@ export interface Scene {
   user: SceneUser | null;
   path: string | ((ids: SceneIds) => string);
   steps?: Step[];
+  /** Scrolls again before each screenshot, because the window size changes. */
+  isScrolledToEnd?: boolean;
   /** The default is `demo`. */
   dataset?: Dataset;
   /** Leaves every API request pending, or answers each with status 502. */

@@ -66,11 +66,12 @@ test('Space operates a switch and a radio button', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp(await createUser(server), '/settings');
+  const page = await openApp(await createUser(server), '/profile');
   const startSwitch = page.getByRole('switch', {name: 'Tournament start'});
   await startSwitch.press('Space');
   await expect(startSwitch).not.toBeChecked();
-  await page.getByRole('button', {name: 'Theme'}).press('Space');
+  await page.getByRole('button', {name: /^Settings/}).press('Space');
+  await page.getByRole('button', {name: /^Theme/}).press('Space');
   await page.getByRole('radio', {name: 'Dark'}).press('Space');
   await expect(page.locator('html')).toHaveClass(/dark/);
 });

@@ -29,7 +29,7 @@ test('acceptance 12: the pass opens after a cold start with no network, 30 days 
   const response = await page.goto('/');
 
   expect(response.fromServiceWorker()).toBe(true);
-  await expect(getBanner(page)).toHaveText(/data saved \d+ \w+, \d\d:\d\d/);
+  await expect(getBanner(page)).toHaveText(/data as of \d+\s\w+, \d\d:\d\d/);
   await expect(page.getByText(/\d of 50/)).toBeVisible();
   await page.getByRole('button', {name: 'Show QR'}).click();
   await expect(page.getByRole('img', {name: 'QR pass'})).toBeVisible();
@@ -71,7 +71,7 @@ test('a second person sees nothing of the first, in either tab', async ({
     user: {displayName: 'First Person'},
   });
   const secondPlayer = await createUser(server, {displayName: 'Second Person'});
-  const page = await openApp(player, '/settings');
+  const page = await openApp(player, '/profile');
   const otherTab = await page.context().newPage();
   await otherTab.goto(`/tournaments/${tournament.id}/pass`);
   await expect(otherTab.getByRole('img', {name: 'QR pass'})).toBeVisible();

@@ -80,7 +80,7 @@ export const SCREENS = {
   club: {user: 'regular', path: ids => `/clubs/${ids.club}`},
   clubReviews: {user: 'regular', path: ids => `/clubs/${ids.club}?tab=reviews`},
   clubLeaders: {user: 'regular', path: ids => `/clubs/${ids.club}?tab=leaders`},
-  reviewForm: {user: 'chatAuthor', path: ids => `/clubs/${ids.club}/review`},
+  reviewForm: {user: 'regular', path: ids => `/clubs/${ids.club}/review`},
   chat: {user: 'chatAuthor', path: ids => `/clubs/${ids.club}/chat`},
   clubRequests: {user: 'requester', path: '/club-requests'},
   clubForm: {user: 'regular', path: '/club-form'},

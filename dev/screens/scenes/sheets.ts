@@ -41,7 +41,11 @@ export const SHEETS = {
   structureSheet: openSheet(SCREENS.tournamentLive, 'live.structure'),
   clubCitySheet: openSheet(SCREENS.clubs, 'common.city.all'),
   distanceSheet: openSheet(SCREENS.clubs, 'clubs.catalogue.distance'),
-  deleteReviewSheet: openSheet(SCREENS.reviewForm, 'reviews.editor.delete'),
+  deleteReviewSheet: openSheet(
+    {...SCREENS.reviewForm, user: 'reviewAuthor'},
+    'reviews.editor.delete',
+  ),
+  reviewSheet: openSheet(SCREENS.clubReviews, 'reviews.actions'),
   withdrawRequestSheet: openSheet(
     SCREENS.clubRequests,
     'clubs.requests.withdraw',
@@ -62,8 +66,12 @@ export const SHEETS = {
   walkInCodeSheet: openSheet(SCREENS.profile, 'floor.myCode.title'),
   languageSheet: openSheet(SCREENS.settings, 'profile.language.title'),
   themeSheet: openSheet(SCREENS.settings, 'profile.theme.title'),
-  signOutSheet: openSheet(SCREENS.settings, 'profile.signOut.action'),
-  deleteAccountSheet: openSheet(SCREENS.settings, 'profile.deletion.action'),
+  removeContactSheet: openSheet(
+    {...SCREENS.settings, user: 'secondPlayer'},
+    'profile.contacts.removeLabel',
+  ),
+  signOutSheet: openSheet(SCREENS.profile, 'profile.signOut.action'),
+  deleteAccountSheet: openSheet(SCREENS.profile, 'profile.deletion.action'),
   discardSheet: openSheet(
     {...SCREENS.profileForm, steps: [fill('profile.name.label', 'Южный Лис')]},
     'kit.back',

@@ -38,13 +38,13 @@ export const STATES: SceneTable = {
     'pass',
     'scanner',
   ]),
-  ...deriveScenes('end', {steps: [scrollToEnd]}, [
+  ...deriveScenes('end', {isScrolledToEnd: true}, [
     'clubs',
     'profile',
     'tournamentRegistered',
     'tournamentLive',
     'tournamentFinished',
-    'settings',
+    'achievements',
     'tournamentForm',
     'clubForm',
     'analytics',
@@ -54,7 +54,9 @@ export const STATES: SceneTable = {
     'rating',
     'profile',
     'club',
+    'clubReviews',
     'clubLeaders',
+    'pass',
     'chat',
     'history',
     'achievements',
@@ -94,6 +96,45 @@ export const STATES: SceneTable = {
     ...SCREENS.clubs,
     steps: [fill('clubs.catalogue.search', 'Рояль')],
   },
+  'clubs.denied': {...SCREENS.clubs, contextOptions: {permissions: []}},
+  'clubsMap.clusters': {
+    ...SCREENS.clubsMap,
+    steps: [...SCREENS.clubsMap.steps, press('clubs.map.showAll')],
+  },
+  'clubsMap.selected': {
+    ...SCREENS.clubsMap,
+    steps: [...SCREENS.clubsMap.steps, press(/^Баттон/)],
+  },
+  'clubRequests.rejected': {...SCREENS.clubRequests, user: 'rejectedRequester'},
+  'reviewForm.edit': {...SCREENS.reviewForm, user: 'reviewAuthor'},
+  'reviewForm.invalid': {
+    ...SCREENS.reviewForm,
+    steps: [press('reviews.editor.publish')],
+  },
+  'chat.readOnly': {...SCREENS.chat, user: 'requester'},
+  'chat.unsent': {
+    ...SCREENS.chat,
+    steps: [goOffline, fill('chat.message', 'Уже еду'), press('chat.send')],
+  },
+  'inbox.denied': {...SCREENS.inbox, contextOptions: {permissions: []}},
+  'rating.unranked': {...SCREENS.rating, user: 'newcomer'},
+  'schedule.playing': {...SCREENS.schedule, user: 'secondPlayer'},
+  'schedule.filtered': {
+    ...SCREENS.schedule,
+    steps: [
+      press('tournaments.filters.dates'),
+      waitForSheet,
+      press('tournaments.filters.weekend'),
+    ],
+  },
+  'tournamentLive.eliminated': {
+    ...SCREENS.tournamentLive,
+    user: 'eliminatedPlayer',
+  },
+  'tournamentFinished.played': {
+    ...SCREENS.tournamentFinished,
+    user: 'runnerUp',
+  },
   'signIn.invalid': {
     ...SCREENS.signIn,
     steps: [fill('auth.phoneOrEmail.label', '8 900'), press('auth.getCode')],
@@ -120,7 +161,9 @@ export const STATES: SceneTable = {
     path: '/',
     steps: [
       (page, t) =>
-        page.getByText(t('tournaments.waitlist.tag')).scrollIntoViewIfNeeded(),
+        page
+          .getByText(t('tournaments.playerStatus.waitlisted'))
+          .scrollIntoViewIfNeeded(),
     ],
   },
   'schedule.admin': {user: 'firstAdmin', path: '/'},

@@ -33,15 +33,15 @@ export const ACHIEVEMENTS: Record<AchievementCode, AchievementDefinition> = {
     title: {en: '5 final tables', ru: '5 финальных столов'},
     condition: {
       en: 'Reach the final table 5 times',
-      ru: 'Пять раз попадите за финальный стол',
+      ru: 'Пять раз выйдите на финалку',
     },
     target: 5,
   },
   top_100: {
     title: {en: 'Top-100 in a season', ru: 'Топ-100 сезона'},
     condition: {
-      en: 'End a season in the national top 100, with points',
-      ru: 'Завершите сезон с очками в первой сотне страны',
+      en: 'Score points and end a season in the national top 100',
+      ru: 'Наберите очки и закончите сезон в первой сотне России',
     },
     target: TOP_RANK_LIMIT,
   },

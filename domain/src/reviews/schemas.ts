@@ -2,11 +2,12 @@ import * as z from 'zod';
 import {personSchema} from '../common/person';
 import {createTextSchema, idSchema} from '../common/schemas';
 
+export const MIN_REVIEW_LENGTH = 10;
 export const MAX_REVIEW_LENGTH = 1000;
 
 export const reviewFieldsSchema = z.object({
   stars: z.int().min(1).max(5),
-  text: createTextSchema(10, MAX_REVIEW_LENGTH),
+  text: createTextSchema(MIN_REVIEW_LENGTH, MAX_REVIEW_LENGTH),
 });
 export type ReviewFields = z.infer<typeof reviewFieldsSchema>;
 

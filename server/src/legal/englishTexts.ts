@@ -103,7 +103,7 @@ export const ENGLISH_TEXTS: LegalTexts = {
         {
           heading: 'How to delete',
           paragraphs: [
-            'Sign in to the app or at {publicUrl}, open Profile, then Settings, and choose Delete account. Deletion is immediate and cannot be undone.',
+            'Sign in to the app or at {publicUrl}, open Profile and choose Delete account. Deletion is immediate and cannot be undone.',
             'If you cannot sign in, write to the operator ({operatorName}): {operatorContact}.',
           ],
         },

@@ -13,6 +13,7 @@ import {useTournamentUpdates} from '../../hooks/useTournamentUpdates';
 import {Button} from '../Button';
 import {QueryView} from '../QueryView';
 import {SectionHeader} from '../SectionHeader';
+import {OwnResultCard} from './OwnResultCard';
 import {PlayerGroup} from './PlayerGroup';
 import {ResultNotice} from './ResultNotice';
 import {ResultRow} from './ResultRow';
@@ -68,6 +69,9 @@ function ResultsPreview({
   };
   return (
     <View className="gap-3">
+      {ownResult && !summary.voidedAt && (
+        <OwnResultCard result={ownResult} playerCount={summary.playerCount} />
+      )}
       <SectionHeader
         title={t('results.title')}
         action={

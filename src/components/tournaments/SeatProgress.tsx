@@ -6,13 +6,9 @@ import {ProgressBar} from '../ProgressBar';
 
 interface SeatProgressProps {
   tournament: TournamentSummary;
-  className?: string;
 }
 
-export function SeatProgress({
-  tournament,
-  className,
-}: SeatProgressProps): ReactElement {
+export function SeatProgress({tournament}: SeatProgressProps): ReactElement {
   const {t} = useTranslation();
   return (
     <ProgressBar
@@ -20,7 +16,6 @@ export function SeatProgress({
       value={tournament.registeredCount}
       max={tournament.capacity}
       tone={isFull(tournament) ? 'warning' : 'lime'}
-      className={className}
     />
   );
 }

@@ -1,12 +1,10 @@
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
-import {getTournamentPhase} from '@finalka/domain/tournaments/status';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePass} from '../../hooks/usePasses';
-import {useIsWaitlisted} from '../../hooks/useWaitlists';
 import {formatClubTime, formatZoneIfDifferent} from '../../utils/format';
 import {joinDetails} from '../../utils/joinDetails';
 import {Card} from '../Card';
@@ -55,7 +53,6 @@ export function TournamentCard({
   const navigation = useNavigation();
   const {id, title, startAt, timeZone, buyIn, clubName, city} = tournament;
   const isRegistered = usePass(id) !== undefined;
-  const isWaitlisted = useIsWaitlisted(id);
   const isNarrow = useIsNarrowWindow();
   const zoneName = formatZoneIfDifferent(startAt, timeZone);
 
@@ -81,7 +78,7 @@ export function TournamentCard({
               {title}
             </Text>
             {hasClubName && (
-              <Text variant="caption" tone="secondary" numberOfLines={2}>
+              <Text variant="caption" tone="secondary">
                 {joinDetails([clubName, city])}
               </Text>
             )}
@@ -96,12 +93,15 @@ export function TournamentCard({
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <TournamentTags
-            phase={getTournamentPhase(tournament, now)}
+            tournament={tournament}
+            now={now}
             isRegistered={isRegistered}
-            isWaitlisted={isWaitlisted}
           />
           <View className="grow basis-28 flex-row items-center gap-3 pl-1">
-            <SeatProgress tournament={tournament} className="flex-1" />
+            {/* The bar would add its bare percentage to the card's accessible name. */}
+            <View aria-hidden className="flex-1">
+              <SeatProgress tournament={tournament} />
+            </View>
             <Text variant="caption" tone="secondary">
               {formatSeatCount(tournament)}
             </Text>

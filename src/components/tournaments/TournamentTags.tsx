@@ -1,8 +1,19 @@
-import type {TournamentPhase} from '@finalka/domain/tournaments/status';
+import type {Pass} from '@finalka/domain/registrations/pass';
+import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
+import {
+  getTournamentPhase,
+  hasStarted,
+  type TournamentPhase,
+} from '@finalka/domain/tournaments/status';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Tint} from '../../constants/themeTones';
+import {usePass} from '../../hooks/usePasses';
+import {useIsWaitlisted} from '../../hooks/useWaitlists';
 import {Tag} from '../Tag';
+
+type PlayerStatus =
+  'waitlisted' | 'registered' | 'checkedIn' | 'playing' | 'eliminated';
 
 const TINT_BY_PHASE: Record<TournamentPhase, Tint> = {
   registration_open: 'neutral',
@@ -16,34 +27,60 @@ const TINT_BY_PHASE: Record<TournamentPhase, Tint> = {
   cancelled: 'error',
 };
 
-interface TournamentTagsProps {
-  phase: TournamentPhase;
-  isRegistered: boolean;
-  isWaitlisted: boolean;
+/** `hiddenPhases` would add nothing to the player's own status. */
+const STATUS_TAGS: Record<
+  PlayerStatus,
+  {tint: Tint; hiddenPhases: TournamentPhase[]}
+> = {
+  waitlisted: {tint: 'warning', hiddenPhases: ['registration_open', 'full']},
+  registered: {tint: 'lime', hiddenPhases: ['registration_open', 'full']},
+  checkedIn: {tint: 'lime', hiddenPhases: ['check_in_open']},
+  playing: {tint: 'lime', hiddenPhases: ['running']},
+  eliminated: {tint: 'neutral', hiddenPhases: []},
+};
+
+/** A registration made on another device has no `pass` until the next sync. */
+function getRegistrationStatus(
+  pass: Pass | undefined,
+  now: Date,
+): PlayerStatus {
+  if (pass?.state !== 'checked_in') {
+    return 'registered';
+  }
+  if (pass.place !== null && pass.place > 1) {
+    return 'eliminated';
+  }
+  return hasStarted(pass.tournament, now) ? 'playing' : 'checkedIn';
 }
 
-/** The player's own status replaces the phases that only say whether a seat is free. */
+interface TournamentTagsProps {
+  tournament: TournamentSummary;
+  now: Date;
+  isRegistered: boolean;
+}
+
 export function TournamentTags({
-  phase,
+  tournament,
+  now,
   isRegistered,
-  isWaitlisted,
 }: TournamentTagsProps): ReactElement {
   const {t} = useTranslation();
-  const hidesPhase =
-    (isRegistered || isWaitlisted) &&
-    (phase === 'registration_open' || phase === 'full');
+  const pass = usePass(tournament.id);
+  const isWaitlisted = useIsWaitlisted(tournament.id);
+  const phase = getTournamentPhase(tournament, now);
+  const phaseTag = (
+    <Tag tone={TINT_BY_PHASE[phase]} label={t(`tournaments.phase.${phase}`)} />
+  );
+  if (!isRegistered && !isWaitlisted) {
+    return phaseTag;
+  }
+
+  const status = isRegistered ? getRegistrationStatus(pass, now) : 'waitlisted';
+  const {tint, hiddenPhases} = STATUS_TAGS[status];
   return (
     <>
-      {isRegistered && <Tag tone="lime" label={t('tournaments.registered')} />}
-      {isWaitlisted && !isRegistered && (
-        <Tag tone="warning" label={t('tournaments.waitlist.tag')} />
-      )}
-      {!hidesPhase && (
-        <Tag
-          tone={TINT_BY_PHASE[phase]}
-          label={t(`tournaments.phase.${phase}`)}
-        />
-      )}
+      <Tag tone={tint} label={t(`tournaments.playerStatus.${status}`)} />
+      {!hiddenPhases.includes(phase) && phaseTag}
     </>
   );
 }

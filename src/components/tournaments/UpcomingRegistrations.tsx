@@ -62,7 +62,9 @@ export function UpcomingRegistrations(): ReactElement {
             subtitle={joinDetails([
               formatStart(tournament),
               tournament.clubName,
-              hasPass(tournament.id) ? null : t('tournaments.waitlist.tag'),
+              hasPass(tournament.id)
+                ? null
+                : t('tournaments.playerStatus.waitlisted'),
             ])}
             onPress={() =>
               navigation.navigate('TournamentDetail', {

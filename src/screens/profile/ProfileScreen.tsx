@@ -10,7 +10,9 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {MainTabScreen} from '../../components/shared/MainTabScreen';
 import {UpcomingRegistrations} from '../../components/tournaments/UpcomingRegistrations';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {AccountActions} from './components/AccountActions';
 import {AccountLinks} from './components/AccountLinks';
+import {AlertSettings} from './components/AlertSettings';
 import {ClubAdminLinks} from './components/ClubAdminLinks';
 import {ProfileHero} from './components/ProfileHero';
 
@@ -31,13 +33,15 @@ export function ProfileScreen(): ReactElement {
             {user.role === 'moderator' && <ModeratorLinks />}
             <PlayerRecord userId={user.id} />
             <UpcomingRegistrations />
+            <WalkInCodeRow />
             <FavouriteClubs />
+            <AlertSettings user={user} />
           </>
         )}
       </QueryView>
       <SectionHeader title={t('profile.account')} />
-      <WalkInCodeRow />
       <AccountLinks />
+      <AccountActions />
     </MainTabScreen>
   );
 }

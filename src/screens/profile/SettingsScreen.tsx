@@ -3,8 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {AccountActions} from './components/AccountActions';
-import {AlertSettings} from './components/AlertSettings';
 import {AppearanceSettings} from './components/AppearanceSettings';
 import {ContactSettings} from './components/ContactSettings';
 import {ServiceLinks} from './components/ServiceLinks';
@@ -15,16 +13,10 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('profile.settings')}>
       <QueryView isSection query={userQuery}>
-        {user => (
-          <>
-            <AlertSettings user={user} />
-            <ContactSettings contacts={user.contacts} />
-          </>
-        )}
+        {user => <ContactSettings contacts={user.contacts} />}
       </QueryView>
       <AppearanceSettings />
       <ServiceLinks />
-      <AccountActions />
     </Screen>
   );
 }

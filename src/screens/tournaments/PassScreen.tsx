@@ -31,7 +31,7 @@ export function PassScreen({
       hasGlow
       footer={
         <Button
-          variant="tonal"
+          variant={pass?.state === 'checked_in' ? 'filled' : 'tonal'}
           label={t('tournaments.pass.openTournament')}
           onPress={() => navigation.popTo('TournamentDetail', {tournamentId})}
         />

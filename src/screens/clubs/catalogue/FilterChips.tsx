@@ -33,6 +33,7 @@ export function FilterChips({
     [clubs, homeCityId],
   );
   const selectedCity = cities.find(city => city.id === filters.cityId);
+  const homeCity = cities.find(city => city.id === homeCityId);
   const distanceOptions = DISTANCE_OPTIONS_KM.map(distance => ({
     value: distance,
     label: t('clubs.catalogue.withinDistance', {distance}),
@@ -51,6 +52,13 @@ export function FilterChips({
           hasDropdown
           onPress={() => setOpenSheet('city')}
         />
+        {/* Without a position the list is alphabetical, so the home city can be far down. */}
+        {!hasPosition && homeCity && filters.cityId === null && (
+          <Chip
+            label={t('clubs.catalogue.homeCity')}
+            onPress={() => onChange({...filters, cityId: homeCity.id})}
+          />
+        )}
         {hasPosition && (
           <Chip
             label={selectedDistance?.label ?? t('clubs.catalogue.distance')}

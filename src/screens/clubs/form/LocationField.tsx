@@ -53,7 +53,7 @@ export function LocationField({
       <TextField
         ref={field.ref}
         label={t('clubs.form.coordinates')}
-        placeholder="55.79, 49.11"
+        placeholder={t('clubs.form.coordinatesPlaceholder')}
         hint={t('clubs.form.coordinatesHint')}
         error={fieldState.error?.message}
         value={field.value}

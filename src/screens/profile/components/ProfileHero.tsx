@@ -10,7 +10,8 @@ import {PersonAvatar} from '../../../components/shared/PersonAvatar';
 import {Text} from '../../../components/Text';
 import {useIsNarrowWindow} from '../../../hooks/useIsNarrowWindow';
 import {usePlayerCard} from '../../../hooks/usePlayers';
-import {formatPlace} from '../../../utils/format';
+import {formatInteger} from '../../../utils/format';
+import {joinDetails} from '../../../utils/joinDetails';
 
 export function ProfileHero({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
@@ -25,11 +26,15 @@ export function ProfileHero({user}: {user: User}): ReactElement {
         <Text
           role="heading"
           aria-level={2}
+          numberOfLines={2}
           variant={isNarrow ? 'bodyStrong' : 'title3'}>
           {user.displayName}
         </Text>
         <Text variant={isNarrow ? 'caption' : 'small'} tone="secondary">
-          {rank ? `${user.city} · ${formatPlace(rank)}` : user.city}
+          {joinDetails([
+            user.city,
+            rank && t('rating.nationalRank', {rank: formatInteger(rank)}),
+          ])}
         </Text>
       </View>
       <IconButton

@@ -1,6 +1,7 @@
 import type {ClubDetail} from '@finalka/domain/clubs/schemas';
 import {
   MAX_REVIEW_LENGTH,
+  MIN_REVIEW_LENGTH,
   reviewFieldsSchema,
   type Review,
   type ReviewFields,
@@ -120,6 +121,7 @@ export function ReviewEditor({club}: {club: ClubDetail}): ReactElement {
           name="text"
           label={t('reviews.editor.text')}
           placeholder={t('reviews.editor.placeholder')}
+          hint={t('reviews.editor.hint', {min: MIN_REVIEW_LENGTH})}
           multiline
           counterLimit={MAX_REVIEW_LENGTH}
         />

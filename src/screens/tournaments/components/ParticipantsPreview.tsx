@@ -27,7 +27,7 @@ export function ParticipantsPreview({
         action={
           people.length > PREVIEW_ROW_COUNT
             ? {
-                label: t('common.showAll'),
+                label: t('tournaments.participants.showAll'),
                 onPress: () =>
                   navigation.navigate('Participants', {tournamentId}),
               }

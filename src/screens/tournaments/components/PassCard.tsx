@@ -7,7 +7,6 @@ import {useWindowDimensions, View} from 'react-native';
 import {HeroCard} from '../../../components/HeroCard';
 import {Icon} from '../../../components/Icon';
 import {PersonAvatar} from '../../../components/shared/PersonAvatar';
-import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {QrCode} from '../../../components/tournaments/QrCode';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -17,6 +16,7 @@ import {
   formatZoneIfDifferent,
 } from '../../../utils/format';
 import {joinDetails} from '../../../utils/joinDetails';
+import {CheckInStatus} from './CheckInStatus';
 
 const MAX_QR_SIZE = 300;
 /** The screen's gutters plus the card's border and padding. */
@@ -29,24 +29,19 @@ export function PassCard({pass}: {pass: Pass}): ReactElement {
   const {width, height} = useWindowDimensions();
   const user = useCurrentUser().data;
   const {title, clubName, startAt, lateRegEndAt, timeZone} = pass.tournament;
+  const isCheckedIn = pass.state === 'checked_in';
   const zoneName = formatZoneIfDifferent(startAt, timeZone);
 
   return (
     <>
       <HeroCard className="items-center gap-3 p-5">
-        {height >= MIN_HEIGHT_FOR_AVATAR && (
+        {!isCheckedIn && height >= MIN_HEIGHT_FOR_AVATAR && (
           <PersonAvatar person={user} size={56} hasRing />
         )}
         <Text variant="title2" className="text-center">
           {user?.displayName}
         </Text>
-        {pass.state === 'checked_in' && (
-          <Tag
-            tone="success"
-            icon={TickCircle}
-            label={t('tournaments.pass.checkedIn')}
-          />
-        )}
+        {isCheckedIn && <CheckInStatus tournamentId={pass.tournamentId} />}
         <QrCode
           value={pass.token}
           label={t('tournaments.pass.qrLabel')}
@@ -77,12 +72,14 @@ export function PassCard({pass}: {pass: Pass}): ReactElement {
           {t('tournaments.pass.worksOffline')}
         </Text>
       </View>
-      <Text variant="small" tone="secondary" className="text-center">
-        {t('tournaments.pass.checkInWindow', {
-          from: formatClubTime(getCheckInOpensAt(pass.tournament), timeZone),
-          to: formatClubTime(lateRegEndAt, timeZone),
-        })}
-      </Text>
+      {!isCheckedIn && (
+        <Text variant="small" tone="secondary" className="text-center">
+          {t('tournaments.pass.checkInWindow', {
+            from: formatClubTime(getCheckInOpensAt(pass.tournament), timeZone),
+            to: formatClubTime(lateRegEndAt, timeZone),
+          })}
+        </Text>
+      )}
     </>
   );
 }

@@ -22,7 +22,8 @@ export function RegisteredActions({
   const navigation = useNavigation();
   const cancellation = useCancelRegistration();
   const [isConfirming, setIsConfirming] = useState(false);
-  const place = usePass(tournament.id)?.place ?? null;
+  const pass = usePass(tournament.id);
+  const place = pass?.place ?? null;
   const canCancel = getCancellationError(tournament, {place}, now) === null;
 
   function cancelRegistration(): void {
@@ -33,6 +34,7 @@ export function RegisteredActions({
   return (
     <>
       <Button
+        variant={pass?.state === 'checked_in' ? 'tonal' : 'filled'}
         icon={ScanBarcode}
         label={t('tournaments.showQr')}
         onPress={() =>

@@ -1,9 +1,11 @@
 import {toClubTime} from '@finalka/domain/common/clubTime';
+import {DAY_MS} from '@finalka/domain/common/duration';
 import {
   MAX_POINTS,
   MIN_RATED_PLAYER_COUNT,
 } from '@finalka/domain/rating/points';
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
+import {getIntervalMs} from '@finalka/domain/tournaments/times';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
@@ -18,7 +20,6 @@ import {SeatProgress} from '../../../components/tournaments/SeatProgress';
 import {
   formatBuyIn,
   formatSeatCount,
-  getStartDay,
 } from '../../../components/tournaments/tournamentText';
 import {formatClubTime, formatDay} from '../../../utils/format';
 
@@ -57,7 +58,7 @@ export function TournamentFacts({
           icon={Timer1}
           value={t('tournaments.detail.untilTime', {time: lateRegEnd.time})}
           label={
-            lateRegEnd.day === getStartDay(tournament)
+            getIntervalMs(startAt, lateRegEndAt) < DAY_MS
               ? t('tournaments.detail.lateRegistration')
               : t('tournaments.detail.lateRegistrationOn', {
                   day: formatDay(lateRegEnd.day, 'short'),

@@ -1,5 +1,4 @@
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
-import {getTournamentPhase} from '@finalka/domain/tournaments/status';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,7 +6,6 @@ import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {TournamentTags} from '../../../components/tournaments/TournamentTags';
 import {formatStartDay} from '../../../components/tournaments/tournamentText';
-import {useIsWaitlisted} from '../../../hooks/useWaitlists';
 import {formatZoneIfDifferent} from '../../../utils/format';
 import {joinDetails} from '../../../utils/joinDetails';
 
@@ -28,15 +26,14 @@ export function TournamentHeading({
 }: TournamentHeadingProps): ReactElement {
   const {t} = useTranslation();
   const {title, startAt, timeZone} = tournament;
-  const isWaitlisted = useIsWaitlisted(tournament.id);
   const zone = formatZoneIfDifferent(startAt, timeZone);
   return (
     <View className="gap-2.5 pt-2">
       <View className="flex-row flex-wrap gap-2">
         <TournamentTags
-          phase={getTournamentPhase(tournament, now)}
+          tournament={tournament}
+          now={now}
           isRegistered={isRegistered}
-          isWaitlisted={isWaitlisted}
         />
         {seasonName ? (
           <Tag
