@@ -1,5 +1,6 @@
+import {MINUTE_MS} from '@finalka/domain/common/duration';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {createId, SEATED_PLAYER, TOURNAMENT} from '../fakes/records';
+import {createId, NOW, SEATED_PLAYER, TOURNAMENT} from '../fakes/records';
 import {advanceTime, pressButton, renderApp} from './support/renderApp';
 
 const PATH = `tournaments/${TOURNAMENT.id}/control`;
@@ -30,7 +31,7 @@ describe('the move sheet', () => {
   }
 
   test('moves a player to a free seat at any table', async () => {
-    expect(await chooseSeat(/^Free.+Table 2.+seat 3/)).toMatchObject({
+    expect(await chooseSeat(/^Free.+Table\s2.+seat\s3/)).toMatchObject({
       userId: SEATED_PLAYER.userId,
       tableNumber: 2,
       seatNumber: 3,
@@ -43,6 +44,43 @@ describe('the move sheet', () => {
       swapWithUserId: OPPONENT.userId,
     });
   });
+});
+
+test('closing late registration shows without waiting for the next clock tick', async () => {
+  let tournament = TOURNAMENT;
+  function setLateRegistration() {
+    const now = new Date().toISOString();
+    tournament = {...tournament, lateRegEndAt: now, updatedAt: now};
+    return ACTION_RESULT;
+  }
+  const getFloor = () => ({
+    ...FLOOR,
+    tournament: {...tournament, startAt: NOW},
+  });
+  await renderApp(PATH, {responses: {getFloor, setLateRegistration}});
+  await pressButton('More actions');
+  await pressButton('Close now');
+  expect(screen.getByText(/^Check-in closed at/)).toBeOnTheScreen();
+});
+
+test('a manual start is not offered before check-in opens', async () => {
+  const tournament = {
+    ...TOURNAMENT,
+    status: 'scheduled',
+    startAt: '2030-03-01T17:31:00.000Z',
+  };
+  await renderApp(PATH, {
+    responses: {getFloor: {tournament, players: [], seating: null}},
+  });
+  expect(screen.queryByText('Start tournament')).toBeNull();
+  await advanceTime(2 * MINUTE_MS);
+  expect(screen.getByText('Start tournament')).toBeOnTheScreen();
+});
+
+test('Tables opens their set-up while seating is off', async () => {
+  await renderApp(PATH, {responses: {getFloor: {...FLOOR, seating: null}}});
+  await pressButton('Tables');
+  expect(screen.getByText('Open the tables')).toBeOnTheScreen();
 });
 
 test('a slow command does not close a sheet that was opened since', async () => {

@@ -22,6 +22,8 @@ export type FloorSheet =
 
 interface FloorContextValue extends FloorActions {
   floor: Floor;
+  /** The server's time, never before the tournament's last change: a closed door shows as closed at once. */
+  now: Date;
   /** The one open sheet. */
   sheet: FloorSheet | null;
   openSheet: (sheet: FloorSheet) => void;

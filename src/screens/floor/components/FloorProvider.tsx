@@ -7,6 +7,7 @@ import {
   useFloorActions,
   type FloorCommand,
 } from '../../../hooks/useFloorActions';
+import {useServerNow} from '../../../hooks/useServerNow';
 import {FloorContext, type FloorSheet} from '../FloorContext';
 
 /** A one-tap elimination shows at once. Other commands wait for the server, which may draw a seat or reject them. */
@@ -35,6 +36,9 @@ export function FloorProvider({
     floor.tournament.id,
     onResult,
   );
+  const now = new Date(
+    Math.max(useServerNow().getTime(), Date.parse(floor.tournament.updatedAt)),
+  );
   const [sheet, setSheet] = useState<FloorSheet | null>(null);
   const shownFloor = useMemo(
     () => pendingCommands.reduce(previewCommand, floor),
@@ -55,6 +59,7 @@ export function FloorProvider({
     <FloorContext
       value={{
         floor: shownFloor,
+        now,
         runCommand,
         pendingCommands,
         sheet,

@@ -9,15 +9,13 @@ import {QueryView} from '../../../components/QueryView';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {QrCode} from '../../../components/tournaments/QrCode';
-import {useServerNow} from '../../../hooks/useServerNow';
 import {useClientConfig} from '../../../hooks/useSystem';
 import {useFloorContext} from '../FloorContext';
 
 export function NewcomerSheet(): ReactElement {
   const {t} = useTranslation();
-  const {floor, sheet, closeSheet} = useFloorContext();
+  const {floor, now, sheet, closeSheet} = useFloorContext();
   const configQuery = useClientConfig();
-  const now = useServerNow();
   const canRegister =
     isRegistrationOpen(floor.tournament, now) && !isFull(floor.tournament);
   return (

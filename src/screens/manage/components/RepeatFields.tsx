@@ -38,6 +38,8 @@ function RepeatRuleEditor({
   const {t} = useTranslation();
   const {weekdays} = rule;
   const starts = listSeriesStarts(startAt, rule, timeZone);
+  const firstDate = formatClubDate(startAt, timeZone);
+  const lastDate = formatClubDate(starts.at(-1) ?? startAt, timeZone);
 
   return (
     <View className="gap-1 pb-2.5">
@@ -61,8 +63,7 @@ function RepeatRuleEditor({
         <Notice
           message={t('manage.repeat.preview', {
             count: starts.length,
-            first: formatClubDate(startAt, timeZone),
-            last: formatClubDate(starts.at(-1) ?? startAt, timeZone),
+            dates: starts.length > 1 ? `${firstDate} – ${lastDate}` : firstDate,
           })}
         />
       )}

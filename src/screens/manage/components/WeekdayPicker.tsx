@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 import {Text} from '../../../components/Text';
+import {useIsNarrowWindow} from '../../../hooks/useIsNarrowWindow';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
@@ -16,8 +17,12 @@ export function WeekdayPicker({
   onChange,
 }: WeekdayPickerProps): ReactElement {
   const {t} = useTranslation();
+  // Seven 44 px targets need the card's padding. In a narrow window the weekend wraps.
+  const layoutClassName = useIsNarrowWindow()
+    ? 'max-w-56 flex-wrap'
+    : '-mx-4 justify-evenly';
   return (
-    <View className="flex-row flex-wrap">
+    <View className={twMerge('flex-row', layoutClassName)}>
       {ISO_WEEKDAYS.map(weekday => {
         const isSelected = value.includes(weekday);
         return (

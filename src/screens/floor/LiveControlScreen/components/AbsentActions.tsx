@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button';
 import {ListRow} from '../../../../components/ListRow';
 import {useWalkInCandidates} from '../../../../hooks/useFloor';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
 
 export function AbsentActions({
@@ -17,9 +16,9 @@ export function AbsentActions({
   const {t} = useTranslation();
   const {
     floor: {tournament},
+    now,
     closeAndRun,
   } = useFloorContext();
-  const now = useServerNow();
   const candidatesQuery = useWalkInCandidates(tournament.id, '');
   const firstCandidate = candidatesQuery.data?.pages[0]?.items[0];
   const releaseHint =

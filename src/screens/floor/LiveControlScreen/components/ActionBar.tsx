@@ -1,4 +1,4 @@
-import {findCheckInError} from '@finalka/domain/floor/door';
+import {findCheckInError, getCheckInOpensAt} from '@finalka/domain/floor/door';
 import {isAwaitingStart} from '@finalka/domain/floor/roster';
 import {useNavigation} from '@react-navigation/native';
 import More from 'iconsax-react-nativejs/dist/esm/More';
@@ -8,14 +8,23 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button';
 import {IconButton} from '../../../../components/IconButton';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
 import {findNextStep, type Step} from '../nextSteps';
 
 function MainButton(): ReactElement {
   const {t} = useTranslation();
-  const now = useServerNow();
-  const {floor, openSheet, runCommand} = useFloorContext();
+  const {floor, now, openSheet, runCommand} = useFloorContext();
+  // Staff who prepare a later tournament must not start it by accident.
+  if (now < getCheckInOpensAt(floor.tournament)) {
+    return (
+      <Button
+        label={t('floor.tables.formTitle')}
+        variant="tonal"
+        className="flex-1"
+        onPress={() => openSheet({name: 'tables'})}
+      />
+    );
+  }
   if (isAwaitingStart(floor.tournament)) {
     return (
       <Button

@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button';
 import {ListRow} from '../../../../components/ListRow';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
 import {describeCheckInWindow} from '../../floorText';
 
@@ -17,9 +16,9 @@ export function LateRegistrationRow(): ReactElement {
   const {t} = useTranslation();
   const {
     floor: {tournament},
+    now,
     closeAndRun,
   } = useFloorContext();
-  const now = useServerNow();
   const currentEndMs = Date.parse(tournament.lateRegEndAt);
   const earliestEndMs = resolveLateRegistrationEnd(
     tournament,

@@ -10,7 +10,6 @@ import {Button} from '../../../../components/Button';
 import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/Sheet';
 import {Text} from '../../../../components/Text';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {formatPlace, formatZonedTime} from '../../../../utils/format';
 import {joinDetails} from '../../../../utils/joinDetails';
 import {useFloorContext} from '../../FloorContext';
@@ -57,8 +56,7 @@ function InPlayActions({player}: PlayerProps): ReactElement {
 
 function OutActions({player}: PlayerProps): ReactElement {
   const {t} = useTranslation();
-  const {floor, closeAndRun} = useFloorContext();
-  const now = useServerNow();
+  const {floor, now, closeAndRun} = useFloorContext();
   const {userId} = player;
   return (
     <>

@@ -7,16 +7,14 @@ import {Notice} from '../../../../components/Notice';
 import {Sheet} from '../../../../components/Sheet';
 import {Tag} from '../../../../components/Tag';
 import {Text} from '../../../../components/Text';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext, type FloorSheet} from '../../FloorContext';
 import {formatSeat} from '../../floorText';
 
 /** Confirms a table break or the final-table draw, then stays open so that staff can read the new seats out. */
 export function ReseatSheet(): ReactElement {
   const {t} = useTranslation();
-  const {floor, sheet, closeSheet, runCommand, pendingCommands} =
+  const {floor, now, sheet, closeSheet, runCommand, pendingCommands} =
     useFloorContext();
-  const now = useServerNow();
   const [completedSheet, setCompletedSheet] = useState<FloorSheet | null>(null);
   const reseat = sheet?.name === 'reseat' ? sheet : null;
   const tableNumber = reseat?.tableNumber;

@@ -1,3 +1,4 @@
+import {getCheckInOpensAt} from '@finalka/domain/floor/door';
 import {isReentryOpen} from '@finalka/domain/floor/places';
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
 import {listTables, type Table} from '@finalka/domain/floor/seats';
@@ -9,7 +10,6 @@ import {Chip} from '../../../../components/Chip';
 import {QueryList} from '../../../../components/QueryList';
 import {SearchField} from '../../../../components/SearchField';
 import type {ApiQuery} from '../../../../hooks/useApi';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
 import {
   getRosterGroup,
@@ -22,7 +22,7 @@ import {EmptyRoster} from './EmptyRoster';
 import {GroupSelector} from './GroupSelector';
 import {RosterRow} from './RosterRow';
 import {TableCard} from './TableCard';
-import {NoTables, TableTools} from './TableList';
+import {TableTools} from './TableList';
 import {WaitlistLink} from './WaitlistLink';
 
 interface RosterListProps {
@@ -38,17 +38,19 @@ export function RosterList({
   includesTables = false,
 }: RosterListProps): ReactElement {
   const {t} = useTranslation();
-  const {floor, runCommand, pendingCommands, sheet, openSheet} =
+  const {floor, now, runCommand, pendingCommands, sheet, openSheet} =
     useFloorContext();
-  const now = useServerNow();
   const countGroup = (group: RosterGroup): number =>
     floor.players.filter(player => getRosterGroup(player) === group).length;
   const [filter, setFilter] = useState<RosterFilter>(() => ({
-    group: ROSTER_GROUPS.find(group => countGroup(group) > 0) ?? 'inPlay',
+    group:
+      ROSTER_GROUPS.find(group => countGroup(group) > 0) ??
+      (now < getCheckInOpensAt(floor.tournament) ? 'absent' : 'inPlay'),
     searchText: '',
   }));
   const [isTablesChipOn, setIsTablesChipOn] = useState(false);
-  const showsTables = includesTables && isTablesChipOn;
+  const showsTables =
+    includesTables && isTablesChipOn && floor.seating !== null;
   // The reseat sheet covers the list, so a new filter can safely drop the rows of eliminated players.
   const isReseating = sheet?.name === 'reseat';
   const rowFilter = useMemo(
@@ -68,6 +70,13 @@ export function RosterList({
   function selectGroup(group: RosterGroup): void {
     setIsTablesChipOn(false);
     setFilter({...filter, group});
+  }
+
+  function toggleTables(): void {
+    setIsTablesChipOn(!showsTables);
+    if (!floor.seating) {
+      openSheet({name: 'tables'});
+    }
   }
 
   function renderItem(item: FloorPlayer | Table): ReactElement {
@@ -122,7 +131,7 @@ export function RosterList({
                 label={t('floor.tables.title')}
                 icon={Category}
                 isSelected={showsTables}
-                onPress={() => setIsTablesChipOn(!showsTables)}
+                onPress={toggleTables}
               />
             )}
           </View>
@@ -132,13 +141,7 @@ export function RosterList({
       footer={
         !showsTables && filter.group === 'absent' ? <WaitlistLink /> : undefined
       }
-      empty={
-        showsTables ? (
-          <NoTables />
-        ) : (
-          <EmptyRoster filter={filter} onSelectGroup={selectGroup} />
-        )
-      }
+      empty={<EmptyRoster filter={filter} onSelectGroup={selectGroup} />}
     />
   );
 }

@@ -13,7 +13,7 @@ import {useFloorContext} from '../../FloorContext';
 import {createBalanceStep} from '../nextSteps';
 import {TableCard} from './TableCard';
 
-export function NoTables(): ReactElement {
+function NoTables(): ReactElement {
   const {t} = useTranslation();
   const {openSheet} = useFloorContext();
   return (

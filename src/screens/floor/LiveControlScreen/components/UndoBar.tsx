@@ -9,7 +9,6 @@ import {Spinner} from '../../../../components/Spinner';
 import {Text} from '../../../../components/Text';
 import {useIsOnline} from '../../../../hooks/useAppStatus';
 import {useUndoFloorAction} from '../../../../hooks/useFloor';
-import {useServerNow} from '../../../../hooks/useServerNow';
 import {useFloorContext} from '../../FloorContext';
 import {describeAction, describeCheckInWindow} from '../../floorText';
 
@@ -23,9 +22,9 @@ export function UndoBar({
   lastResult: ActionResult | null;
 }): ReactElement {
   const {t} = useTranslation();
-  const now = useServerNow();
   const {
     floor: {tournament},
+    now,
     pendingCommands,
   } = useFloorContext();
   const isOnline = useIsOnline();
