@@ -73,7 +73,7 @@ export function Leaderboard({
 
   return (
     <View className="flex-1">
-      <View className="px-5 pb-1 pt-2">
+      <View className="px-5 pb-1.5 pt-3">
         {isAtTop ? (
           filters
         ) : (
