@@ -40,9 +40,10 @@ export function ClubTodayCard({clubId, now}: ClubTodayCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const schedule = useSchedule({clubId}).data?.pages[0]?.items ?? [];
+  // The schedule is ordered by start, so the due tournaments come first.
   const tournaments = schedule
-    .filter(tournament => isDue(tournament, now))
-    .slice(0, MAX_TOURNAMENT_COUNT);
+    .slice(0, MAX_TOURNAMENT_COUNT)
+    .filter(tournament => isDue(tournament, now));
 
   return (
     <HeroCard className="py-1">
