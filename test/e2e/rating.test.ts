@@ -59,7 +59,7 @@ test('a player jumps to their own row, reads upward and returns to the top', asy
   await getButton(page, 'Show higher ranks').click();
   await expect(getPlayerRow(page, 250)).toBeInViewport();
 
-  await getButton(page, 'Back to the top').click();
+  await getButton(page, 'To the top').click();
   await expect(getPlayerRow(page, 4)).toBeInViewport();
 });
 
