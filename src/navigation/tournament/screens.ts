@@ -1,4 +1,3 @@
-import {PassScreen} from '../../screens/tournaments/PassScreen';
 import {loadScreen} from '../loadScreen';
 import type {ScreenTable} from '../types';
 import type {TournamentParamList} from './params';
@@ -11,8 +10,17 @@ export const tournamentScreens: ScreenTable<TournamentParamList> = {
     ),
     path: 'tournaments/:tournamentId',
   },
-  // Imported eagerly, because a pass must open with no network.
-  Pass: {component: PassScreen, path: 'tournaments/:tournamentId/pass'},
+  // In the chunk that the first request loads, because a pass must open with no network.
+  Pass: {
+    component: loadScreen(
+      () =>
+        import(
+          /* webpackChunkName: "api" */ '../../screens/tournaments/PassScreen'
+        ),
+      'PassScreen',
+    ),
+    path: 'tournaments/:tournamentId/pass',
+  },
   Participants: {
     component: loadScreen(
       () => import('../../screens/tournaments/ParticipantsScreen'),
