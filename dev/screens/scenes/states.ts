@@ -135,6 +135,7 @@ export const STATES: SceneTable = {
     ...SCREENS.tournamentFinished,
     user: 'runnerUp',
   },
+  'rating.ownRow': {...SCREENS.rating, steps: [press('rating.showOwnRow')]},
   'signIn.invalid': {
     ...SCREENS.signIn,
     steps: [fill('auth.phoneOrEmail.label', '8 900'), press('auth.getCode')],
