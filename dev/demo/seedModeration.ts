@@ -11,12 +11,12 @@ async function seedClubRequests(
   {clubs, regular, moderator}: DemoPeople,
 ): Promise<void> {
   const {id} = await callHandler(
-    rewindClock(context, 6 * DAY_MS),
+    rewindClock(context, 2 * DAY_MS),
     regular,
     'requestClub',
     {body: content.rejectedClub},
   );
-  await callHandler(rewindClock(context, 5 * DAY_MS), moderator, 'rejectClub', {
+  await callHandler(rewindClock(context, HOUR_MS), moderator, 'rejectClub', {
     params: {id},
     body: {reason: content.rejectionReason},
   });

@@ -48,7 +48,7 @@ export const waitForSheet: Step = async page => {
 };
 
 export async function scrollToEnd(page: Page): Promise<void> {
-  await page.mouse.move(160, 300);
+  await page.mouse.move(160, 250);
   await page.mouse.wheel(0, SCROLL_DISTANCE_PX);
 }
 

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import {twMerge} from 'tailwind-merge';
 import type {Tint} from '../constants/themeTones';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {useThemeColors} from '../hooks/useThemeColors';
 import {Button} from './Button';
 import type {Glyph} from './Icon';
@@ -28,10 +29,12 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactElement {
   const colors = useThemeColors();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       className={twMerge(
         'grow items-center justify-center gap-2 px-4 py-8',
+        isNarrow && 'py-2',
         className,
       )}>
       <View aria-hidden className="mb-1">

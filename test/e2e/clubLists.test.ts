@@ -29,7 +29,7 @@ test('the clubs queue finds a club of any status by name and city', async ({
   await page.getByLabel('Name or city').fill('терн МОСК');
 
   await expect(page.getByRole('button', {name: 'Тёрн'})).toHaveText([
-    /Approved.*Москва/,
+    /Москва.*Approved/,
   ]);
 });
 

@@ -59,6 +59,30 @@ test('the pass of a checked-in player shows the seat', async () => {
   expect(screen.getByText('Table 3, seat 5')).toBeOnTheScreen();
 });
 
+describe('an eliminated player', () => {
+  function renderTournament(tournamentFields = {}) {
+    return renderApp(TOURNAMENT_PATH, {
+      responses: {
+        getTournament: {...STARTED_TOURNAMENT, ...tournamentFields},
+        listMyPasses: createPage({...PASS, state: 'checked_in', place: 2}),
+      },
+    });
+  }
+
+  test('is told the re-entry deadline', async () => {
+    await renderTournament();
+
+    expect(screen.getByText(/re-enter until\s21:00/)).toBeOnTheScreen();
+  });
+
+  test('is offered no re-entry after late registration', async () => {
+    await renderTournament({lateRegEndAt: NOW});
+
+    expect(screen.getByText('You are out')).toBeOnTheScreen();
+    expect(screen.queryByText(/re-enter until/)).toBeNull();
+  });
+});
+
 describe('a finished tournament', () => {
   function renderResults(summaryFields = {}) {
     return renderApp(TOURNAMENT_PATH, {

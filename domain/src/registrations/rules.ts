@@ -90,3 +90,8 @@ export function getCancellationError(
   }
   return place === null ? null : 'cancellation_after_elimination';
 }
+
+/** The last player standing has place 1 before Finish. */
+export function isEliminated({place}: Pick<Registration, 'place'>): boolean {
+  return place !== null && place > 1;
+}

@@ -5,6 +5,7 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {formatClubDate, formatOrdinal} from '../../utils/format';
 import type {Glyph} from '../Icon';
 import {ListRow} from '../ListRow';
@@ -26,6 +27,7 @@ export function HistoryRow({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const place = t('players.history.placeOfTotal', {
     place: formatOrdinal(entry.place),
     total: entry.playerCount,
@@ -39,7 +41,7 @@ export function HistoryRow({
   ];
   return (
     <ListRow
-      icon={getIcon(entry)}
+      icon={isNarrow ? undefined : getIcon(entry)}
       title={entry.title}
       subtitle={lines.filter(Boolean).join('\n')}
       trailing={

@@ -1,4 +1,5 @@
 import type {Pass} from '@finalka/domain/registrations/pass';
+import {isEliminated} from '@finalka/domain/registrations/rules';
 import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
 import {
   getTournamentPhase,
@@ -47,7 +48,7 @@ function getRegistrationStatus(
   if (pass?.state !== 'checked_in') {
     return 'registered';
   }
-  if (pass.place !== null && pass.place > 1) {
+  if (isEliminated(pass)) {
     return 'eliminated';
   }
   return hasStarted(pass.tournament, now) ? 'playing' : 'checkedIn';

@@ -11,13 +11,16 @@ import {Text} from '../../../components/Text';
 import {useIsNarrowWindow} from '../../../hooks/useIsNarrowWindow';
 import {usePlayerCard} from '../../../hooks/usePlayers';
 import {formatInteger} from '../../../utils/format';
-import {joinDetails} from '../../../utils/joinDetails';
 
 export function ProfileHero({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const rank = usePlayerCard(user.id).data?.standing?.rank;
   const isNarrow = useIsNarrowWindow();
+  const details = [
+    user.city,
+    rank && t('rating.nationalRank', {rank: formatInteger(rank)}),
+  ];
 
   return (
     <HeroCard className="flex-row items-center gap-3">
@@ -31,10 +34,7 @@ export function ProfileHero({user}: {user: User}): ReactElement {
           {user.displayName}
         </Text>
         <Text variant={isNarrow ? 'caption' : 'small'} tone="secondary">
-          {joinDetails([
-            user.city,
-            rank && t('rating.nationalRank', {rank: formatInteger(rank)}),
-          ])}
+          {details.filter(Boolean).join(isNarrow ? '\n' : ' · ')}
         </Text>
       </View>
       <IconButton

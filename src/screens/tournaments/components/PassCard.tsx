@@ -66,19 +66,24 @@ export function PassCard({pass}: {pass: Pass}): ReactElement {
           </View>
         </View>
       </HeroCard>
-      <View className="flex-row items-center justify-center gap-2">
-        <Icon icon={TickCircle} size={18} tone="secondary" />
-        <Text variant="small" tone="secondary" className="shrink">
-          {t('tournaments.pass.worksOffline')}
-        </Text>
-      </View>
       {!isCheckedIn && (
-        <Text variant="small" tone="secondary" className="text-center">
-          {t('tournaments.pass.checkInWindow', {
-            from: formatClubTime(getCheckInOpensAt(pass.tournament), timeZone),
-            to: formatClubTime(lateRegEndAt, timeZone),
-          })}
-        </Text>
+        <>
+          <View className="flex-row items-center justify-center gap-2">
+            <Icon icon={TickCircle} size={18} tone="secondary" />
+            <Text variant="small" tone="secondary" className="shrink">
+              {t('tournaments.pass.worksOffline')}
+            </Text>
+          </View>
+          <Text variant="small" tone="secondary" className="text-center">
+            {t('tournaments.pass.checkInWindow', {
+              from: formatClubTime(
+                getCheckInOpensAt(pass.tournament),
+                timeZone,
+              ),
+              to: formatClubTime(lateRegEndAt, timeZone),
+            })}
+          </Text>
+        </>
       )}
     </>
   );

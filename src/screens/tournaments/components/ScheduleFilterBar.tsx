@@ -23,16 +23,28 @@ const BuyInFilter = loadLazily(
     (await import(/* webpackChunkName: "sheet" */ './BuyInFilter')).BuyInFilter,
 );
 
+/** "9 Jan", "9–10 Jan" or "31 Jan – 1 Feb". */
+function formatClosedRange(from: string, to: string): string {
+  const last = formatDay(to, 'short');
+  if (from === to) {
+    return last;
+  }
+  const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+  return isSameMonth
+    ? `${new Date(from).getUTCDate()}–${last}`
+    : `${formatDay(from, 'short')} – ${last}`;
+}
+
 function formatDayRange(t: TFunction, {from, to}: DayRange): string | null {
-  const first = from && formatDay(from, 'short');
-  const last = to && formatDay(to, 'short');
-  if (first && last) {
-    return from === to ? first : `${first} – ${last}`;
+  if (from && to) {
+    return formatClosedRange(from, to);
   }
-  if (first) {
-    return t('tournaments.filters.fromDay', {day: first});
+  if (from) {
+    return t('tournaments.filters.fromDay', {day: formatDay(from, 'short')});
   }
-  return last ? t('tournaments.filters.untilDay', {day: last}) : null;
+  return to
+    ? t('tournaments.filters.untilDay', {day: formatDay(to, 'short')})
+    : null;
 }
 
 export function ScheduleFilterBar({today}: {today: string}): ReactElement {

@@ -17,6 +17,7 @@ import {Text} from '../../../components/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {CalendarRow} from './CalendarRow';
 import {ParticipantsPreview} from './ParticipantsPreview';
+import {ReentryNotice} from './ReentryNotice';
 import {TournamentFacts} from './TournamentFacts';
 
 interface TournamentSectionsProps {
@@ -61,6 +62,7 @@ export function TournamentSections({
           />
         </View>
       )}
+      {isActive && <ReentryNotice tournament={tournament} now={now} />}
       {isActive && <LiveSummary tournament={tournament} />}
       {status === 'finished' && <TournamentResults tournament={tournament} />}
       <TournamentFacts
