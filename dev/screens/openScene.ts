@@ -28,7 +28,11 @@ export interface OpenedScene {
   close(): Promise<void>;
 }
 
-function collectProblems(page: Page, serverUrl: string): string[] {
+function collectProblems(
+  page: Page,
+  serverUrl: string,
+  {expectedConsoleMessage}: Scene,
+): string[] {
   const problems: string[] = [];
 
   function checkHost(url: string): void {
@@ -44,7 +48,8 @@ function collectProblems(page: Page, serverUrl: string): string[] {
   page.on('console', message => {
     if (
       ['warning', 'error'].includes(message.type()) &&
-      !SIMULATED_FAULT.test(message.text())
+      !SIMULATED_FAULT.test(message.text()) &&
+      !expectedConsoleMessage?.test(message.text())
     ) {
       problems.push(`Console: ${message.text()} (${message.location().url})`);
     }
@@ -97,7 +102,7 @@ export async function openScene(
   });
   context.setDefaultTimeout(TIMEOUT_MS);
   const page = await context.newPage();
-  const problems = collectProblems(page, server.url);
+  const problems = collectProblems(page, server.url, scene);
   const waitUntilIdle = createIdleWaiter(page, scene);
 
   if (scene.apiFault === 'pending') {

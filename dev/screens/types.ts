@@ -19,6 +19,8 @@ export interface Scene {
   apiFault?: 'pending' | 'failing';
   /** The default is `phone`. A `staff` scene is also captured in a wide window. */
   layout?: 'phone' | 'staff' | 'board';
+  /** Chromium's report of a refusal that the scene provokes. */
+  expectedConsoleMessage?: RegExp;
   contextOptions?: BrowserContextOptions;
 }
 

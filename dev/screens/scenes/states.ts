@@ -196,7 +196,11 @@ export const STATES: SceneTable = {
     ...SCREENS.seasonForm,
     steps: [press('rating.seasons.create')],
   },
-  'board.revoked': {...SCREENS.board, path: `/tv/${'a'.repeat(16)}`},
+  'board.revoked': {
+    ...SCREENS.board,
+    path: `/tv/${'a'.repeat(16)}`,
+    expectedConsoleMessage: /status of 404/,
+  },
   'liveControl.tables': {
     ...SCREENS.liveControl,
     layout: 'phone',

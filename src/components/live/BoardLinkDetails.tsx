@@ -1,35 +1,31 @@
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
-import {useRevokeBoardLink} from '../../hooks/useBoard';
 import {useClientConfig} from '../../hooks/useSystem';
 import {useServerClient} from '../../services/ServerClient';
 import {showToast} from '../../services/toasts';
 import {Button} from '../Button';
-import {ConfirmSheet} from '../ConfirmSheet';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {QrCode} from '../tournaments/QrCode';
 
 interface BoardLinkDetailsProps {
-  tournamentId: string;
   token: string;
   onOpenBoard: () => void;
+  onRevoke: () => void;
 }
 
 export function BoardLinkDetails({
-  tournamentId,
   token,
   onOpenBoard,
+  onRevoke,
 }: BoardLinkDetailsProps): ReactElement {
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const {serverUrl} = useServerClient();
-  const revokeLink = useRevokeBoardLink();
-  const [isConfirming, setIsConfirming] = useState(false);
   const url = `${useClientConfig().data?.publicUrl ?? serverUrl}/tv/${token}`;
 
   const showCopiedToast = (): void =>
@@ -48,11 +44,6 @@ export function BoardLinkDetails({
         outcome => outcome === 'copied' && showCopiedToast(),
         showFailureToast,
       );
-  }
-
-  function confirmRevocation(): void {
-    setIsConfirming(false);
-    revokeLink.mutate({params: {id: tournamentId}});
   }
 
   return (
@@ -88,17 +79,7 @@ export function BoardLinkDetails({
       <Button
         label={t('live.link.revoke')}
         variant="danger"
-        isLoading={revokeLink.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={t('live.link.revokeTitle')}
-        message={t('live.link.revokeMessage')}
-        confirmLabel={t('live.link.revoke')}
-        isDestructive
-        onConfirm={confirmRevocation}
-        onClose={() => setIsConfirming(false)}
+        onPress={onRevoke}
       />
     </>
   );

@@ -1,9 +1,14 @@
 import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBoardLink, useCreateBoardLink} from '../../hooks/useBoard';
+import {
+  useBoardLink,
+  useCreateBoardLink,
+  useRevokeBoardLink,
+} from '../../hooks/useBoard';
 import {useTournamentUpdates} from '../../hooks/useTournamentUpdates';
+import {ConfirmSheet} from '../ConfirmSheet';
 import {EmptyState} from '../EmptyState';
 import {QueryView} from '../QueryView';
 import {Sheet} from '../Sheet';
@@ -13,11 +18,13 @@ import {BoardLinkDetails} from './BoardLinkDetails';
 interface BoardLinkPanelProps {
   tournamentId: string;
   onOpenBoard: (token: string) => void;
+  onRevoke: () => void;
 }
 
 function BoardLinkPanel({
   tournamentId,
   onOpenBoard,
+  onRevoke,
 }: BoardLinkPanelProps): ReactElement {
   const {t} = useTranslation();
   const query = useBoardLink(tournamentId);
@@ -31,9 +38,9 @@ function BoardLinkPanel({
       {({token}) =>
         token ? (
           <BoardLinkDetails
-            tournamentId={tournamentId}
             token={token}
             onOpenBoard={() => onOpenBoard(token)}
+            onRevoke={onRevoke}
           />
         ) : (
           <EmptyState
@@ -66,6 +73,8 @@ export function BoardLinkSheet({
 }: BoardLinkSheetProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const revokeLink = useRevokeBoardLink();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function openBoard(token: string): void {
     onClose();
@@ -73,8 +82,32 @@ export function BoardLinkSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('live.link.title')}>
-      <BoardLinkPanel tournamentId={tournamentId} onOpenBoard={openBoard} />
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={isOpen && !isConfirming}
+        onClose={onClose}
+        title={t('live.link.title')}>
+        <BoardLinkPanel
+          tournamentId={tournamentId}
+          onOpenBoard={openBoard}
+          onRevoke={() => setIsConfirming(true)}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('live.link.revokeTitle')}
+        message={t('live.link.revokeMessage')}
+        confirmLabel={t('live.link.revoke')}
+        isDestructive
+        isLoading={revokeLink.isPending}
+        onConfirm={() =>
+          revokeLink.mutate(
+            {params: {id: tournamentId}},
+            {onSuccess: () => setIsConfirming(false)},
+          )
+        }
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
   );
 }

@@ -29,16 +29,6 @@ export function createBreakStep({tableNumber, players}: Table): Step {
   };
 }
 
-export function createBalanceStep({from, to}: {from: Table; to: Table}): Step {
-  return {
-    label: t('floor.tables.balance', {
-      from: from.tableNumber,
-      to: to.tableNumber,
-    }),
-    sheet: {name: 'balance'},
-  };
-}
-
 function isExpectingArrivals({tournament, players}: Floor, now: Date): boolean {
   return (
     !hasStarted(tournament, now) ||
@@ -68,5 +58,7 @@ export function findNextStep(floor: Floor, now: Date): Step | null {
   if (isUnderWay && tableToBreak) {
     return createBreakStep(tableToBreak);
   }
-  return balance && createBalanceStep(balance);
+  return (
+    balance && {label: t('floor.tables.balance'), sheet: {name: 'balance'}}
+  );
 }

@@ -20,7 +20,7 @@ export function WeekdayPicker({
   // Seven 44 px targets need the card's padding. In a narrow window the weekend wraps.
   const layoutClassName = useIsNarrowWindow()
     ? 'max-w-56 flex-wrap'
-    : '-mx-4 justify-evenly';
+    : '-mx-4 justify-center';
   return (
     <View className={twMerge('flex-row', layoutClassName)}>
       {ISO_WEEKDAYS.map(weekday => {

@@ -11,6 +11,7 @@ import {useFloorContext} from '../../FloorContext';
 import {describePlayer} from '../../floorText';
 import {useSheetState} from '../../hooks/useSheetState';
 import {listGroupPlayers} from '../../rosterGroups';
+import {USUAL_TABLE_SIZE} from '../nextSteps';
 
 export function FinalTableSheet(): ReactElement {
   const {t} = useTranslation();
@@ -25,6 +26,11 @@ export function FinalTableSheet(): ReactElement {
   const userIds = players
     .filter(player => editedIds?.includes(player.userId) ?? player.finalTable)
     .map(player => player.userId);
+  // Once the places are decided, the finalists are the top of the results.
+  const isDecided = playersInPlay.length <= 1 && players.length > 1;
+  const suggestedPlayers = isDecided
+    ? players.slice(0, floor.seating?.tableSize ?? USUAL_TABLE_SIZE)
+    : playersInPlay;
 
   function togglePlayer(userId: string): void {
     setEditedIds(
@@ -55,11 +61,17 @@ export function FinalTableSheet(): ReactElement {
               {t('floor.finalTable.marked', {playerCount: userIds.length})}
             </Text>
             <Button
-              label={t('floor.finalTable.markInPlay')}
+              label={
+                isDecided
+                  ? t('floor.finalTable.markTop', {
+                      playerCount: suggestedPlayers.length,
+                    })
+                  : t('floor.finalTable.markInPlay')
+              }
               variant="tonal"
               size="small"
               onPress={() =>
-                setEditedIds(playersInPlay.map(player => player.userId))
+                setEditedIds(suggestedPlayers.map(player => player.userId))
               }
             />
           </View>

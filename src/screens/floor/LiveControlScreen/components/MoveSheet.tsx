@@ -8,6 +8,7 @@ import {Text} from '../../../../components/Text';
 import {joinDetails} from '../../../../utils/joinDetails';
 import {useFloorContext} from '../../FloorContext';
 import {formatSeat} from '../../floorText';
+import {NumberBadge} from './NumberBadge';
 import {SeatGrid} from './SeatGrid';
 
 export function MoveSheet(): ReactElement {
@@ -36,10 +37,14 @@ export function MoveSheet(): ReactElement {
 
   function renderTable(table: Table): ReactElement {
     const {tableNumber} = table;
+    const title = t('floor.tables.table', {tableNumber});
     return (
-      <View className="border-t border-line py-2">
+      <View
+        role="group"
+        aria-label={title}
+        className="border-t border-line py-2">
         <Text role="heading" aria-level={3} variant="bodyStrong">
-          {t('floor.tables.table', {tableNumber})}
+          {title}
         </Text>
         <SeatGrid
           table={table}
@@ -49,17 +54,9 @@ export function MoveSheet(): ReactElement {
           renderFreeSeat={seatNumber => (
             <Pressable
               role="button"
-              aria-label={joinDetails([
-                t('floor.tables.free'),
-                formatSeat({tableNumber, seatNumber}),
-              ])}
               className="min-h-11 flex-row items-center gap-2 active:opacity-70"
               onPress={() => movePlayer(tableNumber, seatNumber)}>
-              <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-lime px-1">
-                <Text variant="captionStrong" tone="onAccent" isTabular>
-                  {seatNumber}
-                </Text>
-              </View>
+              <NumberBadge value={seatNumber} isHighlighted />
               <Text variant="smallStrong" tone="lime" className="flex-1">
                 {t('floor.tables.free')}
               </Text>

@@ -8,7 +8,7 @@ import {useFloorContext} from '../../FloorContext';
 import {FloorMenu} from './FloorMenu';
 
 /**
- * The sheets that can present a share dialog or a nested sheet. They stay mounted when the tournament ends,
+ * The sheets that can present a share dialog. They stay mounted when the tournament ends,
  * because iOS would dismiss only the dialog and leave an empty modal over the app.
  */
 export function SharingSheets(): ReactElement {

@@ -10,7 +10,6 @@ import {QueryList} from '../../../../components/QueryList';
 import {SectionHeader} from '../../../../components/SectionHeader';
 import type {ApiQuery} from '../../../../hooks/useApi';
 import {useFloorContext} from '../../FloorContext';
-import {createBalanceStep} from '../nextSteps';
 import {TableCard} from './TableCard';
 
 function NoTables(): ReactElement {
@@ -50,11 +49,7 @@ export function TableTools(): ReactElement | null {
       />
       {/* Always rendered, so that the tables below stay where they are. */}
       <Button
-        label={
-          balance
-            ? createBalanceStep(balance).label
-            : t('floor.tables.balanced')
-        }
+        label={t(balance ? 'floor.tables.balance' : 'floor.tables.balanced')}
         icon={ArrowSwapHorizontal}
         variant="tonal"
         size="medium"
