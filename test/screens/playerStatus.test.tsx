@@ -59,6 +59,21 @@ test('the pass of a checked-in player shows the seat', async () => {
   expect(screen.getByText('Table 3, seat 5')).toBeOnTheScreen();
 });
 
+test('a visitor sees no live figures before the start', async () => {
+  await renderApp(TOURNAMENT_PATH);
+
+  expect(screen.getByText('Blind structure')).toBeOnTheScreen();
+  expect(screen.queryByText('Players left')).toBeNull();
+});
+
+test('a visitor sees the live figures from the start', async () => {
+  await renderApp(TOURNAMENT_PATH, {
+    responses: {getTournament: STARTED_TOURNAMENT},
+  });
+
+  expect(screen.getByText('Players left')).toBeOnTheScreen();
+});
+
 describe('an eliminated player', () => {
   function renderTournament(tournamentFields = {}) {
     return renderApp(TOURNAMENT_PATH, {

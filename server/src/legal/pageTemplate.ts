@@ -3,6 +3,7 @@ export const PAGE_TEMPLATE = `<!doctype html>
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml">
     <title>{{title}}</title>
     <style>
       :root { color-scheme: light dark; --page: #f4f4f5; --card: #fff; --text: #16181b; }

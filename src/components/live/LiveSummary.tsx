@@ -6,7 +6,10 @@ import type {
 } from '@finalka/domain/live/schemas';
 import {MIN_RATED_PLAYER_COUNT} from '@finalka/domain/rating/points';
 import type {Tournament} from '@finalka/domain/tournaments/schemas';
-import {hasLateRegistrationEnded} from '@finalka/domain/tournaments/status';
+import {
+  hasLateRegistrationEnded,
+  hasStarted,
+} from '@finalka/domain/tournaments/status';
 import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
@@ -137,11 +140,26 @@ function LiveSection({
   );
 }
 
+/** Before the start, "3 of 3 players left" would read to a visitor as a full tournament. */
+function isLiveSectionVisible(
+  tournament: Tournament,
+  {clock, ownEntry, playerCount}: LiveState,
+  now: Date,
+): boolean {
+  return (
+    ownEntry !== null ||
+    Boolean(clock?.anchor.runningSince) ||
+    (playerCount > 0 && hasStarted(tournament, now))
+  );
+}
+
 /** Before play it shows the structure alone, or nothing for a tournament without the clock. */
 export function LiveSummary({
   tournament,
+  now,
 }: {
   tournament: Tournament;
+  now: Date;
 }): ReactElement | null {
   const query = useLiveState(tournament.id);
   const isInProgress =
@@ -156,8 +174,7 @@ export function LiveSummary({
       skeleton={<Skeleton className="h-28 rounded-3xl" />}>
       {state => (
         <>
-          {(state.playerCount > 0 ||
-            Boolean(state.clock?.anchor.runningSince)) && (
+          {isLiveSectionVisible(tournament, state, now) && (
             <LiveSection tournament={tournament} state={state} />
           )}
           {state.clock && <StructureRow clock={state.clock} />}

@@ -63,7 +63,7 @@ export function TournamentSections({
         </View>
       )}
       {isActive && <ReentryNotice tournament={tournament} now={now} />}
-      {isActive && <LiveSummary tournament={tournament} />}
+      {isActive && <LiveSummary tournament={tournament} now={now} />}
       {status === 'finished' && <TournamentResults tournament={tournament} />}
       <TournamentFacts
         tournament={tournament}
