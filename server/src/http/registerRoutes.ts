@@ -10,6 +10,7 @@ import * as z from 'zod';
 import type {Caller} from '../auth/accessTokens';
 import type {ServerContext} from '../context';
 import {hasAccess, loadActor} from './access';
+import {encodeJson} from './encodeJson';
 import type {RouteHandlers} from './handlers';
 import {getRequestLanguage, parseInput} from './input';
 import {createTaskScheduler, type TaskKind} from './taskScheduler';
@@ -132,7 +133,9 @@ export function registerRoutes(
         );
         if (route.response) {
           // Parsing drops every field that the response schema does not list.
-          return route.response.parse(result);
+          const body = encodeJson(route.response.parse(result));
+          reply.type('application/json; charset=utf-8');
+          return body;
         }
         return route.fileType
           ? reply.type(route.fileType).send(result)
