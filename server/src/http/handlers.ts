@@ -23,10 +23,11 @@ export type RouteRequest<Name extends RouteName> = ParsedRouteInput<Name> & {
   reply: FastifyReply;
 };
 
+/** A `Buffer` is a response body that is already encoded. */
 type RouteHandler<Name extends RouteName> = (
   context: ServerContext,
   request: RouteRequest<Name>,
-) => Promise<RouteResponse<Name, string | Buffer, unknown>>;
+) => Promise<RouteResponse<Name, string, unknown> | Buffer>;
 
 /** One handler for each route of a table. */
 export type RouteHandlers<Table> = {

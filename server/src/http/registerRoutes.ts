@@ -132,10 +132,11 @@ export function registerRoutes(
           handler(context, handlerRequest),
         );
         if (route.response) {
-          // Parsing drops every field that the response schema does not list.
-          const body = encodeJson(route.response.parse(result));
           reply.type('application/json; charset=utf-8');
-          return body;
+          // Parsing drops every field that the response schema does not list.
+          return Buffer.isBuffer(result)
+            ? result
+            : encodeJson(route.response.parse(result));
         }
         return route.fileType
           ? reply.type(route.fileType).send(result)

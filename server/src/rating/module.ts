@@ -23,14 +23,8 @@ export const ratingModule: ServerModule<typeof ratingRoutes> = {
       runTransaction(context, transaction =>
         updateSeason(transaction, actor.userId, params.id, body),
       ),
-    async listStandings(context, {params, query, language}) {
-      const page = await listStandings(context, params.id, query, language);
-      if (page.items.length === 0) {
-        // Distinguishes an unknown season from an empty one, at no cost to the usual call.
-        await getSeason(context.sql, params.id, context.clock.now());
-      }
-      return page;
-    },
+    listStandings: (context, {params, query, language}) =>
+      listStandings(context, params.id, query, language),
     async getMyStanding(context, {actor, params, query, language}) {
       const standing = await findStanding(context, {
         seasonId: params.id,

@@ -1,22 +1,9 @@
-import type {Standing} from '@finalka/domain/rating/schemas';
 import {
   PAGE_WITH_PREVIOUS_ROWS,
   selectConsecutiveRank,
   selectRank,
   selectNonConsecutiveRank,
 } from './rankSql';
-
-export interface StandingRow extends Omit<
-  Standing,
-  'id' | 'seasonId' | 'displayName' | 'photoUrl' | 'city'
-> {
-  displayName: string | null;
-  photoId: string | null;
-}
-
-export interface PageRow extends StandingRow {
-  cursorKey: string;
-}
 
 const COLUMNS =
   'user_id, display_name, photo_id, city_id, points, played, wins, final_tables';

@@ -112,6 +112,14 @@ test('a cached first page follows a Finish on another server', async t => {
   assert.equal((await readPage()).items[0].points, 260);
 });
 
+test('a cached first page is not served in another language', async () => {
+  const [player] = await insertPlayers(server, 1);
+  await insertResult(server, club, [player]);
+  await (await signIn(server, player)).call('deleteMe');
+  await moderator.call('listStandings', {params, language: 'ru'});
+  assert.equal((await readPage()).items[0].displayName, 'Deleted player');
+});
+
 test('a page around a player continues in both directions', async () => {
   const players = await insertPlayers(server, 12);
   await insertResult(server, club, players);

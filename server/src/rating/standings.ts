@@ -9,16 +9,24 @@ import * as z from 'zod';
 import {PHOTO_URL_PREFIX} from '../account/personColumns';
 import type {ServerContext} from '../context';
 import {decodeCursor, encodeCursor} from '../database/pagination';
+import {encodeJson} from '../http/encodeJson';
+import {getSeason} from './seasonQueries';
 import {
   getPageStatement,
   STANDING_STATEMENT,
   STANDING_WITH_CITY_RANK_STATEMENT,
-  type PageRow,
-  type StandingRow,
 } from './standingStatements';
 
 export const sortKeySchema = z.string().regex(/^[0-9a-f]{72}$/);
 const cursorSchema = z.tuple([z.enum(['after', 'before']), sortKeySchema]);
+
+interface StandingRow extends Omit<
+  Standing,
+  'id' | 'seasonId' | 'displayName' | 'photoUrl' | 'city'
+> {
+  displayName: string | null;
+  photoId: string | null;
+}
 
 function toStanding(
   {cities}: ServerContext,
@@ -63,7 +71,7 @@ export async function findStanding(
 }
 
 /** One statement reads the rows and their ranks, and a cursor holds no rank, so none is stale. */
-export async function listStandings(
+async function readStandingsPage(
   context: ServerContext,
   seasonId: string,
   {cityId, aroundUserId, cursor, limit}: StandingsQuery,
@@ -73,20 +81,19 @@ export async function listStandings(
     decodeCursor(cursorSchema, cursor) ??
     ([aroundUserId ? 'around' : 'top', aroundUserId] as const);
   const isBackward = position === 'before';
-  const readRows = (): Promise<PageRow[]> =>
-    context.sql.unsafe<PageRow[]>(
-      getPageStatement({
-        position,
-        hasCity: cityId !== undefined,
-        rowCount: isBackward ? limit : limit + 1,
-      }),
-      [seasonId, cityId, anchor].filter(parameter => parameter !== undefined),
-      {prepare: true},
-    );
-  // Everyone who opens the leaderboard asks for the same first pages.
-  const rows = await (position === 'top'
-    ? context.readCachedStandings(`${seasonId}:${cityId}:${limit}`, readRows)
-    : readRows());
+  const rows = await context.sql.unsafe<(StandingRow & {cursorKey: string})[]>(
+    getPageStatement({
+      position,
+      hasCity: cityId !== undefined,
+      rowCount: isBackward ? limit : limit + 1,
+    }),
+    [seasonId, cityId, anchor].filter(parameter => parameter !== undefined),
+    {prepare: true},
+  );
+  if (rows.length === 0) {
+    // Distinguishes an unknown season from an empty one, at no cost to the usual call.
+    await getSeason(context.sql, seasonId, context.clock.now());
+  }
 
   const pageRows = rows.slice(0, limit);
   const [first] = pageRows;
@@ -100,4 +107,22 @@ export async function listStandings(
       : null,
     nextCursor: hasNextPage ? encodeCursor(['after', last.cursorKey]) : null,
   };
+}
+
+/** An encoded `StandingsPage`. First pages are cached, because everyone who opens the leaderboard asks for them. */
+export function listStandings(
+  context: ServerContext,
+  seasonId: string,
+  query: StandingsQuery,
+  language: Language,
+): Promise<Buffer> {
+  const {cityId, aroundUserId, cursor, limit} = query;
+  const readEncodedPage = async (): Promise<Buffer> =>
+    encodeJson(await readStandingsPage(context, seasonId, query, language));
+  return cursor || aroundUserId
+    ? readEncodedPage()
+    : context.readCachedStandings(
+        `${seasonId}:${cityId}:${limit}:${language}`,
+        readEncodedPage,
+      );
 }
