@@ -25,8 +25,8 @@ export function decodeCursor<SortKey>(
 }
 
 /**
- * A LIMIT clause for more than `limit` rows. It is one of two constants, because PostgreSQL plans
- * a statement anew on every call when its limit is a parameter.
+ * A LIMIT clause for more than `limit` rows. It is one of two constants, so that the generic plan
+ * is made for one page.
  */
 export function limitToPage(sql: Queryable, limit: number): SqlFragment {
   const pageSize =

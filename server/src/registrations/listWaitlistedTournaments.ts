@@ -1,32 +1,19 @@
-import type {Page, PageQuery} from '@finalka/domain/common/schemas';
-import type {TournamentSummary} from '@finalka/domain/tournaments/schemas';
+import type {PageQuery} from '@finalka/domain/common/schemas';
 import type {ServerContext} from '../context';
-import {buildPage, limitToPage} from '../database/pagination';
-import {
-  getSortKey,
-  matchAfterCursor,
-  matchSchedule,
-  selectSummaryColumns,
-  toSummary,
-  type SummaryRow,
-} from '../tournaments/schedule';
+import {matchAfterCursor, matchSchedule} from '../tournaments/schedule';
+import {readSummaryPage} from '../tournaments/summaries';
 
-export async function listWaitlistedTournaments(
-  {sql, clock, cities}: ServerContext,
+export function listWaitlistedTournaments(
+  {sql, clock}: ServerContext,
   userId: string,
   {cursor, limit}: PageQuery,
-): Promise<Page<TournamentSummary>> {
-  const rows = await sql<SummaryRow[]>`
-    select ${selectSummaryColumns(sql)}
-    from waitlist_entries
-    join tournaments on tournaments.id = waitlist_entries.tournament_id
-    join clubs on clubs.id = tournaments.club_id
-    where user_id = ${userId} and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
-    order by tournaments.start_at, tournaments.id
-    ${limitToPage(sql, limit)}`;
-  return buildPage(
-    rows.map(row => toSummary(cities, row)),
+): Promise<Buffer> {
+  return readSummaryPage(
+    sql,
+    sql`
+      where tournaments.id in (select tournament_id from waitlist_entries where user_id = ${userId})
+        and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
+      order by tournaments.start_at, tournaments.id`,
     limit,
-    getSortKey,
   );
 }

@@ -7,20 +7,13 @@ import {
   type PageQuery,
 } from '@finalka/domain/common/schemas';
 import type {Pass} from '@finalka/domain/registrations/pass';
-import type {Registration} from '@finalka/domain/registrations/schemas';
 import * as z from 'zod';
 import {selectPersonColumns} from '../account/personColumns';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/connect';
 import {buildPage, decodeCursor, limitToPage} from '../database/pagination';
-import {
-  getSortKey,
-  matchAfterCursor,
-  matchSchedule,
-  selectSummaryColumns,
-  toSummary,
-  type SummaryRow,
-} from '../tournaments/schedule';
+import {matchAfterCursor, matchSchedule} from '../tournaments/schedule';
+import {getSortKey, SUMMARY_JSON_SQL} from '../tournaments/summaries';
 
 const participantSortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -42,26 +35,20 @@ export async function listParticipants(
 }
 
 export async function listPasses(
-  {sql, clock, cities}: ServerContext,
+  {sql, clock}: ServerContext,
   userId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Pass>> {
-  const rows = await sql<
-    (SummaryRow & Registration & {registrationId: string})[]
-  >`
-    select ${selectSummaryColumns(sql)}, registrations.id as registration_id,
+  const rows = await sql<Pass[]>`
+    select ${sql.unsafe(SUMMARY_JSON_SQL)}::json as tournament, registrations.id,
       tournament_id, user_id, token, state, checked_in_at, final_table, place, points
     from registrations
     join tournaments on tournaments.id = registrations.tournament_id
     join clubs on clubs.id = tournaments.club_id
+    join cities on cities.id = tournaments.city_id
     where user_id = ${userId} and state in ('registered', 'checked_in') and points is null
       and ${matchSchedule(sql, clock.now())} and ${matchAfterCursor(sql, cursor)}
     order by tournaments.start_at, tournaments.id
     ${limitToPage(sql, limit)}`;
-  const passes = rows.map(row => ({
-    ...row,
-    id: row.registrationId,
-    tournament: toSummary(cities, row),
-  }));
-  return buildPage(passes, limit, pass => getSortKey(pass.tournament));
+  return buildPage(rows, limit, pass => getSortKey(pass.tournament));
 }
