@@ -1,4 +1,11 @@
-import {useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import {Keyboard, Modal} from 'react-native';
 import {create} from 'zustand';
 import {loadLazily} from '../../utils/loadLazily';
@@ -19,6 +26,10 @@ const SheetPanel = loadLazily(
       )
     ).SheetPanel,
 ) as SheetPanelComponent;
+
+const SetParentCoveredContext = createContext<
+  ((isCovered: boolean) => void) | null
+>(null);
 
 const useClosingSheetCount = create<number>(() => 0);
 
@@ -61,11 +72,21 @@ export function SheetModal<Item>(
 ): ReactElement | null {
   const {isOpen, onClose} = props;
   const isPresented = useIsPresented(isOpen);
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = useContext(SetParentCoveredContext);
   // Callers often clear a sheet's data on close, so the last content stays while it slides out.
   const [openProps, setOpenProps] = useState(props);
   if (isOpen && openProps !== props) {
     setOpenProps(props);
   }
+
+  useEffect(() => {
+    if (!isPresented) {
+      return;
+    }
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [isPresented, setParentCovered]);
 
   function handleClose(): void {
     if (isOpen) {
@@ -83,8 +104,11 @@ export function SheetModal<Item>(
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={openProps.title}
+      aria-hidden={isCovered}
       onRequestClose={handleClose}>
-      <SheetPanel {...openProps} isOpen={isOpen} onClose={handleClose} />
+      <SetParentCoveredContext value={setIsCovered}>
+        <SheetPanel {...openProps} isOpen={isOpen} onClose={handleClose} />
+      </SetParentCoveredContext>
       <ToastHost />
     </Modal>
   );
