@@ -1,4 +1,5 @@
 import {requireTable} from '@finalka/domain/floor/seats';
+import {BUILT_IN_PRESETS} from '@finalka/domain/live/presets';
 import type {Fragment} from 'postgres';
 import type {ServerContext} from '../../server/src/context';
 import {requireRow} from '../../server/src/database/rows';
@@ -11,6 +12,7 @@ export type SceneUser =
   | 'chatAuthor'
   | 'reviewAuthor'
   | 'waitingPlayer'
+  | 'fullTournamentAdmin'
   | 'eliminatedPlayer'
   | 'runnerUp'
   | 'requester'
@@ -66,6 +68,9 @@ async function findUsers({
       sql`select user_id from reviews where club_id = ${firstAdmin.clubId} and not hidden`,
     ),
     waitingPlayer: await findUser(sql`select user_id from waitlist_entries`),
+    fullTournamentAdmin: await findUser(sql`
+      select users.id from waitlist_entries join tournaments on tournaments.id = tournament_id
+      join users on users.club_id = tournaments.club_id`),
     eliminatedPlayer: await findUser(sql`
       select user_id from registrations join tournament_clocks using (tournament_id) where place is not null`),
     runnerUp: await findUser(sql`
@@ -120,7 +125,7 @@ async function eliminateAllButOne(
   }
 }
 
-/** Seeds the demo and the states that it lacks: a block, a second contact, TV boards, and each next step of Live control. */
+/** Seeds the demo and the states that it lacks: a block, a second contact, a club's own preset, TV boards, and each next step of Live control. */
 export async function seedScenes(context: ServerContext): Promise<SceneData> {
   const {sql} = context;
   await seedDemo(context);
@@ -176,6 +181,10 @@ export async function seedScenes(context: ServerContext): Promise<SceneData> {
   await callHandler(context, firstAdmin, 'setTables', {
     params: {id: tournamentIds.smallTournament},
     body: {tableCount: 2, tableSize: 9},
+  });
+  await callHandler(context, secondAdmin, 'saveClockPreset', {
+    params: {code: 'deep'},
+    body: {structure: {...BUILT_IN_PRESETS.deep, startingStack: 60_000}},
   });
 
   const pendingClub = await findId(

@@ -1,3 +1,4 @@
+import {API_PREFIX} from '@finalka/domain/api/definitions';
 import {expect, type Locator, type Page} from '@playwright/test';
 import type {Step} from './types';
 
@@ -53,3 +54,25 @@ export async function scrollToEnd(page: Page): Promise<void> {
 }
 
 export const goOffline: Step = page => page.context().setOffline(true);
+
+export const waitForSheetsToClose: Step = page =>
+  expect(page.getByRole('dialog')).toHaveCount(0);
+
+/** Reloads the page with changes to the first item of a list route, for a state that must not reach the shared database. */
+export function reloadWithFirstItem(path: string, changes: object): Step {
+  return async page => {
+    await page.route(`**${API_PREFIX}${path}*`, async route => {
+      const list = await (await route.fetch()).json();
+      Object.assign(list.items[0], changes);
+      await route.fulfill({json: list});
+    });
+    await page.reload();
+  };
+}
+
+/** From the next page load, a banner that closes itself after 5 seconds or more stays open. */
+export const disableLongTimers: Step = page =>
+  page.addInitScript(`{
+    const startTimer = setTimeout;
+    window.setTimeout = (callback, delayMs, ...rest) => delayMs >= 5000 ? 0 : startTimer(callback, delayMs, ...rest);
+  }`);

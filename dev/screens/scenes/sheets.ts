@@ -1,4 +1,4 @@
-import {fill, press, waitForSheet} from '../steps';
+import {fill, press, waitForSheet, waitForSheetsToClose} from '../steps';
 import type {Scene, SceneTable} from '../types';
 import {SCREENS} from './screens';
 
@@ -29,6 +29,11 @@ const decidedTournamentControl: Scene = {
 export const SHEETS = {
   citySheet: openSheet(SCREENS.schedule, 'common.city.title'),
   datesSheet: openSheet(SCREENS.schedule, 'tournaments.filters.dates'),
+  firstDaySheet: openSheet(
+    SCREENS.schedule,
+    'tournaments.filters.dates',
+    'tournaments.filters.firstDay',
+  ),
   buyInSheet: openSheet(SCREENS.schedule, 'tournaments.buyIn'),
   cancelRegistrationSheet: openSheet(
     SCREENS.tournamentRegistered,
@@ -89,6 +94,13 @@ export const SHEETS = {
   byCodeSheet: openSheet(SCREENS.scanner, 'floor.door.byCode'),
   newcomerSheet: openSheet(SCREENS.scanner, 'floor.door.newcomer'),
   doorTournamentSheet: openSheet(SCREENS.scanner, /дипстек/),
+  waitlistSheet: openSheet(
+    {
+      user: 'fullTournamentAdmin',
+      path: ids => `/tournaments/${ids.fullTournament}/control`,
+    },
+    'floor.door.waitlistCount',
+  ),
   floorMenuSheet: openSheet(SCREENS.liveControl, 'floor.menu'),
   playerSheet: openSheet(SCREENS.liveControl, PLAYER_NAME),
   moveSheet: openSheet(SCREENS.liveControl, PLAYER_NAME, 'floor.player.move'),
@@ -132,6 +144,18 @@ export const SHEETS = {
   levelSheet: openSheet(SCREENS.clockStructure, /\d\s\/\s\d/),
   removeClockSheet: openSheet(SCREENS.clockStructure, 'live.editor.remove'),
   savePresetSheet: openSheet(SCREENS.clockStructure, 'live.editor.keep'),
+  resetPresetSheet: openSheet(
+    SCREENS.clockStructure,
+    'live.editor.keep',
+    'common.reset',
+  ),
+  loadPresetSheet: openSheet(
+    {
+      ...SCREENS.clockStructure,
+      steps: [fill('live.editor.startingStack', '12345')],
+    },
+    'live.presets.deep',
+  ),
 
   rejectClubSheet: openSheet(
     SCREENS.clubRequestModeration,
@@ -152,5 +176,18 @@ export const SHEETS = {
   userSheet: openSheet(SCREENS.userSearch, PLAYER_NAME),
   banSheet: openSheet(SCREENS.userSearch, PLAYER_NAME, 'moderation.ban.label'),
   placeSheet: openSheet(SCREENS.resultCorrection, PLAYER_NAME),
+  correctionReasonSheet: openSheet(
+    {
+      ...SCREENS.resultCorrection,
+      steps: [
+        press(PLAYER_NAME),
+        waitForSheet,
+        fill('results.correction.place', '6'),
+        press('results.correction.swap'),
+        waitForSheetsToClose,
+      ],
+    },
+    'common.save',
+  ),
   voidSheet: openSheet(SCREENS.resultCorrection, 'results.void.open'),
 } satisfies SceneTable;

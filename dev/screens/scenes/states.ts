@@ -1,4 +1,12 @@
-import {fill, goOffline, press, scrollToEnd, waitForSheet} from '../steps';
+import {
+  disableLongTimers,
+  fill,
+  goOffline,
+  press,
+  reloadWithFirstItem,
+  scrollToEnd,
+  waitForSheet,
+} from '../steps';
 import type {Scene, SceneTable} from '../types';
 import {SCREENS} from './screens';
 import {SHEETS} from './sheets';
@@ -134,6 +142,22 @@ export const STATES: SceneTable = {
   'tournamentFinished.played': {
     ...SCREENS.tournamentFinished,
     user: 'runnerUp',
+  },
+  'profile.newAchievement': {
+    ...SCREENS.profile,
+    steps: [
+      disableLongTimers,
+      reloadWithFirstItem('/me/achievements', {isNew: true}),
+      (page, t) => page.getByText(t('players.achievements.new')).waitFor(),
+    ],
+  },
+  'history.crashed': {
+    ...SCREENS.history,
+    steps: [
+      reloadWithFirstItem('/me/history', {startAt: 'invalid'}),
+      (page, t) => page.getByText(t('common.crash.title')).waitFor(),
+    ],
+    expectedConsoleMessage: /Invalid time value/,
   },
   'rating.ownRow': {...SCREENS.rating, steps: [press('rating.showOwnRow')]},
   'signIn.invalid': {
