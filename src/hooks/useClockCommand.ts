@@ -1,4 +1,4 @@
-import type {ClockCommand} from '@finalka/domain/live/schemas';
+import type {ClockCommand, LiveState} from '@finalka/domain/live/schemas';
 import {
   useMutation,
   useQueryClient,
@@ -9,12 +9,16 @@ import {invalidateRoutes, showErrorToast} from './useApi';
 import {CLOCK_ROUTES} from './useClock';
 import {useCommandSender} from './useCommandSender';
 
+function selectClock({clock}: LiveState): LiveState['clock'] {
+  return clock;
+}
+
 export function useClockCommand(
   tournamentId: string,
 ): UseMutationResult<void, Error, ClockCommand> {
   const {api} = useServerClient();
   const queryClient = useQueryClient();
-  const sendOnce = useCommandSender('getLiveState', tournamentId);
+  const sendOnce = useCommandSender('getLiveState', tournamentId, selectClock);
   return useMutation({
     mutationFn: (command: ClockCommand) =>
       sendOnce(command, actionId =>

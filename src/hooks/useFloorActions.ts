@@ -3,7 +3,8 @@ import type {
   RouteName,
   RouteResponse,
 } from '@finalka/domain/api/routes';
-import type {ActionResult} from '@finalka/domain/floor/schemas';
+import {findPlayer} from '@finalka/domain/floor/roster';
+import type {ActionResult, Floor} from '@finalka/domain/floor/schemas';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import type {RequestError} from '../services/ApiClient';
@@ -33,13 +34,24 @@ export interface FloorActions {
   pendingCommands: FloorCommand[];
 }
 
+function selectCommandTarget(floor: Floor, command: FloorCommand): unknown {
+  const {status, lateRegEndAt} = floor.tournament;
+  return 'userId' in command
+    ? findPlayer(floor, command.userId)
+    : {status, lateRegEndAt, seating: floor.seating};
+}
+
 export function useFloorActions(
   tournamentId: string,
   onResult: (result: ActionResult) => void,
 ): FloorActions {
   const {api} = useServerClient();
   const queryClient = useQueryClient();
-  const sendOnce = useCommandSender('getFloor', tournamentId);
+  const sendOnce = useCommandSender(
+    'getFloor',
+    tournamentId,
+    selectCommandTarget,
+  );
   const [pendingCommands, setPendingCommands] = useState<FloorCommand[]>([]);
 
   const {mutateAsync} = useMutation<ActionResult, RequestError, FloorCommand>({

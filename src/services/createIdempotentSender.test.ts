@@ -1,19 +1,17 @@
-import {QueryClient} from '@tanstack/react-query';
 import {createNoConnectionError, RequestError} from './ApiClient';
 import {
   createIdempotentSender,
   RETRY_WINDOW_MS,
 } from './createIdempotentSender';
 
-const CLOCK_KEY = ['getLiveState'];
 const ADD_MINUTE = {type: 'adjust', seconds: 60};
 
-let queryClient;
+let displayedClock;
 let sendOnce;
 
 function displayClock(remainingMinutes) {
   jest.advanceTimersByTime(1);
-  queryClient.setQueryData(CLOCK_KEY, {remainingMinutes});
+  displayedClock = {value: {remainingMinutes}, fetchedAtMs: Date.now()};
 }
 
 /** Resolves to the idempotency key that the command was sent with. */
@@ -29,8 +27,7 @@ function loseResponse() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  queryClient = new QueryClient();
-  sendOnce = createIdempotentSender(() => queryClient.getQueryState(CLOCK_KEY));
+  sendOnce = createIdempotentSender(() => displayedClock);
   displayClock(10);
 });
 

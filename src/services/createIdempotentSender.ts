@@ -1,39 +1,47 @@
 import {MINUTE_MS} from '@finalka/domain/common/duration';
-import type {QueryState} from '@tanstack/react-query';
+import {hashKey} from '@tanstack/react-query';
 import {createRequestId} from '../utils/createRequestId';
 import {RequestError} from './ApiClient';
 
 export const RETRY_WINDOW_MS = 2 * MINUTE_MS;
 
 /** `request` identifies what is being asked; `send` receives the idempotency key to send with it. */
-export type IdempotentSender = <Result>(
-  request: unknown,
+export type IdempotentSender<Request> = <Result>(
+  request: Request,
   send: (idempotencyKey: string) => Promise<Result>,
 ) => Promise<Result>;
+
+/** The part of the screen's data that a request changes, and when it was fetched. */
+interface DisplayedTarget {
+  value: unknown;
+  fetchedAtMs: number;
+}
 
 interface UnansweredRequest {
   key: string;
   failedAtMs: number;
-  dataAtSend: unknown;
+  valueAtSend: unknown;
 }
 
 /**
  * A request that is repeated after a lost response reuses its key, so the server applies it once.
- * `getQueryState` reads the query that displays the requests' effects. Once it has been fetched
- * after the failure and shows a change, the user knows the outcome, and a repeat is a new request.
+ * Once its target has been fetched after the failure and has changed, the user knows the outcome,
+ * and a repeat is a new request.
  */
-export function createIdempotentSender(
-  getQueryState?: () => QueryState | undefined,
-): IdempotentSender {
+export function createIdempotentSender<Request>(
+  readTarget?: (request: Request) => DisplayedTarget | undefined,
+): IdempotentSender<Request> {
   const unansweredRequests = new Map<string, UnansweredRequest>();
 
-  function isRetryOf({failedAtMs, dataAtSend}: UnansweredRequest): boolean {
-    const state = getQueryState?.();
-    // The query cache keeps the same reference for a response that is deeply equal.
+  function isRetry(
+    request: Request,
+    {failedAtMs, valueAtSend}: UnansweredRequest,
+  ): boolean {
+    const target = readTarget?.(request);
     const isOutcomeDisplayed =
-      state !== undefined &&
-      state.dataUpdatedAt > failedAtMs &&
-      state.data !== dataAtSend;
+      target !== undefined &&
+      target.fetchedAtMs > failedAtMs &&
+      hashKey([target.value]) !== hashKey([valueAtSend]);
     return !isOutcomeDisplayed && Date.now() < failedAtMs + RETRY_WINDOW_MS;
   }
 
@@ -41,17 +49,17 @@ export function createIdempotentSender(
     const fingerprint = JSON.stringify(request);
     const previous = unansweredRequests.get(fingerprint);
     unansweredRequests.delete(fingerprint);
-    const {key, dataAtSend} =
-      previous && isRetryOf(previous)
+    const {key, valueAtSend} =
+      previous && isRetry(request, previous)
         ? previous
-        : {key: createRequestId(), dataAtSend: getQueryState?.()?.data};
+        : {key: createRequestId(), valueAtSend: readTarget?.(request)?.value};
     try {
       return await send(key);
     } catch (error) {
       if (error instanceof RequestError && error.isRetryable) {
         unansweredRequests.set(fingerprint, {
           key,
-          dataAtSend,
+          valueAtSend,
           failedAtMs: Date.now(),
         });
       }
