@@ -1,3 +1,15 @@
+drop index users_name_words_idx;
+
+-- Also splits at the dashes and quotes that phone keyboards substitute, and composes й and ё.
+create or replace function extract_name_words(name text) returns tsvector
+language sql immutable strict parallel safe
+as $$
+  select array_to_tsvector(array_remove(regexp_split_to_array(
+    translate(lower(normalize(name)), 'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯё', 'абвгдеежзийклмнопрстуфхцчшщъыьэюяе'),
+    '[-‐–—\s_.,()"''«»“”„’]+'
+  ), ''))
+$$;
+
 -- One row per word of a user's name, so that a search by prefix reads one page of the index in order.
 create table user_name_words (
   word text collate "C" not null,
@@ -29,7 +41,6 @@ create trigger update_user_name_words after insert or update of display_name or 
 for each row execute function update_user_name_words();
 
 insert into user_name_words select words.* from users, list_user_name_words(id, display_name) as words;
-drop index users_name_words_idx;
 
 -- A copy from `users`, so that one index lists a club's players by name. Null for a deleted account.
 alter table player_statistics

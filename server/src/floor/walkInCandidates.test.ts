@@ -36,6 +36,13 @@ test('matches the beginnings of words in any case, order and spelling of ё', as
   }
 });
 
+test('matches an apostrophe, a dash and й as any keyboard types them', async () => {
+  const {listNames} = await createFloorWithRegulars(["Д'Артаньян—Май"]);
+  for (const q of ['Д’Арт', 'артаньян-май', 'май'.normalize('NFD')]) {
+    assert.deepEqual(await listNames({q}), ["Д'Артаньян—Май"], q);
+  }
+});
+
 test("omits another club's players", async () => {
   const {listNames} = await createFloorWithRegulars(['Анна']);
   await insertResult(server, await createClub(server), [
