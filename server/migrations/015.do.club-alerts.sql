@@ -17,6 +17,8 @@ alter table alerts
   );
 create index on alerts (club_id) where club_id is not null;
 
+-- A copy about a withdrawn request still counts for its player.
 alter table sms_copies
+  alter column club_id drop not null,
   drop constraint sms_copies_club_id_fkey,
-  add foreign key (club_id) references clubs on delete cascade;
+  add foreign key (club_id) references clubs on delete set null;
