@@ -1,6 +1,7 @@
 import {toClubTime} from '@finalka/domain/common/clubTime';
 import CalendarSearch from 'iconsax-react-nativejs/dist/esm/CalendarSearch';
 import {useEffect, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ClubTodayCard} from '../../components/manage/ClubTodayCard';
@@ -67,7 +68,12 @@ export function TournamentsScreen(): ReactElement {
         )}
         header={
           <>
-            {user?.role === 'moderator' && <ModeratorLinks showsOnlyPending />}
+            {user?.role === 'moderator' && (
+              // A chunk that fails to download must not crash the schedule.
+              <ErrorBoundary fallback={null}>
+                <ModeratorLinks showsOnlyPending />
+              </ErrorBoundary>
+            )}
             {user?.clubId && <ClubTodayCard clubId={user.clubId} now={now} />}
             <NextPassCard now={now} />
             <ScheduleFilterBar today={today} />

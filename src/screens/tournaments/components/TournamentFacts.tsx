@@ -1,5 +1,5 @@
 import {toClubTime} from '@finalka/domain/common/clubTime';
-import {DAY_MS} from '@finalka/domain/common/duration';
+import {HOUR_MS} from '@finalka/domain/common/duration';
 import {
   MAX_POINTS,
   MIN_RATED_PLAYER_COUNT,
@@ -22,6 +22,9 @@ import {
   formatSeatCount,
 } from '../../../components/tournaments/tournamentText';
 import {formatClubTime, formatDay} from '../../../utils/format';
+
+/** A time this soon after the start needs no date, even past midnight. */
+const SAME_NIGHT_INTERVAL_MS = 12 * HOUR_MS;
 
 interface TournamentFactsProps {
   tournament: TournamentSummary;
@@ -58,7 +61,7 @@ export function TournamentFacts({
           icon={Timer1}
           value={t('tournaments.detail.untilTime', {time: lateRegEnd.time})}
           label={
-            getIntervalMs(startAt, lateRegEndAt) < DAY_MS
+            getIntervalMs(startAt, lateRegEndAt) < SAME_NIGHT_INTERVAL_MS
               ? t('tournaments.detail.lateRegistration')
               : t('tournaments.detail.lateRegistrationOn', {
                   day: formatDay(lateRegEnd.day, 'short'),
