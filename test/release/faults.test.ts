@@ -82,7 +82,8 @@ for (const [checkName, description, corrupt] of [
   [
     'Alerts',
     'a lost alert',
-    () => sql`delete from alerts where id = (select id from alerts limit 1)`,
+    () =>
+      sql`delete from alerts where id = (select id from alerts where kind = 'start' limit 1)`,
   ],
   [
     'Mails',
