@@ -59,12 +59,12 @@ export async function searchUsers(
       order by word, display_name, user_id
       ${limitToPage(sql, limit)}
     )
-    select word, ${selectPersonColumns(sql, language)}, cities.name as city,
+    select word, ${selectPersonColumns(sql, language)},
+      (select name from cities where id = users.city_id) as city,
       ${selectIsModerator(sql, config)} as is_moderator, users.banned_at is not null as is_banned,
       users.club_id, clubs.name as club_name
     from page
     join users on users.id = page.user_id
-    join cities on cities.id = users.city_id
     left join clubs on clubs.id = users.club_id
     order by word, page.display_name, page.user_id`;
   return buildPage(rows, limit, user => [
