@@ -1,5 +1,5 @@
 import type {FloorPlayer} from '@finalka/domain/floor/schemas';
-import type {Table} from '@finalka/domain/floor/seats';
+import {listNumbers, type Table} from '@finalka/domain/floor/seats';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {Text} from '../../../../components/Text';
@@ -17,10 +17,7 @@ export function SeatGrid({
   onPressPlayer,
   renderFreeSeat,
 }: SeatGridProps): ReactElement {
-  const seatNumbers = Array.from(
-    {length: players.length + freeSeats.length},
-    (_, index) => index + 1,
-  );
+  const seatNumbers = listNumbers(players.length + freeSeats.length);
 
   function renderSeat(seatNumber: number): ReactElement {
     const player = players.find(occupant => occupant.seatNumber === seatNumber);
